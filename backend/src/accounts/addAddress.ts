@@ -1,0 +1,35 @@
+import type { AddressProof, User } from '@asara/contract/schemas/accounts';
+import type { Context } from '../context';
+import { countUserOnce } from '../minyan/rosterChanges';
+import { Refusal } from '../refusal';
+import type { Caller } from './caller';
+import { spendCode } from './codes';
+import { joinAccounts } from './joinAccounts';
+import { addresses } from './tables';
+import { ownerOfAddress, readUser } from './users';
+
+/** "Add community": verifies another address into the caller's account. */
+export function addAddress(
+  context: Context,
+  { userId }: Caller,
+  proof: AddressProof,
+): Promise<User> {
+  return spendCode(context, proof, async (tx) => {
+    const now = context.clock.now();
+    const ownerId = await ownerOfAddress(tx, proof.email);
+    if (!ownerId) {
+      await tx.insert(addresses).values({ email: proof.email, userId, verifiedAt: now });
+    } else if (ownerId !== userId) {
+      if (!proof.join) {
+        throw new Refusal(
+          409,
+          'join_required',
+          'This address has an account. Send join: true to join the two.',
+        );
+      }
+      await joinAccounts(tx, { from: ownerId, into: userId });
+    }
+    await countUserOnce(tx, userId, now);
+    return readUser(tx, userId);
+  });
+}

@@ -1,0 +1,30 @@
+import { eq, inArray } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { services } from '../minyan/tables';
+import { Refusal } from '../refusal';
+import { addresses, sessions, users } from './tables';
+
+export interface Joining {
+  from: string;
+  into: string;
+}
+
+/** Moves all that one user owns to another, and deletes the first. Its phones stay signed in. */
+export async function joinAccounts(tx: Db, { from, into }: Joining) {
+  const both = await tx
+    .select()
+    .from(users)
+    .where(inArray(users.id, [from, into]))
+    .orderBy(users.id)
+    .for('update');
+  if (both.length < 2)
+    throw new Refusal(409, 'try_again', 'One of the accounts has just changed. Try again.');
+
+  await tx.update(addresses).set({ userId: into }).where(eq(addresses.userId, from));
+  await tx.update(sessions).set({ userId: into }).where(eq(sessions.userId, from));
+  await tx.update(services).set({ createdBy: into }).where(eq(services.createdBy, from));
+
+  const formerIds = [from, ...both.flatMap((user) => user.formerIds)];
+  await tx.update(users).set({ formerIds }).where(eq(users.id, into));
+  await tx.delete(users).where(eq(users.id, from));
+}

@@ -1,0 +1,3 @@
+export interface PaymentProvider {
+  cancel(paymentRef: string): Promise<void>;
+}

@@ -1,0 +1,37 @@
+import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import type { Context } from '../context';
+import { describeFault } from '../faults';
+import { features } from '../features';
+import type { Job } from './job';
+
+const jobs = features.flatMap((feature) => feature.jobs ?? []);
+
+const asTask = (context: Context, job: Job) => async (payload: unknown) => {
+  try {
+    await job.run(context, payload as never);
+  } catch (error) {
+    context.log.error({ job: job.name, fault: describeFault(error) }, 'job failed');
+    // The queue stores the message, and the original may quote personal data.
+    throw new Error(`${job.name} failed`);
+  }
+};
+
+export function workerOptions(context: Context): RunnerOptions {
+  return {
+    pgPool: context.pool,
+    concurrency: 4,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, asTask(context, job)])),
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') context.log.warn(message.split('\n')[0]);
+    }),
+  };
+}
+
+export function startWorker(context: Context) {
+  const recurring = jobs.flatMap(({ name, cron }) =>
+    // The next tick is the retry.
+    cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
+  );
+  return run({ ...workerOptions(context), parsedCronItems: parseCronItems(recurring) });
+}

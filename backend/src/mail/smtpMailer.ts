@@ -1,0 +1,21 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer';
+
+// A hanging mail server must fail before the app gives up on its request.
+const timeouts = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
+
+export function createSmtpMailer(url: string, from: string): Mailer & { close(): void } {
+  const direct = createTransport({ url, ...timeouts }, { from });
+  const pooled = createTransport(
+    { url, ...timeouts, pool: true, maxConnections: 5, maxMessages: Infinity },
+    { from },
+  );
+  return {
+    sendNow: async (mail) => void (await direct.sendMail(mail)),
+    sendBulk: async (mail) => void (await pooled.sendMail(mail)),
+    close() {
+      direct.close();
+      pooled.close();
+    },
+  };
+}

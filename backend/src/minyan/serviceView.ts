@@ -1,0 +1,37 @@
+import { statusAt } from '@asara/contract/rules/minyan';
+import type { Service } from '@asara/contract/schemas/minyan';
+import { sql, type Column } from 'drizzle-orm';
+import { communities } from '../communities/tables';
+import { services } from './tables';
+
+// PostgreSQL writes these faster than Node parses and prints them.
+const isoText = (column: Column) =>
+  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const localStart = sql`${services.startsAt} at time zone ${communities.timezone}`;
+
+/** A service as the whole community sees it. The query joins `communities`. */
+export const serviceColumns = {
+  id: services.id,
+  communityId: services.communityId,
+  type: services.type,
+  name: services.name,
+  startsAt: sql<string>`${isoText(services.startsAt)}`,
+  localDate: sql<string>`to_char(${localStart}, 'YYYY-MM-DD')`,
+  localTime: sql<string>`to_char(${localStart}, 'HH24:MI')`,
+  location: services.location,
+  note: services.note,
+  status: services.status,
+  createdBy: services.createdBy,
+  lastCallOutAt: sql<string | null>`${isoText(services.lastCallOutAt)}`,
+  confirmedCount: services.confirmedCount,
+  onTheWayCount: services.onTheWayCount,
+  revision: services.revision,
+};
+
+export type SharedService = Omit<Service, 'myState'>;
+
+/** Brings a row that was just read up to the clock. */
+export function asOf<Row extends SharedService>(now: Date, row: Row): Row {
+  row.status = statusAt(row, now.getTime());
+  return row;
+}

@@ -1,0 +1,55 @@
+import type { AnswerState, ServiceStatus, ServiceType } from '@asara/contract/rules/minyan';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { communities, people } from '../communities/tables';
+import { moment, primaryId } from '../db/columns';
+
+export const services = pgTable(
+  'services',
+  {
+    id: primaryId(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    type: text().$type<ServiceType>().notNull(),
+    name: text().notNull().default(''),
+    startsAt: moment().notNull(),
+    location: text().notNull(),
+    note: text().notNull().default(''),
+    /** As of the last count. Whether it is past by now is the clock's to say: see `statusAt`. */
+    status: text().$type<ServiceStatus>().notNull().default('scheduled'),
+    /** The counts are written by `recount` alone, under this row's lock. */
+    confirmedCount: integer().notNull().default(0),
+    onTheWayCount: integer().notNull().default(0),
+    revision: integer().notNull().default(0),
+    lastCallOutAt: moment(),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index('services_by_start').on(table.communityId, table.startsAt),
+    index('services_by_creator')
+      .on(table.createdBy)
+      .where(sql`created_by is not null`),
+  ],
+);
+
+export const attendance = pgTable(
+  'attendance',
+  {
+    serviceId: uuid()
+      .notNull()
+      .references(() => services.id, { onDelete: 'cascade' }),
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    /** Null after "Undo". The row stays, so that an older tap cannot bring the answer back. */
+    state: text().$type<AnswerState>(),
+    tappedAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'attendance_pkey', columns: [table.serviceId, table.personId] }),
+    index('attendance_by_person').on(table.personId),
+  ],
+);

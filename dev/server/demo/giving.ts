@@ -1,0 +1,3 @@
+import type { Context } from '@asara/backend/context';
+
+export async function addGiving(_context: Context) {}
