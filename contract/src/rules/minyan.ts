@@ -19,10 +19,14 @@ interface Standing {
   confirmedCount: number;
 }
 
+export function isLocked({ startsAt }: Pick<Standing, 'startsAt'>, now: number): boolean {
+  return now >= new Date(startsAt).getTime() + LOCK_DELAY;
+}
+
 /** The status that the count and the clock give, whatever was stored or cached. */
 export function statusAt(service: Standing, now: number): ServiceStatus {
   if (service.status === 'cancelled') return 'cancelled';
-  if (now >= new Date(service.startsAt).getTime() + LOCK_DELAY) return 'past';
+  if (isLocked(service, now)) return 'past';
   return service.confirmedCount >= MINYAN ? 'secured' : 'scheduled';
 }
 

@@ -1,0 +1,50 @@
+import type { SignedIn, User } from '@asara/contract/schemas/accounts';
+import type { QueryClient } from '@tanstack/react-query';
+import type { LocalDatabase } from '../database/localDatabase';
+import type { Outbox } from '../outbox/outbox';
+import type { SettingsStore } from '../settings';
+import type { Credentials } from './credentials';
+
+export type Account = ReturnType<typeof createAccount>;
+
+interface AccountParts {
+  settings: SettingsStore;
+  credentials: Credentials;
+  database: LocalDatabase;
+  queries: QueryClient;
+  outbox: Outbox;
+}
+
+export const idsOf = (user: User) => [user.id, ...user.formerIds];
+
+/** Decides whose data this phone shows. Unsent taps stay under their owner, for when they return. */
+export function createAccount({ settings, credentials, database, queries, outbox }: AccountParts) {
+  async function clearLeftovers() {
+    await Promise.all([outbox.openFor([]), credentials.replace(null)]);
+    queries.clear();
+    await database.emptyMirrors();
+  }
+
+  async function signOut() {
+    await Promise.all([settings.forgetUser(), clearLeftovers()]);
+  }
+
+  return {
+    clearLeftovers,
+    signOut,
+
+    async enter({ user, ...tokens }: SignedIn) {
+      const formerId = settings.get().user?.id;
+      if (!formerId || !idsOf(user).includes(formerId)) await signOut();
+      await credentials.replace(tokens);
+      await outbox.openFor(idsOf(user));
+      await settings.change({ user, signInExpired: false, awaitedCode: null });
+    },
+
+    async deleteLocalData() {
+      await signOut();
+      await outbox.eraseAll();
+      await settings.forgetAll();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Service, ServiceDetail } from '@asara/contract/schemas/minyan';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import type { Api } from '../api/api';
+import { communityKey } from '../communities/memberships';
+import { MEMORY_ONLY } from '../readCache';
+
+const listKey = (communityId: string) => [...communityKey(communityId), 'services'];
+const detailKey = (id: string) => ['service', id];
+
+export const servicesQuery = (api: Api, communityId: string) =>
+  queryOptions({
+    queryKey: listKey(communityId),
+    async queryFn({ client, queryKey }) {
+      const cached = () => client.getQueryData<Service[]>(queryKey) ?? [];
+      const before = new Map(cached().map(({ id, revision }) => [id, revision]));
+      const fetched = await api.get<Service[]>(`/communities/${communityId}/services`);
+      // A slow list must not undo an answer or a live count that overtook it.
+      return cached()
+        .filter(({ id, revision }) => before.get(id) !== revision)
+        .reduce(withService, fetched);
+    },
+  });
+
+/** Holds names for officials, so it is never written to the phone. */
+export const serviceDetailQuery = (api: Api, id: string) =>
+  queryOptions({
+    ...MEMORY_ONLY,
+    staleTime: 0,
+    queryKey: detailKey(id),
+    queryFn: () => api.get<ServiceDetail>(`/services/${encodeURIComponent(id)}`),
+  });
+
+const sortKey = (service: Service) => service.startsAt + service.id;
+
+function withService(list: Service[], service: Service): Service[] {
+  if (list.some((other) => other.id === service.id && other.revision > service.revision))
+    return list;
+  return [...list.filter((other) => other.id !== service.id), service].sort((a, b) =>
+    sortKey(a) < sortKey(b) ? -1 : 1,
+  );
+}
+
+/** Takes in the server's newest word on one service. */
+export function storeService(
+  queries: QueryClient,
+  { attendees: _names, ...service }: ServiceDetail,
+) {
+  queries.setQueryData<Service[]>(
+    listKey(service.communityId),
+    (list) => list && withService(list, service),
+  );
+  void queries.invalidateQueries({ queryKey: detailKey(service.id) });
+}
