@@ -1,0 +1,1 @@
+export { GivingScreen as default } from '@/components/giving/GivingScreen';

@@ -1,0 +1,1 @@
+export { MinyanScreen as default } from '@/components/minyan/MinyanScreen';

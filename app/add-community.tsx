@@ -1,0 +1,1 @@
+export { AddCommunityScreen as default } from '@/components/account/AddCommunityScreen';

@@ -1,0 +1,1 @@
+export { VerifyAgainScreen as default } from '@/components/account/VerifyAgainScreen';

@@ -1,0 +1,78 @@
+import { leadingRole } from '@asara/contract/rules/roles';
+import type { Membership } from '@asara/contract/schemas/communities';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, size, space } from '@/constants/theme';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useServices } from '@/hooks/minyan/useServices';
+import { useNow } from '@/hooks/useNow';
+import { haptics } from '@/lib/haptics';
+import { isShortSoon } from '@/lib/minyan/shownService';
+
+interface CommunityChipProps {
+  membership: Membership;
+  isActive: boolean;
+}
+
+export const CommunityChip = ({ membership, isActive }: CommunityChipProps) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { settings } = useRuntime();
+  const now = useNow();
+  const isShort = useServices(membership).data?.some((service) => isShortSoon(service, now));
+  const { id, name } = membership.community;
+  const role = t(`common.roles.${leadingRole(membership.roles)}`);
+
+  const activate = () => {
+    haptics.choose();
+    void settings.change({ activeCommunityId: id });
+  };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isActive}
+      aria-label={[name, role, isShort && t('common.shortSoon')].filter(Boolean).join(', ')}
+      onPress={activate}
+      style={[
+        styles.chip,
+        isActive
+          ? { backgroundColor: colors.blue, borderColor: colors.blue }
+          : { backgroundColor: colors.card, borderColor: colors.line },
+      ]}
+    >
+      {isShort && (
+        <View style={[styles.mark, { backgroundColor: colors.brass, borderColor: colors.card }]} />
+      )}
+      <Text
+        variant="label"
+        colour={isActive ? 'onBlue' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      <Badge label={role} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+    maxWidth: 264,
+    paddingStart: 14,
+    paddingEnd: 9,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
+  mark: { width: 11, height: 11, marginEnd: -2, borderWidth: 1, borderRadius: radius.round },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { NotificationsBanner } from '@/components/notices/NotificationsBanner';
+import { Screen } from '@/components/screen/Screen';
+import { Loaded } from '@/components/ui/Loaded';
+import { useActiveMembership } from '@/contexts/CommunityContext';
+import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
+import { useServices } from '@/hooks/minyan/useServices';
+import { useFormat } from '@/hooks/useFormat';
+import { MinyanEntry } from './MinyanEntry';
+import { NoServices } from './NoServices';
+
+export const MinyanScreen = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const membership = useActiveMembership();
+  const services = useServices(membership);
+  const { today, zoneNote } = useCommunityTime(membership.community);
+
+  return (
+    <Screen
+      withChips
+      refreshable
+      title={t('minyan.title')}
+      subtitle={zoneNote}
+      list={{
+        identity: membership.community.id,
+        data: services.data,
+        initialNumToRender: 4,
+        renderItem: ({ item, index }) => {
+          const startsDay = item.localDate !== services.data?.[index - 1]?.localDate;
+          return (
+            <MinyanEntry
+              service={item}
+              dayTitle={startsDay ? format.day(item.localDate, today) : undefined}
+            />
+          );
+        },
+      }}
+    >
+      <NotificationsBanner />
+      <Loaded query={services}>{(loaded) => loaded.length === 0 && <NoServices />}</Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,76 @@
+import type { Service } from '@asara/contract/schemas/minyan';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/theme';
+import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useFormat } from '@/hooks/useFormat';
+import { TenBar } from './TenBar';
+
+const STANDING_COLOURS = {
+  scheduled: 'quiet',
+  secured: 'secured',
+  cancelled: 'danger',
+  past: 'quiet',
+} as const;
+
+interface ServiceCardProps {
+  service: Service;
+  subtitle: string;
+  /** What can be done about the service, beside its standing. */
+  children: ReactNode;
+}
+
+export const ServiceCard = ({ service, subtitle, children }: ServiceCardProps) => {
+  const words = useServiceWords();
+  const format = useFormat();
+  const isShort = service.status === 'scheduled';
+  return (
+    <Card role="group" aria-label={`${words.name(service)} ${service.localTime}`}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/service/${service.id}`)}
+        style={styles.summary}
+      >
+        <View style={styles.line}>
+          <View style={styles.words}>
+            <Text variant="strong">{words.name(service)}</Text>
+            <Text variant="small" colour="quiet">
+              {subtitle}
+            </Text>
+          </View>
+          <Text variant="heading">{service.localTime}</Text>
+        </View>
+        <TenBar service={service} />
+      </Touchable>
+      <View style={[styles.line, styles.foot]}>
+        <Text
+          aria-live="polite"
+          variant={isShort ? 'small' : 'label'}
+          colour={STANDING_COLOURS[service.status]}
+          style={styles.standing}
+        >
+          {format.line(words.standing(service), isShort && words.onTheWay(service))}
+        </Text>
+        {children}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 14, paddingBottom: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+  foot: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: size.target,
+    marginHorizontal: space.lg,
+    marginBottom: space.md,
+  },
+  standing: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { useStanding } from '@/hooks/account/useStanding';
+
+export const RootStack = () => {
+  const standing = useStanding();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={standing === 'member'}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+      <Stack.Protected guard={standing !== 'member'}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+      <Stack.Protected guard={standing !== 'signedOut'}>
+        <Stack.Screen name="add-community" />
+        <Stack.Screen name="verify" />
+      </Stack.Protected>
+    </Stack>
+  );
+};

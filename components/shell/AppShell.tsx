@@ -1,0 +1,30 @@
+import { LockGate } from '@/components/lock/LockGate';
+import { RootStack } from '@/components/navigation/RootStack';
+import { QuestionSheet } from '@/components/ui/QuestionSheet';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { ToastBar } from '@/components/ui/ToastBar';
+import { useSetting } from '@/contexts/RuntimeContext';
+import { useLaunch } from '@/hooks/useLaunch';
+import { Providers } from './Providers';
+import { SlowCallSpinner } from './SlowCallSpinner';
+import { AccountUpkeep, PhoneUpkeep } from './Upkeep';
+
+export const AppShell = () => {
+  const isLaunched = useLaunch();
+  const userId = useSetting('user')?.id;
+  if (!isLaunched) return null;
+  return (
+    <Providers>
+      <LockGate>
+        <SheetHost>
+          <RootStack />
+          <SlowCallSpinner />
+          <QuestionSheet />
+        </SheetHost>
+        <ToastBar />
+      </LockGate>
+      <PhoneUpkeep />
+      {userId !== undefined && <AccountUpkeep key={userId} />}
+    </Providers>
+  );
+};

@@ -1,0 +1,35 @@
+import { useIsFetching } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '@/components/ui/Card';
+import { Spinner } from '@/components/ui/Spinner';
+import { radius, size, space } from '@/constants/theme';
+import { useConnection } from '@/hooks/useConnection';
+import { useLasting } from '@/hooks/useLasting';
+
+/** Turns over cached data while the server is slow to replace it. The offline banner takes over. */
+export const SlowCallSpinner = () => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isRefreshing = useIsFetching({ predicate: ({ state }) => state.data !== undefined }) > 0;
+  const isSlow = useLasting(useConnection() === 'online' && isRefreshing);
+  return (
+    isSlow && (
+      <Card style={[styles.disc, { bottom: insets.bottom + size.tabBar + space.gutter }]}>
+        <Spinner label={t('common.updating')} />
+      </Card>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  disc: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: space.sm,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+    boxShadow: '0 2px 12px #0A132440',
+  },
+});

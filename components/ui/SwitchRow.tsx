@@ -1,0 +1,33 @@
+import { Switch } from 'react-native-paper';
+import { useTheme } from '@/contexts/ThemeContext';
+import { haptics } from '@/lib/haptics';
+import { Row, type RowProps } from './Row';
+
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'initialsOf'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  disabled?: boolean;
+}
+
+export const SwitchRow = ({ isOn, onChange, disabled, ...row }: SwitchRowProps) => {
+  const { colors } = useTheme();
+  const change = (next: boolean) => {
+    haptics.choose();
+    onChange(next);
+  };
+  return (
+    <Row
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={isOn}
+          onValueChange={change}
+          disabled={disabled}
+          color={colors.blue}
+          hitSlop={12}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { useRuntime, useStore } from '@/contexts/RuntimeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Toast } from '@/lib/prompts';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Pop } from './Pop';
+import { Text } from './Text';
+
+const ICONS = {
+  plain: { name: 'information-circle', colour: 'blue' },
+  done: { name: 'checkmark-circle', colour: 'secured' },
+  problem: { name: 'alert-circle', colour: 'danger' },
+} as const;
+
+/** Long enough for a slow reader. */
+const readingTime = ({ message, action }: Toast) => (action ? 8000 : 3000) + message.length * 70;
+
+/** Draws what `prompts.tell` tells. */
+export const ToastBar = () => {
+  const { prompts } = useRuntime();
+  const toast = useStore(prompts.toast);
+  const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => prompts.toast.set(null), readingTime(toast));
+    return () => clearTimeout(timer);
+  }, [toast, prompts]);
+
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.layer,
+        !toast?.action && styles.seeThrough,
+        { bottom: insets.bottom + size.tabBar + space.gutter },
+      ]}
+    >
+      {toast && (
+        <Pop key={toast.message} from={0.92}>
+          <Card style={styles.toast}>
+            <Icon size={24} {...ICONS[toast.tone ?? 'plain']} />
+            <Text variant="small" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Button
+                compact
+                variant="soft"
+                label={toast.action.label}
+                onPress={() => {
+                  prompts.toast.set(null);
+                  toast.action?.onPress();
+                }}
+              />
+            )}
+          </Card>
+        </Pop>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: space.md, right: space.md },
+  seeThrough: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    boxShadow: '0 6px 24px #0A132440',
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+import type { WebView } from '@/lib/device/webView';
+
+export const PhoneWebView: WebView = {}; // SLOT

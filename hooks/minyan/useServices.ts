@@ -1,0 +1,24 @@
+import { isLocked } from '@asara/contract/rules/minyan';
+import type { Membership } from '@asara/contract/schemas/communities';
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { servicesQuery } from '@/lib/minyan/serviceQueries';
+import { showService } from '@/lib/minyan/shownService';
+import { useNow } from '../useNow';
+import { useWaiting } from '../useWaiting';
+
+/** A community's upcoming services, with this phone's unsent answers applied. */
+export function useServices(membership: Membership) {
+  const { api } = useRuntime();
+  const waiting = useWaiting('answer');
+  const now = useNow();
+  // `select` keeps the identity of unchanged services, so their cards are not drawn again.
+  const { data, error, refetch } = useQuery({
+    ...servicesQuery(api, membership.community.id),
+    select: (services) =>
+      services
+        .filter((service) => !isLocked(service, now))
+        .map((service) => showService(service, membership, waiting, now)),
+  });
+  return { data, error, refetch };
+}

@@ -1,0 +1,33 @@
+import type { Language } from '@asara/contract/rules/language';
+import { formatEuros } from '@asara/contract/rules/money';
+import { DAY, daysBetween, HOUR, MINUTE } from '@asara/contract/rules/time';
+import { useTranslation } from 'react-i18next';
+import { capitalize, formatDate, type DateStyle } from '@/lib/dates';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
+  const date = (day: string, style: DateStyle) => formatDate(day, style, language);
+
+  return {
+    language,
+    date,
+    euros: (cents: number) => formatEuros(cents, language),
+    /** "Today", "Tomorrow" or the date, fit to start a line. */
+    day(day: string, today: string, style: DateStyle = 'weekdayDayMonth') {
+      const near = NEAR_DAYS[daysBetween(today, day) + 1];
+      return near ? t(`common.${near}`) : capitalize(date(day, style));
+    },
+    ago(instant: string, now: number) {
+      const age = now - Date.parse(instant);
+      if (age < MINUTE) return t('common.justNow');
+      if (age < HOUR) return t('common.minutesAgo', { minutes: Math.floor(age / MINUTE) });
+      if (age < DAY) return t('common.hoursAgo', { hours: Math.floor(age / HOUR) });
+      return t('common.daysAgo', { count: Math.floor(age / DAY) });
+    },
+    /** Joins the parts that are there with a middle dot. */
+    line: (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · '),
+  };
+}
