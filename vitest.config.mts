@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['{backend,contract,lib,constants,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.native.test.*'],
+    globalSetup: 'test/support/buildServer.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },

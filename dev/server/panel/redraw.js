@@ -1,4 +1,3 @@
-/* global document */
 let position = '';
 for (;;) {
   try {

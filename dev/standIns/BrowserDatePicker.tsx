@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/lib/device/datePicker';
+
+export const BrowserDatePicker: DatePicker = {}; // SLOT

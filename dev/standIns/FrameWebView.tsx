@@ -1,0 +1,3 @@
+import type { WebView } from '@/lib/device/webView';
+
+export const FrameWebView: WebView = {}; // SLOT

@@ -1,0 +1,1 @@
+export const PaymentSheetOverlay = () => null; // SLOT

@@ -1,0 +1,3 @@
+import type { Biometrics } from '@/lib/device/biometrics';
+
+export const biometrics: Biometrics = {}; // SLOT

@@ -1,0 +1,3 @@
+import type { Files } from '@/lib/device/files';
+
+export const files: Files = {}; // SLOT

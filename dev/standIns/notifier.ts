@@ -1,0 +1,3 @@
+import type { Notifier } from '@/lib/device/notifier';
+
+export const notifier: Notifier = {}; // SLOT

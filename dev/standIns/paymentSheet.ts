@@ -1,0 +1,3 @@
+import type { PaymentSheet } from '@/lib/device/paymentSheet';
+
+export const paymentSheet: PaymentSheet = {}; // SLOT

@@ -1,0 +1,3 @@
+import type { Widget } from '@/lib/device/widget';
+
+export const widget: Widget = {}; // SLOT

@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { browserConfig } from './test/support/browserConfig';
+
+export default defineConfig({ ...browserConfig, testDir: 'test/e2e' });

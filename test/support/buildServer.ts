@@ -1,0 +1,5 @@
+import { runNpm } from './serverProcess';
+
+export default async function buildServer() {
+  await runNpm(['build']);
+}

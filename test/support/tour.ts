@@ -1,0 +1,33 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { createInstance } from 'i18next';
+import { loadDemo } from '../../dev/server/demo/loadDemo';
+
+const toursFolder = new URL('../tours/', import.meta.url);
+
+/**
+ * A tour walks through one area of the demo and calls `see(page, name)` at each screen. The
+ * screenshots and the checks that hold for every screen all follow the same tours.
+ */
+export const TOUR_NAMES = readdirSync(toursFolder).map((file) => file.replace('.ts', ''));
+
+function wordsIn(language) {
+  const folder = new URL(`../../constants/locales/${language}/`, import.meta.url);
+  const files = readdirSync(folder).filter((file) => file.endsWith('.json'));
+  const translation = Object.fromEntries(
+    files.map((file) => [
+      file.replace('.json', ''),
+      JSON.parse(readFileSync(new URL(file, folder), 'utf8')),
+    ]),
+  );
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation } },
+    interpolation: { escapeValue: false },
+  });
+}
+
+export async function takeTour(name, { server, phone, language, see }) {
+  const { tour } = await import(new URL(`${name}.ts`, toursFolder).href);
+  await loadDemo(server.context);
+  await tour({ server, phone, language, see, t: await wordsIn(language) });
+}
