@@ -86,6 +86,51 @@ CREATE TABLE "people" (
 	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"community_id" uuid PRIMARY KEY NOT NULL,
+	"holder" text NOT NULL,
+	"iban" text NOT NULL,
+	"bic" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "donations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"eligible" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid,
+	"pledge_id" uuid,
+	"method" text NOT NULL,
+	"means" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"failure" text,
+	"box_cents" integer DEFAULT 0 NOT NULL,
+	"payment_ref" text DEFAULT '' NOT NULL,
+	"received_on" date,
+	"note" text DEFAULT '' NOT NULL,
+	"reversal_reason" text,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "donations_amounts" CHECK (amount_cents > 0 and box_cents >= 0),
+	CONSTRAINT "donations_paid_has_date" CHECK (status <> 'paid' or received_on is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "pledges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"eligible" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"occasion" text DEFAULT '' NOT NULL,
+	"pledged_on" date NOT NULL,
+	"due_date" date,
+	"reminded_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	CONSTRAINT "pledges_amount" CHECK (amount_cents > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"service_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
@@ -117,6 +162,13 @@ ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_community_id_communities_id_fk
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_people_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donations" ADD CONSTRAINT "donations_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donations" ADD CONSTRAINT "donations_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donations" ADD CONSTRAINT "donations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "donations" ADD CONSTRAINT "donations_pledge_id_pledges_id_fk" FOREIGN KEY ("pledge_id") REFERENCES "public"."pledges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pledges" ADD CONSTRAINT "pledges_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pledges" ADD CONSTRAINT "pledges_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -127,6 +179,13 @@ CREATE INDEX "audit_log_by_community" ON "audit_log" USING btree ("community_id"
 CREATE INDEX "audit_log_by_person" ON "audit_log" USING btree ("person_id","id");--> statement-breakpoint
 CREATE INDEX "people_by_community" ON "people" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_one_sign_in" ON "people" USING btree ("email","community_id") WHERE signs_in;--> statement-breakpoint
+CREATE INDEX "donations_by_person" ON "donations" USING btree ("person_id","created_at");--> statement-breakpoint
+CREATE INDEX "donations_by_community" ON "donations" USING btree ("community_id","received_on");--> statement-breakpoint
+CREATE INDEX "donations_by_user" ON "donations" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
+CREATE INDEX "donations_by_pledge" ON "donations" USING btree ("pledge_id") WHERE pledge_id is not null;--> statement-breakpoint
+CREATE INDEX "donations_pending" ON "donations" USING btree ("means","created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "pledges_by_person" ON "pledges" USING btree ("person_id","created_at");--> statement-breakpoint
+CREATE INDEX "pledges_by_community" ON "pledges" USING btree ("community_id","pledged_on");--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "services_by_start" ON "services" USING btree ("community_id","starts_at");--> statement-breakpoint
 CREATE INDEX "services_by_creator" ON "services" USING btree ("created_by") WHERE created_by is not null;
