@@ -3,6 +3,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import type { Job } from '../jobs/job';
+import type { NoticeKind } from '../notices/noticeKind';
 
 export type Routes = FastifyInstance<
   Server,
@@ -23,4 +24,5 @@ export interface Feature {
   /** Pages for a browser, with security headers and form bodies. */
   pages?: AddRoutes;
   jobs?: Job[];
+  notices?: NoticeKind[];
 }

@@ -10,9 +10,18 @@ export interface Job<Payload = never> {
   run(context: Context, payload: Payload): Promise<unknown>;
 }
 
+/** `enqueue` as an expression, for a statement that does more. A lower priority runs first. */
+export const jobQueueing = (
+  name: string,
+  payload: unknown,
+  { key, priority = 0 }: { key?: string; priority?: number },
+) => sql`(
+  select 1 from graphile_worker.add_job(
+    ${name}, ${JSON.stringify(payload)}::json, job_key => ${key ?? null}, priority => ${priority}
+  )
+)`;
+
 /** Queues the job if, and when, the transaction commits. A waiting job with the key is replaced. */
 export async function enqueue<Payload>(tx: Db, job: Job<Payload>, payload: Payload, key?: string) {
-  await tx.execute(
-    sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, job_key => ${key ?? null})`,
-  );
+  await tx.execute(sql`select ${jobQueueing(job.name, payload, { key })}`);
 }

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sessions } from '../accounts/tables';
+import { communities, people } from '../communities/tables';
+import { moment, primaryId } from '../db/columns';
+
+export const notices = pgTable(
+  'notices',
+  {
+    id: primaryId(),
+    kind: text().notNull(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    payload: jsonb().notNull(),
+    personIds: uuid().array().notNull(),
+    createdAt: moment().notNull(),
+    /** When its deliveries were written. */
+    spreadAt: moment(),
+    /** When there is next something to send. Null once every delivery is settled. */
+    dueAt: moment(),
+  },
+  (table) => [
+    index('notices_due')
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+    index('notices_by_age').on(table.createdAt),
+  ],
+);
+
+export type DeliveryState = 'waiting' | 'sent' | 'failed' | 'dropped';
+
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    noticeId: uuid()
+      .notNull()
+      .references(() => notices.id, { onDelete: 'cascade' }),
+    personId: uuid()
+      .notNull()
+      .references(() => people.id),
+    state: text().$type<DeliveryState>().notNull().default('waiting'),
+    attempts: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ name: 'deliveries_pkey', columns: [table.noticeId, table.personId] })],
+);
+
+/** A phone's push token. It belongs to one sign-in, and goes with it. */
+export const devices = pgTable('devices', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  token: text().notNull().unique('devices_token'),
+  platform: text().notNull(),
+  registeredAt: moment().notNull(),
+});
