@@ -135,8 +135,19 @@ CREATE TABLE "attendance" (
 	"service_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
 	"state" text,
+	"kaddish" boolean DEFAULT false NOT NULL,
+	"by_official" boolean DEFAULT false NOT NULL,
 	"tapped_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "attendance_pkey" PRIMARY KEY("service_id","person_id")
+);
+--> statement-breakpoint
+CREATE TABLE "call_outs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"sent_by" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"words" text NOT NULL,
+	"recipient_ids" uuid[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "services" (
@@ -148,8 +159,11 @@ CREATE TABLE "services" (
 	"location" text NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"status" text DEFAULT 'scheduled' NOT NULL,
+	"guest_count" integer DEFAULT 0 NOT NULL,
 	"confirmed_count" integer DEFAULT 0 NOT NULL,
 	"on_the_way_count" integer DEFAULT 0 NOT NULL,
+	"uncounted_count" integer DEFAULT 0 NOT NULL,
+	"kaddish_count" integer DEFAULT 0 NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"last_call_out_at" timestamp (3) with time zone,
 	"created_by" uuid,
@@ -198,6 +212,8 @@ ALTER TABLE "pledges" ADD CONSTRAINT "pledges_community_id_communities_id_fk" FO
 ALTER TABLE "pledges" ADD CONSTRAINT "pledges_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_outs" ADD CONSTRAINT "call_outs_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_outs" ADD CONSTRAINT "call_outs_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,6 +234,8 @@ CREATE INDEX "donations_pending" ON "donations" USING btree ("means","created_at
 CREATE INDEX "pledges_by_person" ON "pledges" USING btree ("person_id","created_at");--> statement-breakpoint
 CREATE INDEX "pledges_by_community" ON "pledges" USING btree ("community_id","pledged_on");--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "call_outs_by_service" ON "call_outs" USING btree ("service_id","sent_at");--> statement-breakpoint
+CREATE INDEX "call_outs_by_sender" ON "call_outs" USING btree ("sent_by");--> statement-breakpoint
 CREATE INDEX "services_by_start" ON "services" USING btree ("community_id","starts_at");--> statement-breakpoint
 CREATE INDEX "services_by_creator" ON "services" USING btree ("created_by") WHERE created_by is not null;--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint

@@ -4,8 +4,8 @@ import type { Api } from '../api/api';
 import { communityKey } from '../communities/memberships';
 import { MEMORY_ONLY } from '../readCache';
 
-const listKey = (communityId: string) => [...communityKey(communityId), 'services'];
-const detailKey = (id: string) => ['service', id];
+export const listKey = (communityId: string) => [...communityKey(communityId), 'services'];
+export const detailKey = (...id: [string] | []) => ['service', ...id];
 
 export const servicesQuery = (api: Api, communityId: string) =>
   queryOptions({

@@ -1,10 +1,11 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
 import type { Service } from '@asara/contract/schemas/minyan';
-import { sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { authorize, OPERATOR, requireSeat, type Actor, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { Refusal } from '../refusal';
+import { answeringRow } from './congregation';
 import { lockService, recount } from './count';
 import type { SharedService } from './serviceView';
 import { attendance } from './tables';
@@ -12,8 +13,13 @@ import { attendance } from './tables';
 interface Tap {
   /** Null is "Undo". */
   state: AnswerState | null;
+  kaddish?: boolean;
+  byOfficial?: boolean;
   tappedAt?: string;
 }
+
+const unlessOvertaken = (column: Column, value: SQL) =>
+  sql`case when excluded.tapped_at >= ${attendance.tappedAt} then ${value} else ${column} end`;
 
 const keepLatestTap = prepared((db) =>
   db
@@ -22,16 +28,23 @@ const keepLatestTap = prepared((db) =>
       serviceId: sql.placeholder('serviceId'),
       personId: sql.placeholder('personId'),
       state: sql.placeholder('state'),
+      kaddish: sql`coalesce(${sql.placeholder('kaddish')}, false)`,
+      byOfficial: sql.placeholder('byOfficial'),
       tappedAt: sql.placeholder('tappedAt'),
     })
     .onConflictDoUpdate({
       target: [attendance.serviceId, attendance.personId],
       set: {
-        state: sql`case when excluded.tapped_at >= ${attendance.tappedAt} then excluded.state else ${attendance.state} end`,
+        state: unlessOvertaken(attendance.state, sql`excluded.state`),
+        kaddish: unlessOvertaken(
+          attendance.kaddish,
+          sql`coalesce(${sql.placeholder('kaddish')}, ${attendance.kaddish})`,
+        ),
+        byOfficial: unlessOvertaken(attendance.byOfficial, sql`excluded.by_official`),
         tappedAt: sql`greatest(excluded.tapped_at, ${attendance.tappedAt})`,
       },
     })
-    .returning({ myState: attendance.state })
+    .returning({ myState: attendance.state, myKaddish: attendance.kaddish })
     .prepare('keep_latest_tap'),
 );
 
@@ -54,15 +67,17 @@ export async function recordTap(
   const tappedAt = new Date(
     Math.min(now.getTime(), tap.tappedAt ? Date.parse(tap.tappedAt) : Infinity),
   );
-  const { myState } = onlyRow(
+  const mine = onlyRow(
     await keepLatestTap(tx).execute({
       serviceId: service.id,
       personId,
       state: tap.state,
+      kaddish: tap.kaddish ?? null,
+      byOfficial: tap.byOfficial ?? false,
       tappedAt,
     }),
   );
-  return { ...(await recount(tx, service, now)), myState };
+  return { ...(await recount(tx, service, now)), ...mine };
 }
 
 export function answerService(
@@ -78,3 +93,24 @@ export function answerService(
     return recordTap(tx, service, personId, tap, now);
   });
 }
+
+/** An official's answer for someone, or with `OPERATOR` the person's own, given without a sign-in. */
+export function answerForPerson(
+  store: Store,
+  actor: Actor,
+  { id, personId }: { id: string; personId: string },
+  tap: Tap,
+): Promise<Service> {
+  const now = store.clock.now();
+  return store.transaction(async (tx) => {
+    const service = await lockService(tx, id, now);
+    const seat = authorize(actor, service.communityId, 'runMinyan');
+    const person = await answeringRow(tx, personId);
+    if (person.communityId !== service.communityId) throw notFound('person');
+    const byOfficial = seat !== null && seat.personId !== person.id;
+    return recordTap(tx, service, person.id, { ...tap, byOfficial }, now);
+  });
+}
+
+export const answerAsPerson = (store: Store, id: string, personId: string, tap: Tap) =>
+  answerForPerson(store, OPERATOR, { id, personId }, tap);

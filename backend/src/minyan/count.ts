@@ -1,9 +1,9 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { communities, people } from '../communities/tables';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { notFound } from '../refusal';
-import { asOf, serviceColumns, type SharedService } from './serviceView';
+import { asOf, countColumns, serviceColumns, type SharedService } from './serviceView';
 import { attendance, services } from './tables';
 
 const lockById = prepared((db) =>
@@ -23,28 +23,39 @@ export async function lockService(tx: Db, id: string, now: Date): Promise<Shared
   return asOf(now, row);
 }
 
-const countOf = (state: AnswerState) => sql`(
-  select count(*) from ${attendance} join ${people} on ${people.id} = ${attendance.personId}
-  where ${attendance.serviceId} = ${services.id} and ${attendance.state} = ${state}
-    and ${people.countsTowardMinyan}
-)`;
+export const saidComing = sql`${attendance.state} in ('confirmed', 'onTheWay')`;
+const counted = (state: AnswerState) =>
+  sql`${attendance.state} = ${state} and ${people.countsTowardMinyan}`;
+const countWhere = (condition: SQL) => sql`count(*) filter (where ${condition})`;
 
-const writeCounts = prepared((db) =>
-  db
+const writeCounts = prepared((db) => {
+  const tally = db
+    .select({
+      confirmed: countWhere(counted('confirmed')).as('confirmed'),
+      onTheWay: countWhere(counted('onTheWay')).as('on_the_way'),
+      uncounted: countWhere(sql`${saidComing} and not ${people.countsTowardMinyan}`).as(
+        'uncounted',
+      ),
+      kaddish: countWhere(sql`${saidComing} and ${attendance.kaddish}`).as('kaddish'),
+    })
+    .from(attendance)
+    .innerJoin(people, eq(people.id, attendance.personId))
+    .where(eq(attendance.serviceId, sql.placeholder('id')))
+    .as('tally');
+  return db
     .update(services)
     .set({
-      confirmedCount: countOf('confirmed'),
-      onTheWayCount: countOf('onTheWay'),
+      confirmedCount: sql`${tally.confirmed} + ${services.guestCount}`,
+      onTheWayCount: sql`${tally.onTheWay}`,
+      uncountedCount: sql`${tally.uncounted}`,
+      kaddishCount: sql`${tally.kaddish}`,
       revision: sql`${services.revision} + 1`,
     })
+    .from(tally)
     .where(eq(services.id, sql.placeholder('id')))
-    .returning({
-      confirmedCount: services.confirmedCount,
-      onTheWayCount: services.onTheWayCount,
-      revision: services.revision,
-    })
-    .prepare('write_counts'),
-);
+    .returning(countColumns)
+    .prepare('write_counts');
+});
 
 /** Counts a locked service's answers afresh, and sets it secured or scheduled accordingly. */
 export async function recount(tx: Db, before: SharedService, now: Date): Promise<SharedService> {

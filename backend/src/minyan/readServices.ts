@@ -12,12 +12,17 @@ import { communities, people } from '../communities/tables';
 import type { Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { notFound } from '../refusal';
+import { answeringRow } from './congregation';
 import { asOf, serviceColumns } from './serviceView';
 import { attendance, services } from './tables';
 
 const servicesWithMyAnswer = (db: Db) =>
   db
-    .select({ ...serviceColumns, myState: attendance.state })
+    .select({
+      ...serviceColumns,
+      myState: attendance.state,
+      myKaddish: sql<boolean>`${attendance.kaddish} is true`,
+    })
     .from(services)
     .innerJoin(communities, eq(communities.id, services.communityId))
     .leftJoin(
@@ -73,6 +78,8 @@ async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
       name: people.name,
       countsTowardMinyan: people.countsTowardMinyan,
       state: attendance.state,
+      kaddish: attendance.kaddish,
+      byOfficial: attendance.byOfficial,
       tappedAt: attendance.tappedAt,
     })
     .from(attendance)
@@ -85,17 +92,36 @@ async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 
+async function serviceFor({ db, clock }: Store, id: string, personIds: string[]): Promise<Service> {
+  const [row] = await serviceById(db).execute({ id, personIds });
+  if (!row) throw notFound('service');
+  return asOf(clock.now(), row);
+}
+
 export async function readService(
-  { db, clock }: Store,
+  store: Store,
   caller: Caller,
   id: string,
 ): Promise<ServiceDetail> {
-  const [row] = await serviceById(db).execute({
+  const service = await serviceFor(
+    store,
     id,
-    personIds: caller.seats.map((seat) => seat.personId),
-  });
-  if (!row) throw notFound('service');
-  const { roles } = requireSeat(caller, row.communityId);
-  const service = asOf(clock.now(), row);
-  return can(roles, 'runMinyan') ? { ...service, attendees: await listAttendees(db, id) } : service;
+    caller.seats.map((seat) => seat.personId),
+  );
+  const { roles } = requireSeat(caller, service.communityId);
+  return can(roles, 'runMinyan')
+    ? { ...service, attendees: await listAttendees(store.db, id) }
+    : service;
+}
+
+/** For a person who has proved who they are by a link in an email. */
+export async function readServiceAsPerson(
+  store: Store,
+  id: string,
+  personId: string,
+): Promise<Service> {
+  const person = await answeringRow(store.db, personId);
+  const service = await serviceFor(store, id, [person.id]);
+  if (service.communityId !== person.communityId) throw notFound('person');
+  return service;
 }

@@ -51,12 +51,12 @@ export async function countUserOnce(tx: Db, userId: string, now: Date) {
     if (newerIds.length === 0) continue;
     for (const service of await lockAnsweredServices(tx, newerIds, now)) {
       let current = service;
-      for (const { state, tappedAt } of await takeAnswers(tx, service.id, newerIds)) {
+      for (const { tappedAt, ...tap } of await takeAnswers(tx, service.id, newerIds)) {
         current = await recordTap(
           tx,
           current,
           personId,
-          { state, tappedAt: tappedAt.toISOString() },
+          { ...tap, tappedAt: tappedAt.toISOString() },
           now,
         );
       }

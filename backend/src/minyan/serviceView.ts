@@ -1,5 +1,5 @@
 import { statusAt } from '@asara/contract/rules/minyan';
-import type { Service } from '@asara/contract/schemas/minyan';
+import type { OwnAnswer, Service, ServiceCounts } from '@asara/contract/schemas/minyan';
 import { sql, type Column } from 'drizzle-orm';
 import { communities } from '../communities/tables';
 import { services } from './tables';
@@ -8,6 +8,15 @@ import { services } from './tables';
 const isoText = (column: Column) =>
   sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const localStart = sql`${services.startsAt} at time zone ${communities.timezone}`;
+
+export const countColumns = {
+  confirmedCount: services.confirmedCount,
+  onTheWayCount: services.onTheWayCount,
+  guestCount: services.guestCount,
+  uncountedCount: services.uncountedCount,
+  kaddishCount: services.kaddishCount,
+  revision: services.revision,
+} satisfies Record<keyof ServiceCounts, Column>;
 
 /** A service as the whole community sees it. The query joins `communities`. */
 export const serviceColumns = {
@@ -23,12 +32,10 @@ export const serviceColumns = {
   status: services.status,
   createdBy: services.createdBy,
   lastCallOutAt: sql<string | null>`${isoText(services.lastCallOutAt)}`,
-  confirmedCount: services.confirmedCount,
-  onTheWayCount: services.onTheWayCount,
-  revision: services.revision,
+  ...countColumns,
 };
 
-export type SharedService = Omit<Service, 'myState'>;
+export type SharedService = Omit<Service, keyof OwnAnswer>;
 
 /** Brings a row that was just read up to the clock. */
 export function asOf<Row extends SharedService>(now: Date, row: Row): Row {

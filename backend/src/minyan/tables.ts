@@ -1,6 +1,6 @@
 import type { AnswerState, ServiceStatus, ServiceType } from '@asara/contract/rules/minyan';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
 import { moment, primaryId } from '../db/columns';
@@ -19,9 +19,12 @@ export const services = pgTable(
     note: text().notNull().default(''),
     /** As of the last count. Whether it is past by now is the clock's to say: see `statusAt`. */
     status: text().$type<ServiceStatus>().notNull().default('scheduled'),
-    /** The counts are written by `recount` alone, under this row's lock. */
+    guestCount: integer().notNull().default(0),
+    /** These counts are written by `recount` alone, under this row's lock. */
     confirmedCount: integer().notNull().default(0),
     onTheWayCount: integer().notNull().default(0),
+    uncountedCount: integer().notNull().default(0),
+    kaddishCount: integer().notNull().default(0),
     revision: integer().notNull().default(0),
     lastCallOutAt: moment(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -46,10 +49,32 @@ export const attendance = pgTable(
       .references(() => people.id),
     /** Null after "Undo". The row stays, so that an older tap cannot bring the answer back. */
     state: text().$type<AnswerState>(),
+    /** Counts only while the person is coming. */
+    kaddish: boolean().notNull().default(false),
+    byOfficial: boolean().notNull().default(false),
     tappedAt: moment().notNull(),
   },
   (table) => [
     primaryKey({ name: 'attendance_pkey', columns: [table.serviceId, table.personId] }),
     index('attendance_by_person').on(table.personId),
+  ],
+);
+
+export const callOuts = pgTable(
+  'call_outs',
+  {
+    id: primaryId(),
+    serviceId: uuid()
+      .notNull()
+      .references(() => services.id, { onDelete: 'cascade' }),
+    /** Null when the server sent it by itself. */
+    sentBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    sentAt: moment().notNull(),
+    words: text().notNull(),
+    recipientIds: uuid().array().notNull(),
+  },
+  (table) => [
+    index('call_outs_by_service').on(table.serviceId, table.sentAt),
+    index('call_outs_by_sender').on(table.sentBy),
   ],
 );

@@ -12,6 +12,7 @@ export type ServiceStatus = (typeof SERVICE_STATUSES)[number];
 export type AnswerState = (typeof ANSWER_STATES)[number];
 
 export const SERVICE_TEXT_LIMITS = { name: 60, location: 120, note: 500 };
+export const MAX_GUESTS = 99;
 
 interface Standing {
   startsAt: string | Date;
@@ -36,4 +37,8 @@ export function takesAnswers(status: ServiceStatus): boolean {
 
 export function stillNeeded(confirmedCount: number): number {
   return Math.max(0, MINYAN - confirmedCount);
+}
+
+export function isComing(state: AnswerState | null): boolean {
+  return state === 'confirmed' || state === 'onTheWay';
 }

@@ -9,6 +9,31 @@ import { calendarDate, id, instant, line, pageLimit, paragraph, timeOfDay } from
 
 const answerState = z.enum(ANSWER_STATES);
 
+const serviceCounts = z.object({
+  confirmedCount: z.int().describe('Those who count toward the ten, guests included'),
+  onTheWayCount: z.int(),
+  guestCount: z.int(),
+  uncountedCount: z.int().describe('People who are coming and do not count toward the ten'),
+  kaddishCount: z.int().describe('People who are coming and say Kaddish'),
+  revision: z.int().describe('Rises with every change, so that a late reply can be told apart'),
+});
+export type ServiceCounts = z.infer<typeof serviceCounts>;
+
+const ownAnswer = z.object({ myState: answerState.nullable(), myKaddish: z.boolean() });
+export type OwnAnswer = z.infer<typeof ownAnswer>;
+
+/** What the live stream tells of services. */
+export type MinyanEvent =
+  | { type: 'services'; communityId: string }
+  | {
+      type: 'counts';
+      communityId: string;
+      serviceId: string;
+      counts: ServiceCounts;
+      /** Only for the person whose answer changed the counts. */
+      mine?: OwnAnswer;
+    };
+
 export const service = z.object({
   id,
   communityId: id,
@@ -22,10 +47,8 @@ export const service = z.object({
   status: z.enum(SERVICE_STATUSES),
   createdBy: id.nullable(),
   lastCallOutAt: instant.nullable(),
-  confirmedCount: z.int(),
-  onTheWayCount: z.int(),
-  revision: z.int().describe('Rises with every change, so that a late reply can be told apart'),
-  myState: answerState.nullable(),
+  ...serviceCounts.shape,
+  ...ownAnswer.shape,
 });
 export type Service = z.infer<typeof service>;
 
@@ -34,6 +57,8 @@ const attendee = z.object({
   name: z.string(),
   state: answerState,
   countsTowardMinyan: z.boolean(),
+  kaddish: z.boolean(),
+  byOfficial: z.boolean().describe('An official gave the answer for this person'),
   updatedAt: instant,
 });
 export type Attendee = z.infer<typeof attendee>;
@@ -64,4 +89,7 @@ export type NewService = z.infer<typeof newService>;
 export const tap = z.object({
   tappedAt: instant.optional().describe('When the person tapped. The latest tap wins'),
 });
-export const answer = tap.extend({ state: answerState });
+export const answer = tap.extend({
+  state: answerState,
+  kaddish: z.boolean().optional().describe('Left as it was when omitted'),
+});
