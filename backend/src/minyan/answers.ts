@@ -4,7 +4,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import { authorize, OPERATOR, requireSeat, type Actor, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { answeringRow } from './congregation';
 import { lockService, recount } from './count';
 import type { SharedService } from './serviceView';
