@@ -23,6 +23,8 @@ export async function goOffline(page) {
       body: Buffer.from(await file.arrayBuffer()),
     });
   });
+  // Chromium takes a page served this way for a public one, which must ask to reach loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 

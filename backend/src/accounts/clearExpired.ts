@@ -1,5 +1,5 @@
 import { DAY } from '@asara/contract/rules/time';
-import { and, lt } from 'drizzle-orm';
+import { and, lte } from 'drizzle-orm';
 import type { Job } from '../jobs/job';
 import { rateLimits, sessions, signInCodes } from './tables';
 
@@ -11,8 +11,8 @@ export const clearExpiredSignIns: Job = {
     const dayAgo = new Date(now.getTime() - DAY);
     await db
       .delete(signInCodes)
-      .where(and(lt(signInCodes.sentAt, dayAgo), lt(signInCodes.dayStartedAt, dayAgo)));
-    await db.delete(sessions).where(lt(sessions.expiresAt, now));
-    await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+      .where(and(lte(signInCodes.sentAt, dayAgo), lte(signInCodes.dayStartedAt, dayAgo)));
+    await db.delete(sessions).where(lte(sessions.expiresAt, now));
+    await db.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
   },
 };

@@ -10,7 +10,13 @@ export function utcOffsetsOf(timezone: string, now: Date): UtcOffset[] {
   let offsets = scanned.get(key);
   if (!offsets) {
     const start = new Date(Date.UTC(year, 0));
-    const changes = tzScan(timezone, { start, end: new Date(Date.UTC(year + 2, 0)) });
+    const changes = tzScan(timezone, { start, end: new Date(Date.UTC(year + 2, 0)) }).map(
+      ({ date, offset }) => {
+        // The scan goes by whole hours, and Adelaide or St John's change on the half hour.
+        const earlier = new Date(date.getTime() - 30 * MINUTE);
+        return { date: tzOffset(timezone, earlier) === offset ? earlier : date, offset };
+      },
+    );
     offsets = [{ date: start, offset: tzOffset(timezone, start) }, ...changes].map(
       ({ date, offset }) => ({ from: date.toISOString(), minutes: offset }),
     );
