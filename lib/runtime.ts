@@ -3,7 +3,10 @@ import { createCredentials } from './account/credentials';
 import { createSignIn } from './account/signIn';
 import { createApi } from './api/api';
 import { createTransport } from './api/transport';
+import { createBox } from './box/box';
+import { createBoxMirror } from './box/boxMirror';
 import { createCoinSender } from './box/sendCoins';
+import { createBoxSettingsSender } from './box/sendSettings';
 import { createLocalDatabase } from './database/localDatabase';
 import type { Device } from './device/device';
 import { applyLanguage } from './i18n';
@@ -29,9 +32,11 @@ export function createRuntime(device: Device) {
   const api = createApi(transport, credentials);
 
   const tools = { api, transport, queries, database, prompts };
+  const boxMirror = createBoxMirror(api, database, settings);
   const outbox = createOutbox(database, {
     answer: createAnswerSender(tools),
-    coin: createCoinSender(tools),
+    coin: createCoinSender(tools, boxMirror),
+    boxSettings: createBoxSettingsSender(tools, boxMirror),
   });
   const account = createAccount({ settings, credentials, database, queries, outbox });
 
@@ -40,7 +45,8 @@ export function createRuntime(device: Device) {
     await Promise.all([settings.load(), restore()]);
     const { user } = settings.get();
     // With no user, tokens may be left from before a reinstall, or data from a sign-out cut short.
-    await (user ? outbox.openFor(idsOf(user)) : account.clearLeftovers());
+    if (!user) return account.clearLeftovers();
+    await Promise.all([boxMirror.load(), outbox.openFor(idsOf(user))]);
   }
 
   return {
@@ -49,6 +55,7 @@ export function createRuntime(device: Device) {
     settings,
     outbox,
     account,
+    box: createBox(boxMirror, outbox),
     signIn: createSignIn({ transport, api, settings, account }),
     ready: load(),
     /** Sends what waits, and reads again all that is in use. */

@@ -1,1 +1,7 @@
-export function useBoxUpkeep() {} // SLOT
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { boxSyncQuery } from '@/lib/box/box';
+
+export function useBoxUpkeep() {
+  useQuery({ ...boxSyncQuery(useRuntime().box), notifyOnChangeProps: [] });
+}

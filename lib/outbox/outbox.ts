@@ -1,5 +1,6 @@
+import type { BoxSettings } from '@asara/contract/rules/box';
+import type { BoxEntry } from '@asara/contract/schemas/box';
 import { isRefusal } from '../api/apiError';
-import type { QueuedCoin } from '../box/sendCoins';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { QueuedAnswer } from '../minyan/sendAnswers';
 import { createStore } from '../store';
@@ -9,7 +10,8 @@ import type { Sender } from './sender';
 /** Stored on phones, so a released payload only ever gains optional fields. */
 export interface Payloads {
   answer: QueuedAnswer;
-  coin: QueuedCoin;
+  coin: BoxEntry;
+  boxSettings: Partial<BoxSettings>;
 }
 export type Kind = keyof Payloads;
 
