@@ -53,6 +53,22 @@ CREATE TABLE "audit_log" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "box_entries" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"id" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "box_entries_one_a_date" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "box_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"coin_cents" integer NOT NULL,
+	"rest_days" text
+);
+--> statement-breakpoint
 CREATE TABLE "communities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -202,6 +218,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_people_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "box_entries" ADD CONSTRAINT "box_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "box_settings" ADD CONSTRAINT "box_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "donations" ADD CONSTRAINT "donations_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +242,8 @@ CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> stat
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_community" ON "audit_log" USING btree ("community_id","id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_person" ON "audit_log" USING btree ("person_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "box_entries_by_id" ON "box_entries" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "box_entries_by_revision" ON "box_entries" USING btree ("user_id","revision","amount_cents");--> statement-breakpoint
 CREATE INDEX "people_by_community" ON "people" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_one_sign_in" ON "people" USING btree ("email","community_id") WHERE signs_in;--> statement-breakpoint
 CREATE INDEX "donations_by_person" ON "donations" USING btree ("person_id","created_at");--> statement-breakpoint
