@@ -5,7 +5,7 @@ import { communityKey } from '../communities/memberships';
 import { MEMORY_ONLY } from '../readCache';
 
 export const listKey = (communityId: string) => [...communityKey(communityId), 'services'];
-export const detailKey = (...id: [string] | []) => ['service', ...id];
+export const detailKey = (id: string) => ['service', id];
 
 export const servicesQuery = (api: Api, communityId: string) =>
   queryOptions({

@@ -1,14 +1,15 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
 import type { Service } from '@asara/contract/schemas/minyan';
-import { sql, type Column, type SQL } from 'drizzle-orm';
-import { authorize, OPERATOR, requireSeat, type Actor, type Caller } from '../accounts/caller';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { OPERATOR, requireSeat, type Actor, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { notFound, Refusal } from '../refusal';
+import { asOfficial } from './asOfficial';
 import { answeringRow } from './congregation';
 import { lockService, recount } from './count';
 import type { SharedService } from './serviceView';
-import { attendance } from './tables';
+import { attendance, services } from './tables';
 
 interface Tap {
   /** Null is "Undo". */
@@ -77,7 +78,7 @@ export async function recordTap(
       tappedAt,
     }),
   );
-  return { ...(await recount(tx, service, now)), ...mine };
+  return { ...(await recount(tx, service, now, { personId, mine })), ...mine };
 }
 
 export function answerService(
@@ -94,23 +95,36 @@ export function answerService(
   });
 }
 
-/** An official's answer for someone, or with `OPERATOR` the person's own, given without a sign-in. */
-export function answerForPerson(
+async function answeringRowAt(tx: Db, { communityId }: SharedService, personId: string) {
+  const person = await answeringRow(tx, personId);
+  if (person.communityId !== communityId) throw notFound('person');
+  return person.id;
+}
+
+/** For a person who has proved who they are by a link in an email. */
+export function answerAsPerson(store: Store, id: string, personId: string, tap: Tap) {
+  return asOfficial(store, OPERATOR, id, async (tx, service, now) =>
+    recordTap(tx, service, await answeringRowAt(tx, service, personId), tap, now),
+  );
+}
+
+export async function answerOnBehalfOf(
   store: Store,
-  actor: Actor,
+  caller: Caller,
   { id, personId }: { id: string; personId: string },
   tap: Tap,
-): Promise<Service> {
-  const now = store.clock.now();
-  return store.transaction(async (tx) => {
-    const service = await lockService(tx, id, now);
-    const seat = authorize(actor, service.communityId, 'runMinyan');
-    const person = await answeringRow(tx, personId);
-    if (person.communityId !== service.communityId) throw notFound('person');
-    const byOfficial = seat !== null && seat.personId !== person.id;
-    return recordTap(tx, service, person.id, { ...tap, byOfficial }, now);
+) {
+  await asOfficial(store, caller, id, async (tx, service, now) => {
+    const rowId = await answeringRowAt(tx, service, personId);
+    const byOfficial = caller.seats.every((seat) => seat.personId !== rowId);
+    await recordTap(tx, service, rowId, { ...tap, byOfficial }, now);
   });
 }
 
-export const answerAsPerson = (store: Store, id: string, personId: string, tap: Tap) =>
-  answerForPerson(store, OPERATOR, { id, personId }, tap);
+export function setGuests(store: Store, actor: Actor, id: string, guestCount: number) {
+  return asOfficial(store, actor, id, async (tx, service, now) => {
+    requireOpen(service);
+    await tx.update(services).set({ guestCount }).where(eq(services.id, id));
+    return recount(tx, service, now);
+  });
+}

@@ -1,19 +1,15 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { communities, people } from '../communities/tables';
+import { people } from '../communities/tables';
 import { onlyRow, prepared, type Db } from '../db/database';
+import { countsAnnouncement, type CountedAnswer } from '../live/announce';
 import { notFound } from '../refusal';
-import { asOf, countColumns, serviceColumns, type SharedService } from './serviceView';
-import { attendance, services } from './tables';
+import { tellBelowTen } from './serviceNotices';
+import { asOf, countColumns, selectService, type SharedService } from './serviceView';
+import { attendance, saidComing, services } from './tables';
 
 const lockById = prepared((db) =>
-  db
-    .select(serviceColumns)
-    .from(services)
-    .innerJoin(communities, eq(communities.id, services.communityId))
-    .where(eq(services.id, sql.placeholder('id')))
-    .for('no key update', { of: services })
-    .prepare('lock_service'),
+  selectService(db).for('no key update', { of: services }).prepare('lock_service'),
 );
 
 /** Whatever changes a service or its answers takes this lock first, so no count misses a change. */
@@ -23,7 +19,6 @@ export async function lockService(tx: Db, id: string, now: Date): Promise<Shared
   return asOf(now, row);
 }
 
-export const saidComing = sql`${attendance.state} in ('confirmed', 'onTheWay')`;
 const counted = (state: AnswerState) =>
   sql`${attendance.state} = ${state} and ${people.countsTowardMinyan}`;
 const countWhere = (condition: SQL) => sql`count(*) filter (where ${condition})`;
@@ -53,16 +48,27 @@ const writeCounts = prepared((db) => {
     })
     .from(tally)
     .where(eq(services.id, sql.placeholder('id')))
-    .returning(countColumns)
+    .returning({
+      ...countColumns,
+      announced: countsAnnouncement(countColumns, sql.placeholder('answer')),
+    })
     .prepare('write_counts');
 });
 
-/** Counts a locked service's answers afresh, and sets it secured or scheduled accordingly. */
-export async function recount(tx: Db, before: SharedService, now: Date): Promise<SharedService> {
-  const counts = onlyRow(await writeCounts(tx).execute({ id: before.id }));
+/** Counts a locked service's answers afresh, sets its status, and tells the open apps. */
+export async function recount(
+  tx: Db,
+  before: SharedService,
+  now: Date,
+  cause?: CountedAnswer,
+): Promise<SharedService> {
+  const { announced: _nothing, ...counts } = onlyRow(
+    await writeCounts(tx).execute({ id: before.id, answer: cause ? JSON.stringify(cause) : null }),
+  );
   const after = asOf(now, { ...before, ...counts });
   if (after.status !== before.status) {
     await tx.update(services).set({ status: after.status }).where(eq(services.id, after.id));
+    if (after.status === 'scheduled') await tellBelowTen(tx, after, now);
   }
   return after;
 }

@@ -1,19 +1,17 @@
 import { idParams } from '@asara/contract/schemas/fields';
-import {
-  answer,
-  newService,
-  service,
-  serviceDetail,
-  serviceWindow,
-  tap,
-} from '@asara/contract/schemas/minyan';
+import { answer, service, serviceDetail, serviceWindow, tap } from '@asara/contract/schemas/minyan';
 import type { Feature } from '../http/feature';
 import { answerService } from './answers';
-import { createService } from './createService';
+import { addCallOutRoutes, addCountingRoutes, addPlanningRoutes } from './officialRoutes';
 import { listServices, readService } from './readServices';
+import { serviceNotices } from './serviceNotices';
 
 export const minyan: Feature = {
+  notices: serviceNotices,
   signedInRoutes(routes, context) {
+    addPlanningRoutes(routes, context);
+    addCountingRoutes(routes, context);
+    addCallOutRoutes(routes, context);
     routes.get(
       '/communities/:id/services',
       {
@@ -30,14 +28,6 @@ export const minyan: Feature = {
       '/services/:id',
       { schema: { summary: 'One service', params: idParams, response: { 200: serviceDetail } } },
       ({ caller, params }) => readService(context, caller, params.id),
-    );
-    routes.post(
-      '/services',
-      {
-        schema: { summary: 'Create a service', body: newService, response: { 201: serviceDetail } },
-      },
-      async ({ caller, body }, reply) =>
-        reply.code(201).send(await createService(context, caller, body)),
     );
     routes.put(
       '/services/:id/attendance',

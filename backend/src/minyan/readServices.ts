@@ -2,17 +2,18 @@ import { LOCK_DELAY } from '@asara/contract/rules/minyan';
 import { can } from '@asara/contract/rules/roles';
 import type {
   Attendee,
+  HeldService,
   Service,
   ServiceDetail,
   ServiceWindow,
 } from '@asara/contract/schemas/minyan';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { requireSeat, type Caller } from '../accounts/caller';
 import { communities, people } from '../communities/tables';
 import type { Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { notFound } from '../refusal';
-import { answeringRow } from './congregation';
+import { answeringRow, byName } from './congregation';
 import { asOf, serviceColumns } from './serviceView';
 import { attendance, services } from './tables';
 
@@ -71,6 +72,32 @@ export async function listServices(
   return rows.map((row) => asOf(now, row));
 }
 
+const RECENT_SERVICES = 50;
+
+/** When and where the community has lately prayed, latest first. */
+export function listRecentServices(
+  { db, clock }: Store,
+  caller: Caller,
+  communityId: string,
+): Promise<HeldService[]> {
+  requireSeat(caller, communityId, 'runMinyan');
+  const { type, localDate, localTime, location } = serviceColumns;
+  return db
+    .select({ type, localDate, localTime, location })
+    .from(services)
+    .innerJoin(communities, eq(communities.id, services.communityId))
+    .where(
+      and(
+        eq(services.communityId, communityId),
+        lt(services.startsAt, clock.now()),
+        ne(services.status, 'cancelled'),
+      ),
+    )
+    .orderBy(desc(services.startsAt))
+    .limit(RECENT_SERVICES)
+    .execute();
+}
+
 async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
   const rows = await db
     .select({
@@ -89,7 +116,7 @@ async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
     .flatMap(({ state, tappedAt, ...person }) =>
       state ? [{ ...person, state, updatedAt: tappedAt.toISOString() }] : [],
     )
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 }
 
 async function serviceFor({ db, clock }: Store, id: string, personIds: string[]): Promise<Service> {

@@ -1,11 +1,12 @@
 import { statusAt } from '@asara/contract/rules/minyan';
 import type { OwnAnswer, Service, ServiceCounts } from '@asara/contract/schemas/minyan';
-import { sql, type Column } from 'drizzle-orm';
+import { eq, sql, type Column } from 'drizzle-orm';
 import { communities } from '../communities/tables';
+import type { Db } from '../db/database';
 import { services } from './tables';
 
 // PostgreSQL writes these faster than Node parses and prints them.
-const isoText = (column: Column) =>
+export const isoText = (column: Column) =>
   sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const localStart = sql`${services.startsAt} at time zone ${communities.timezone}`;
 
@@ -41,4 +42,20 @@ export type SharedService = Omit<Service, keyof OwnAnswer>;
 export function asOf<Row extends SharedService>(now: Date, row: Row): Row {
   row.status = statusAt(row, now.getTime());
   return row;
+}
+
+export const selectService = (db: Db) =>
+  db
+    .select(serviceColumns)
+    .from(services)
+    .innerJoin(communities, eq(communities.id, services.communityId))
+    .where(eq(services.id, sql.placeholder('id')));
+
+export async function findService(
+  db: Db,
+  id: string,
+  now: Date,
+): Promise<SharedService | undefined> {
+  const [row] = await selectService(db).execute({ id });
+  return row && asOf(now, row);
 }

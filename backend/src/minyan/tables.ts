@@ -60,6 +60,8 @@ export const attendance = pgTable(
   ],
 );
 
+export const saidComing = sql`${attendance.state} in ('confirmed', 'onTheWay')`;
+
 export const callOuts = pgTable(
   'call_outs',
   {
@@ -71,7 +73,9 @@ export const callOuts = pgTable(
     sentBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     sentAt: moment().notNull(),
     words: text().notNull(),
-    recipientIds: uuid().array().notNull(),
+    recipientsCount: integer().notNull(),
+    /** No reference, since the call-out outlives its notice. */
+    noticeId: uuid().notNull(),
   },
   (table) => [
     index('call_outs_by_service').on(table.serviceId, table.sentAt),

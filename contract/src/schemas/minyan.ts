@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   ANSWER_STATES,
+  MAX_GUESTS,
   SERVICE_STATUSES,
   SERVICE_TEXT_LIMITS,
   SERVICE_TYPES,
@@ -22,18 +23,6 @@ export type ServiceCounts = z.infer<typeof serviceCounts>;
 const ownAnswer = z.object({ myState: answerState.nullable(), myKaddish: z.boolean() });
 export type OwnAnswer = z.infer<typeof ownAnswer>;
 
-/** What the live stream tells of services. */
-export type MinyanEvent =
-  | { type: 'services'; communityId: string }
-  | {
-      type: 'counts';
-      communityId: string;
-      serviceId: string;
-      counts: ServiceCounts;
-      /** Only for the person whose answer changed the counts. */
-      mine?: OwnAnswer;
-    };
-
 export const service = z.object({
   id,
   communityId: id,
@@ -52,11 +41,15 @@ export const service = z.object({
 });
 export type Service = z.infer<typeof service>;
 
-const attendee = z.object({
+export const congregant = z.object({
   personId: id,
   name: z.string(),
-  state: answerState,
   countsTowardMinyan: z.boolean(),
+});
+export type Congregant = z.infer<typeof congregant>;
+
+const attendee = congregant.extend({
+  state: answerState,
   kaddish: z.boolean(),
   byOfficial: z.boolean().describe('An official gave the answer for this person'),
   updatedAt: instant,
@@ -75,16 +68,40 @@ export const serviceWindow = z.object({
 });
 export type ServiceWindow = z.infer<typeof serviceWindow>;
 
-export const newService = z.object({
-  id: id.optional().describe('Chosen by the client, so that a retry makes one service'),
-  communityId: id,
+export const heldService = service.pick({
+  type: true,
+  localDate: true,
+  localTime: true,
+  location: true,
+});
+export type HeldService = z.infer<typeof heldService>;
+
+const serviceFields = z.object({
   type: z.enum(SERVICE_TYPES),
   name: line(SERVICE_TEXT_LIMITS.name).optional(),
-  startsAt: instant,
+  startsAt: instant.optional().describe('Or else localDate and localTime'),
+  localDate: calendarDate.optional().describe("In the community's zone"),
+  localTime: timeOfDay.optional(),
   location: line(SERVICE_TEXT_LIMITS.location).min(1),
   note: paragraph(SERVICE_TEXT_LIMITS.note).optional(),
+  refuseDuplicate: z
+    .boolean()
+    .optional()
+    .describe('Answer 409 if the same prayer is already held less than an hour from then'),
+});
+
+export const newService = serviceFields.extend({
+  id: id.optional().describe('Chosen by the client, so that a retry makes one service'),
+  communityId: id,
 });
 export type NewService = z.infer<typeof newService>;
+
+export const serviceEdit = serviceFields.partial();
+export type ServiceEdit = z.infer<typeof serviceEdit>;
+
+export const guests = z.object({ count: z.int().min(0).max(MAX_GUESTS) });
+
+export const personAtService = z.object({ id, personId: id });
 
 export const tap = z.object({
   tappedAt: instant.optional().describe('When the person tapped. The latest tap wins'),
@@ -93,3 +110,8 @@ export const answer = tap.extend({
   state: answerState,
   kaddish: z.boolean().optional().describe('Left as it was when omitted'),
 });
+
+export const answerOnBehalf = answer
+  .pick({ kaddish: true })
+  .extend({ state: answerState.nullable().describe('Null clears the answer') });
+export type AnswerOnBehalf = z.infer<typeof answerOnBehalf>;

@@ -7,11 +7,18 @@ const onService =
     body,
   });
 
+const onCommunity =
+  (suffix) =>
+  ({ community }) => ({ path: `/communities/${community.id}${suffix}` });
+
 export const routeRows = {
-  'GET /communities/:id/services': {
-    for: ROSTER,
-    request: ({ community }) => ({ path: `/communities/${community.id}/services` }),
+  'GET /communities/:id/services': { for: ROSTER, request: onCommunity('/services') },
+  'GET /communities/:id/services/recent': {
+    for: OFFICIALS,
+    request: onCommunity('/services/recent'),
   },
+  'GET /communities/:id/congregation': { for: OFFICIALS, request: onCommunity('/congregation') },
+  'GET /communities/:id/callouts': { for: OFFICIALS, request: onCommunity('/callouts') },
   'GET /services/:id': { for: ROSTER, request: onService('') },
   'POST /services': {
     for: OFFICIALS,
@@ -23,6 +30,18 @@ export const routeRows = {
         location: 'Main hall',
       },
     }),
+  },
+  'PATCH /services/:id': { for: OFFICIALS, request: onService('', { location: 'Courtyard' }) },
+  'POST /services/:id/cancel': { for: OFFICIALS, request: onService('/cancel') },
+  'GET /services/:id/callout': { for: OFFICIALS, request: onService('/callout') },
+  'POST /services/:id/callout': { for: OFFICIALS, request: onService('/callout') },
+  'PUT /services/:id/guests': { for: OFFICIALS, request: onService('/guests', { count: 2 }) },
+  'PUT /services/:id/attendance/:personId': {
+    for: OFFICIALS,
+    async request(scene) {
+      const { id } = await scene.server.addPerson(scene.community);
+      return onService(`/attendance/${id}`, { state: 'confirmed' })(scene);
+    },
   },
   'PUT /services/:id/attendance': {
     for: ROSTER,

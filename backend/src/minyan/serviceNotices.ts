@@ -1,0 +1,119 @@
+import type { Language } from '@asara/contract/rules/language';
+import { isLocked, takesAnswers } from '@asara/contract/rules/minyan';
+import {
+  callOutMessage,
+  serviceInWords,
+  serviceName,
+  startInWords,
+  type LocalStart,
+} from '@asara/contract/rules/serviceText';
+import { wallClockIn } from '../communities/zones';
+import type { Db } from '../db/database';
+import type { NoticeContent, NoticeKind } from '../notices/noticeKind';
+import { queueNotice } from '../notices/queueNotice';
+import { comingTo, officialsOf } from './congregation';
+import { findService, type SharedService } from './serviceView';
+import { minyanText } from './text';
+
+interface Facts {
+  service: SharedService;
+  communityName: string;
+  today: string;
+}
+
+interface ServiceNotice<Extra> extends Omit<NoticeKind, 'prepare'> {
+  stillHolds(service: SharedService, now: number): boolean;
+  write(facts: Facts & Extra, language: Language): Omit<NoticeContent, 'path'>;
+}
+
+/** A notice that is worded as the service stands when it goes, and dropped once it is untrue. */
+function aboutService<Extra = object>({
+  stillHolds,
+  write,
+  ...kind
+}: ServiceNotice<Extra>): NoticeKind<{ serviceId: string } & Extra> {
+  return {
+    ...kind,
+    async prepare({ db, clock }, payload, community) {
+      const now = clock.now();
+      const service = await findService(db, payload.serviceId, now);
+      if (!service || !stillHolds(service, now.getTime())) return null;
+      const today = wallClockIn(community.timezone, now).date;
+      const facts = { ...payload, service, today, communityName: community.name };
+      return ({ language }) => ({ ...write(facts, language), path: `/service/${service.id}` });
+    },
+  };
+}
+
+const isShort = ({ status }: SharedService) => status === 'scheduled';
+const isRetimed = (a: LocalStart, b: LocalStart) =>
+  a.localDate !== b.localDate || a.localTime !== b.localTime;
+const bodyOf = ({ communityName, service }: Facts, ...sentences: string[]) =>
+  [`${communityName}, ${service.location}.`, ...sentences].join(' ');
+
+export const callOutNotice = aboutService<{ words: string }>({
+  name: 'call_out',
+  followsNotifySwitch: true,
+  stillHolds: isShort,
+  write: (facts, language) => ({
+    ...callOutMessage(facts, language),
+    answerServiceId: facts.service.id,
+  }),
+});
+
+const movedNotice = aboutService<{ formerStart?: LocalStart; formerPlace?: string }>({
+  name: 'service_moved',
+  stillHolds: ({ status }) => takesAnswers(status),
+  write(facts, language) {
+    const { service, today, formerStart, formerPlace } = facts;
+    const text = minyanText[language];
+    const former = [formerStart && startInWords(formerStart, today, language), formerPlace];
+    return {
+      title: formerStart
+        ? text.retimed(serviceName(service, language), startInWords(service, today, language))
+        : text.relocated(serviceInWords(service, today, language)),
+      body: bodyOf(facts, text.before(former.filter(Boolean).join(', ')), text.answerStands),
+      answerServiceId: service.id,
+    };
+  },
+});
+
+const cancelledNotice = aboutService({
+  name: 'service_cancelled',
+  stillHolds: (service, now) => !isLocked(service, now),
+  write: (facts, language) => ({
+    title: minyanText[language].cancelled(serviceInWords(facts.service, facts.today, language)),
+    body: bodyOf(facts, minyanText[language].willNotBeHeld),
+  }),
+});
+
+const belowTenNotice = aboutService({
+  name: 'below_ten',
+  stillHolds: isShort,
+  write: (facts, language) => ({
+    title: minyanText[language].belowTen(serviceInWords(facts.service, facts.today, language)),
+    body: bodyOf(facts, minyanText[language].count(facts.service.confirmedCount)),
+  }),
+});
+
+export const serviceNotices = [callOutNotice, movedNotice, cancelledNotice, belowTenNotice];
+
+/** Tells those who are coming of a new time or place. */
+export async function tellIfMoved(tx: Db, before: SharedService, after: SharedService, now: Date) {
+  const { id, communityId, localDate, localTime, location } = before;
+  const formerStart = isRetimed(before, after) ? { localDate, localTime } : undefined;
+  const formerPlace = location === after.location ? undefined : location;
+  if (!formerStart && !formerPlace) return;
+  const payload = { serviceId: id, formerStart, formerPlace };
+  await queueNotice(tx, movedNotice, { communityId, to: comingTo(tx, [id]), payload, now });
+}
+
+export async function tellCancelled(tx: Db, { id, communityId }: SharedService, now: Date) {
+  const to = comingTo(tx, [id]);
+  await queueNotice(tx, cancelledNotice, { communityId, to, payload: { serviceId: id }, now });
+}
+
+export async function tellBelowTen(tx: Db, { id, communityId }: SharedService, now: Date) {
+  const to = officialsOf(tx, communityId);
+  await queueNotice(tx, belowTenNotice, { communityId, to, payload: { serviceId: id }, now });
+}
