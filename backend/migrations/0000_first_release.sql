@@ -163,7 +163,8 @@ CREATE TABLE "call_outs" (
 	"sent_by" uuid,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"words" text NOT NULL,
-	"recipient_ids" uuid[] NOT NULL
+	"recipients_count" integer NOT NULL,
+	"notice_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "services" (

@@ -5,8 +5,10 @@ import { answerService } from './answers';
 import { addCallOutRoutes, addCountingRoutes, addPlanningRoutes } from './officialRoutes';
 import { listServices, readService } from './readServices';
 import { serviceNotices } from './serviceNotices';
+import { addSharedLinkPage } from './sharedLinkPage';
 
 export const minyan: Feature = {
+  pages: addSharedLinkPage,
   notices: serviceNotices,
   signedInRoutes(routes, context) {
     addPlanningRoutes(routes, context);

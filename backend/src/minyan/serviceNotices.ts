@@ -7,10 +7,13 @@ import {
   startInWords,
   type LocalStart,
 } from '@asara/contract/rules/serviceText';
+import { eq } from 'drizzle-orm';
+import { communities } from '../communities/tables';
 import { wallClockIn } from '../communities/zones';
-import type { Db } from '../db/database';
+import { onlyRow, type Db } from '../db/database';
 import type { NoticeContent, NoticeKind } from '../notices/noticeKind';
 import { queueNotice } from '../notices/queueNotice';
+import { isRestTime } from '../zmanim/restTime';
 import { comingTo, officialsOf } from './congregation';
 import { findService, type SharedService } from './serviceView';
 import { minyanText } from './text';
@@ -114,6 +117,10 @@ export async function tellCancelled(tx: Db, { id, communityId }: SharedService, 
 }
 
 export async function tellBelowTen(tx: Db, { id, communityId }: SharedService, now: Date) {
+  const community = onlyRow(
+    await tx.select().from(communities).where(eq(communities.id, communityId)),
+  );
+  if (isRestTime(community, now)) return;
   const to = officialsOf(tx, communityId);
   await queueNotice(tx, belowTenNotice, { communityId, to, payload: { serviceId: id }, now });
 }

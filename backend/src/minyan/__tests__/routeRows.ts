@@ -1,4 +1,4 @@
-import { OFFICIALS, ROSTER } from '@/test/support/routeTable';
+import { ANYONE, OFFICIALS, ROSTER } from '@/test/support/routeTable';
 
 const onService =
   (suffix, body?) =>
@@ -20,6 +20,10 @@ export const routeRows = {
   'GET /communities/:id/congregation': { for: OFFICIALS, request: onCommunity('/congregation') },
   'GET /communities/:id/callouts': { for: OFFICIALS, request: onCommunity('/callouts') },
   'GET /services/:id': { for: ROSTER, request: onService('') },
+  'GET /open/service/:id': {
+    for: ANYONE,
+    request: () => ({ path: `/open/service/${crypto.randomUUID()}` }),
+  },
   'POST /services': {
     for: OFFICIALS,
     request: ({ community }) => ({
