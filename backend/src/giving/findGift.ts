@@ -1,0 +1,29 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { communities } from '../communities/tables';
+import { prepared, type Db } from '../db/database';
+import { notFound } from '../refusal';
+import { donations, type DonationRow } from './tables';
+
+/** A donation, with the zone in which its dates are told. */
+export type Gift = DonationRow & { timezone: string };
+
+export const selectGifts = (db: Db) =>
+  db
+    .select({ ...getTableColumns(donations), timezone: communities.timezone })
+    .from(donations)
+    .innerJoin(communities, eq(communities.id, donations.communityId));
+
+const giftById = prepared((db) =>
+  selectGifts(db)
+    .where(eq(donations.id, sql.placeholder('id')))
+    .prepare('gift_by_id'),
+);
+
+export const findGift = async (db: Db, id: string): Promise<Gift | undefined> =>
+  (await giftById(db).execute({ id }))[0];
+
+export async function requireGift(db: Db, id: string): Promise<Gift> {
+  const gift = await findGift(db, id);
+  if (!gift) throw notFound('gift');
+  return gift;
+}
