@@ -38,7 +38,14 @@ export function createRuntime(device: Device) {
     coin: createCoinSender(tools, boxMirror),
     boxSettings: createBoxSettingsSender(tools, boxMirror),
   });
-  const account = createAccount({ settings, credentials, database, queries, outbox });
+  const account = createAccount({
+    settings,
+    credentials,
+    database,
+    queries,
+    outbox,
+    files: device.files,
+  });
 
   async function load() {
     settings.subscribe(() => applyLanguage(settings.get().language));

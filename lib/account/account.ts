@@ -1,6 +1,7 @@
 import type { SignedIn, User } from '@asara/contract/schemas/accounts';
 import type { QueryClient } from '@tanstack/react-query';
 import type { LocalDatabase } from '../database/localDatabase';
+import type { Files } from '../device/files';
 import type { Outbox } from '../outbox/outbox';
 import type { SettingsStore } from '../settings';
 import type { Credentials } from './credentials';
@@ -13,15 +14,24 @@ interface AccountParts {
   database: LocalDatabase;
   queries: QueryClient;
   outbox: Outbox;
+  files: Files;
 }
 
 export const idsOf = (user: User) => [user.id, ...user.formerIds];
 
 /** Decides whose data this phone shows. Unsent taps stay under their owner, for when they return. */
-export function createAccount({ settings, credentials, database, queries, outbox }: AccountParts) {
+export function createAccount({
+  settings,
+  credentials,
+  database,
+  queries,
+  outbox,
+  files,
+}: AccountParts) {
   async function clearLeftovers() {
     await Promise.all([outbox.openFor([]), credentials.replace(null)]);
     queries.clear();
+    files.clear();
     await database.emptyMirrors();
   }
 
@@ -39,6 +49,11 @@ export function createAccount({ settings, credentials, database, queries, outbox
       await credentials.replace(tokens);
       await outbox.openFor(idsOf(user));
       await settings.change({ user, signInExpired: false, awaitedCode: null });
+    },
+
+    async forgetDeletedUser() {
+      await outbox.dropWaiting();
+      await signOut();
     },
 
     async deleteLocalData() {

@@ -36,6 +36,14 @@ export function createOutbox(
   let ownerIds: string[] = [];
   let nextFlush: Promise<unknown> | undefined;
 
+  async function remove(batch: Entry[]) {
+    const positions = batch.map((entry) => entry.position);
+    await database.run((sql) =>
+      sql.runAsync(`delete from outbox where position in (${positions.join()})`),
+    );
+    waiting.set(waiting.get().filter((entry) => !positions.includes(entry.position)));
+  }
+
   async function drain<K extends Kind>(kind: K) {
     const sender = senders[kind];
     for (;;) {
@@ -46,11 +54,7 @@ export function createOutbox(
         if (!isRefusal(error)) throw error;
         sender.onRefused(payloads, error);
       });
-      const positions = batch.map((entry) => entry.position);
-      await database.run((sql) =>
-        sql.runAsync(`delete from outbox where position in (${positions.join()})`),
-      );
-      waiting.set(waiting.get().filter((entry) => !positions.includes(entry.position)));
+      await remove(batch);
     }
   }
 
@@ -95,6 +99,9 @@ export function createOutbox(
         waiting.set(rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) })));
     },
 
+    dropWaiting: () => remove(waiting.get()),
+
+    /** Other users' unsent writes too. */
     eraseAll: () =>
       database.run((sql) => sql.execAsync('delete from outbox; pragma wal_checkpoint(truncate)')),
   };

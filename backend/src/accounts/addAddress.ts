@@ -1,5 +1,6 @@
 import type { AddressProof, User } from '@asara/contract/schemas/accounts';
 import type { Context } from '../context';
+import { announceRefetch } from '../live/announce';
 import { countUserOnce } from '../minyan/rosterChanges';
 import { Refusal } from '../refusal';
 import type { Caller } from './caller';
@@ -30,6 +31,7 @@ export function addAddress(
       await joinAccounts(tx, { from: ownerId, into: userId });
     }
     await countUserOnce(tx, userId, now);
+    await announceRefetch(tx, { userIds: ownerId ? [userId, ownerId] : [userId] });
     return readUser(tx, userId);
   });
 }

@@ -4,6 +4,7 @@ import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { people } from '../communities/tables';
 import type { Context, Store } from '../context';
 import { prepared, type Db } from '../db/database';
+import { announceRefetch } from '../live/announce';
 import { Refusal } from '../refusal';
 import { keyedHash, plainHash, randomSecret } from '../secrets';
 import { oldestRowFirst, rowsOfAddress, seatColumns, toSeats, type Caller } from './caller';
@@ -52,7 +53,8 @@ export async function refreshSession(
 }
 
 export async function closeSession({ db }: Store, refreshToken: string) {
-  await db.delete(sessions).where(heldBy(refreshToken));
+  const [closed] = await db.delete(sessions).where(heldBy(refreshToken)).returning();
+  if (closed) await announceRefetch(db, { userIds: [closed.userId] });
 }
 
 const seatsByToken = prepared((db) =>
