@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Mark } from '@/components/brand/Mark';
+import { PrivacySettings } from '@/components/privacy/PrivacySettings';
 import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -55,6 +56,7 @@ export const WelcomeScreen = () => {
           />
         </Card>
       )}
+      {userWithoutCommunity && <PrivacySettings />}
     </Screen>
   );
 };

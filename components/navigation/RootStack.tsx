@@ -14,6 +14,7 @@ export const RootStack = () => {
       <Stack.Protected guard={standing !== 'signedOut'}>
         <Stack.Screen name="add-community" />
         <Stack.Screen name="verify" />
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>
   );

@@ -41,6 +41,14 @@ export async function tour({ server, phone, see, t }) {
   await page.getByRole('textbox').waitFor();
   await see(page, 'add-community');
 
+  await page.goto('/privacy');
+  await text(page, t('privacy.lead')).waitFor();
+  await see(page, 'privacy');
+
+  await page.goto('/delete-account');
+  await text(page, 'Beth Shalom').waitFor();
+  await see(page, 'delete');
+
   await page.goto('/sign-in?email=donor@example.org&code=from-someone-else');
   await text(page, t('account.link.failed')).waitFor();
   await see(page, 'link-refused');
