@@ -4,13 +4,18 @@ import { communities } from './communities';
 import { giving } from './giving';
 import type { Feature } from './http/feature';
 import { status } from './http/status';
+import { createLive } from './live';
 import { manage } from './manage';
 import { minyan } from './minyan';
-import { notices } from './notices';
+import { createNotices } from './notices';
+import type { FindKind } from './notices/noticeKind';
 import { privacy } from './privacy';
 import { receipts } from './receipts';
 import { schedule } from './schedule';
 import { zmanim } from './zmanim';
+
+const findKind: FindKind = (name) =>
+  features.flatMap((feature) => feature.notices ?? []).find((kind) => kind.name === name);
 
 export const features: Feature[] = [
   status,
@@ -19,7 +24,8 @@ export const features: Feature[] = [
   communities,
   minyan,
   schedule,
-  notices,
+  createNotices(findKind),
+  createLive(findKind),
   box,
   giving,
   receipts,

@@ -7,6 +7,8 @@ export interface Job<Payload = never> {
   name: string;
   /** A crontab time in UTC, for work that recurs. One server runs each tick. */
   cron?: string;
+  /** Milliseconds, for work that cannot wait a minute. It also runs when a server starts. */
+  every?: number;
   run(context: Context, payload: Payload): Promise<unknown>;
 }
 

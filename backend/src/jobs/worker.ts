@@ -2,7 +2,7 @@ import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker
 import type { Context } from '../context';
 import { describeFault } from '../faults';
 import { features } from '../features';
-import type { Job } from './job';
+import { enqueue, type Job } from './job';
 
 const jobs = features.flatMap((feature) => feature.jobs ?? []);
 
@@ -28,10 +28,29 @@ export function workerOptions(context: Context): RunnerOptions {
   };
 }
 
-export function startWorker(context: Context) {
+function keepQueueing({ db, log }: Context, job: Job) {
+  const queue = () =>
+    enqueue(db, job, {} as never, job.name).catch((error: unknown) =>
+      log.warn({ job: job.name, fault: describeFault(error) }, 'job not queued'),
+    );
+  void queue();
+  return setInterval(queue, job.every);
+}
+
+export async function startWorker(context: Context) {
   const recurring = jobs.flatMap(({ name, cron }) =>
     // The next tick is the retry.
     cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
   );
-  return run({ ...workerOptions(context), parsedCronItems: parseCronItems(recurring) });
+  const runner = await run({
+    ...workerOptions(context),
+    parsedCronItems: parseCronItems(recurring),
+  });
+  const timers = jobs.filter((job) => job.every).map((job) => keepQueueing(context, job));
+  return {
+    stop() {
+      timers.forEach(clearInterval);
+      return runner.stop();
+    },
+  };
 }

@@ -1,4 +1,6 @@
+import type { Ability } from '@asara/contract/rules/roles';
 import type { Service } from '@asara/contract/schemas/minyan';
+import type { CountsEvent } from '@asara/contract/schemas/notices';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { addresses } from '../accounts/tables';
 import { people } from '../communities/tables';
@@ -16,6 +18,13 @@ export interface CountedAnswer {
   mine: Partial<Service>;
 }
 
+/** What servers tell each other through PostgreSQL. */
+export type Signal =
+  | (CountsEvent & { answer: CountedAnswer | null })
+  | { type: 'services'; communityId: string; to: Ability }
+  | { type: 'notice'; communityId: string; noticeId: string }
+  | { type: 'refetch'; communityId?: string; personIds?: string[]; userIds?: string[] };
+
 /**
  * For the `returning` of the update that raises a service's revision by one. `shared` is every
  * field that the update can change, and `answer` gives a `CountedAnswer` as JSON text, or null.
@@ -32,13 +41,16 @@ export const countsAnnouncement = (
   )::text)`;
 };
 
-async function signal(tx: Db, payload: object) {
+async function signal(tx: Db, payload: Signal) {
   await tx.execute(sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(payload)})`);
 }
 
 /** At commit, the community's open apps read its services again. Repeats count once. */
-export const announceServices = (tx: Db, communityId: string) =>
-  signal(tx, { type: 'services', communityId });
+export const announceServices = (tx: Db, communityId: string, to: Ability = 'takePart') =>
+  signal(tx, { type: 'services', communityId, to });
+
+export const announceNotice = (tx: Db, communityId: string, noticeId: string) =>
+  signal(tx, { type: 'notice', communityId, noticeId });
 
 type Audience = { communityId: string } | { personIds: string[] } | { userIds: string[] };
 

@@ -7,8 +7,16 @@ export interface Mail {
   attachments?: { filename: string; content: Buffer; contentType: string }[];
 }
 
+/** The mail server works, and turned this one mail down: for good, or for now. */
+export class MailRefusal extends Error {
+  constructor(readonly isFinal: boolean) {
+    super('The mail was refused');
+  }
+}
+
 export interface Mailer {
   /** For mail that someone is waiting for. It never queues behind bulk mail. */
   sendNow(mail: Mail): Promise<void>;
+  /** Any rejection other than a `MailRefusal` means that no mail can leave at present. */
   sendBulk(mail: Mail): Promise<void>;
 }

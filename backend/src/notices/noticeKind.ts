@@ -43,3 +43,5 @@ export interface NoticeKind<Payload = never> {
     community: CommunityRow,
   ): Promise<NoticeWriter | null>;
 }
+
+export type FindKind = (name: string) => NoticeKind | undefined;

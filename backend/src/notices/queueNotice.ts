@@ -7,8 +7,9 @@ import { deliveries, notices, type DeliveryState } from './tables';
 
 export const DELIVERY_JOB = 'deliver_notice';
 
-/** Documents can wait. Any other notice goes before all other jobs. */
-export const priorityOf = (kind: NoticeKind) => (kind.alwaysMailed ? 1 : -1);
+/** Queues a notice's job. Documents can wait, and any other notice goes before all other jobs. */
+export const deliveryQueueing = (noticeId: string, kind?: NoticeKind) =>
+  jobQueueing(DELIVERY_JOB, { noticeId }, { key: noticeId, priority: kind?.alwaysMailed ? 1 : -1 });
 
 interface NewNotice<Payload> {
   communityId: string;
@@ -39,7 +40,7 @@ export async function queueNotice<Payload extends object>(
       })
       .returning({
         recipientsCount: sql<number>`cardinality(${notices.personIds})`,
-        job: jobQueueing(DELIVERY_JOB, { noticeId }, { priority: priorityOf(kind) }),
+        job: deliveryQueueing(noticeId, kind),
       }),
   );
   return { noticeId, recipientsCount };

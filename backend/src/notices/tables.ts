@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
 import { moment, primaryId } from '../db/columns';
@@ -40,7 +40,8 @@ export const deliveries = pgTable(
       .notNull()
       .references(() => people.id),
     state: text().$type<DeliveryState>().notNull().default('waiting'),
-    attempts: integer().notNull().default(0),
+    /** When a waiting one is next tried. */
+    dueAt: moment().notNull(),
   },
   (table) => [primaryKey({ name: 'deliveries_pkey', columns: [table.noticeId, table.personId] })],
 );

@@ -1,0 +1,67 @@
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { rowsOfAddress } from '../accounts/caller';
+import { addresses } from '../accounts/tables';
+import { people } from '../communities/tables';
+import { onlyRow, prepared, type Db } from '../db/database';
+import { selectAddressees } from './addressees';
+import { deliveries, notices, type DeliveryState } from './tables';
+
+const BATCH_SIZE = 200;
+
+const waitingOf = (noticeId: string) =>
+  and(eq(deliveries.noticeId, noticeId), eq(deliveries.state, 'waiting'));
+
+/** Writes a delivery for each of a notice's people. A user with two rows among them gets one. */
+export async function spread(db: Db, noticeId: string, now: Date) {
+  const someone = sql`coalesce(${addresses.userId}, ${people.id})`;
+  await db.execute(sql`
+    with notice as (
+      update ${notices} set spread_at = ${now} where id = ${noticeId} and spread_at is null
+      returning person_ids
+    )
+    insert into ${deliveries} (notice_id, person_id, due_at)
+    select distinct on (${someone}) ${noticeId}::uuid, ${people.id}, ${now}::timestamptz
+    from ${people} left join ${addresses} on ${rowsOfAddress}
+    where ${people.id} in (select unnest(person_ids) from notice)
+    order by ${someone}, ${people.createdAt}`);
+}
+
+export const nextBatch = (db: Db, noticeId: string, now: Date) =>
+  selectAddressees(db).where(
+    sql`${people.id} = any(array(${db
+      .select({ id: deliveries.personId })
+      .from(deliveries)
+      .where(and(waitingOf(noticeId), lte(deliveries.dueAt, now)))
+      .orderBy(deliveries.dueAt)
+      .limit(BATCH_SIZE)}))`,
+  );
+
+export const recordDelivery = prepared((db) =>
+  db
+    .update(deliveries)
+    .set({ state: sql`${sql.placeholder('state')}`, dueAt: sql`${sql.placeholder('dueAt')}` })
+    .where(
+      and(
+        eq(deliveries.noticeId, sql.placeholder('noticeId')),
+        eq(deliveries.personId, sql.placeholder('personId')),
+      ),
+    )
+    .prepare('record_delivery'),
+);
+
+export async function settleTheRest(db: Db, noticeId: string, state: DeliveryState) {
+  await db.update(deliveries).set({ state }).where(waitingOf(noticeId));
+}
+
+/** Gives when the notice next has something to send, or null when it has nothing left. */
+export async function reschedule(db: Db, noticeId: string): Promise<Date | null> {
+  return onlyRow(
+    await db
+      .update(notices)
+      .set({
+        dueAt: sql`(select min(${deliveries.dueAt}) from ${deliveries} where ${waitingOf(noticeId)})`,
+      })
+      .where(eq(notices.id, noticeId))
+      .returning({ dueAt: notices.dueAt }),
+  ).dueAt;
+}
