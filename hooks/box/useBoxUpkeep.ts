@@ -3,5 +3,5 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { boxSyncQuery } from '@/lib/box/box';
 
 export function useBoxUpkeep() {
-  useQuery({ ...boxSyncQuery(useRuntime().box), notifyOnChangeProps: [] });
+  useQuery(boxSyncQuery(useRuntime().box));
 }

@@ -64,4 +64,9 @@ export function createBox(mirror: BoxMirror, outbox: Outbox) {
 
 /** Holds no data. It makes the box follow each refresh, and any invalidation of `['box']`. */
 export const boxSyncQuery = (box: Box) =>
-  queryOptions({ ...MEMORY_ONLY, queryKey: ['box'], queryFn: () => box.sync().then(() => null) });
+  queryOptions({
+    ...MEMORY_ONLY,
+    queryKey: ['box'],
+    notifyOnChangeProps: [],
+    queryFn: () => box.sync().then(() => null),
+  });

@@ -4,7 +4,7 @@ import { boxDays, type BoxDay } from '@asara/contract/rules/streak';
 import type { BoxEntry } from '@asara/contract/schemas/box';
 import type { StoredBox } from './storedBox';
 
-export interface Ledger extends Omit<StoredBox, 'cursor'> {
+export interface Ledger extends StoredBox {
   /** False on a new phone, until it has read the box from the server. */
   isKnown: boolean;
   /** What a new gift can take: the total, less what pending gifts hold. */
@@ -15,7 +15,7 @@ export interface Ledger extends Omit<StoredBox, 'cursor'> {
 
 /** The box as the user sees it: the server's last word, with the unsent writes applied. */
 export function ledgerOf(
-  { cursor, ...stored }: StoredBox,
+  stored: StoredBox,
   unsentCoins: BoxEntry[],
   unsentSettings: Partial<BoxSettings>[],
 ): Ledger {
@@ -36,7 +36,7 @@ export function ledgerOf(
     settings,
     coinDates,
     totalCents,
-    isKnown: cursor !== undefined,
+    isKnown: stored.cursor !== undefined,
     freeCents: Math.max(0, totalCents - stored.reservedCents),
     on: boxDays(coinDates, (date) => restDays !== 'off' && isRestDay(date, restDays === 'israel')),
   };

@@ -1,0 +1,52 @@
+import type { BoxEntry, BoxGift } from '@asara/contract/schemas/box';
+import type { LocalDatabase } from '../database/localDatabase';
+
+type Coin = Omit<BoxEntry, 'id'> & { isUnsent?: boolean };
+
+export interface BoxMonth {
+  firstDay: string;
+  coins: Coin[];
+  coinCents: number;
+  gifts: BoxGift[];
+}
+
+/** Coins and gifts by month, the latest first, from this phone alone. */
+export async function readHistory(database: LocalDatabase, unsent: BoxEntry[]) {
+  const [stored, gifts] = await database.run(
+    async (sql) =>
+      [
+        await sql.getAllAsync<Coin>('select date, amountCents from box_coins'),
+        await sql.getAllAsync<BoxGift>('select * from box_gifts order by date desc, rowid'),
+      ] as const,
+  );
+  const extra = unsent
+    .filter((coin) => !stored.some(({ date }) => date === coin.date))
+    .map((coin) => ({ ...coin, isUnsent: true }));
+
+  const months = new Map<string, BoxMonth>();
+  function monthOf(date: string) {
+    const firstDay = `${date.slice(0, 7)}-01`;
+    const month = months.get(firstDay) ?? { firstDay, coins: [], coinCents: 0, gifts: [] };
+    months.set(firstDay, month);
+    return month;
+  }
+
+  let setAsideCents = 0;
+  for (const coin of [...stored, ...extra]) {
+    const month = monthOf(coin.date);
+    month.coins.push(coin);
+    month.coinCents += coin.amountCents;
+    setAsideCents += coin.amountCents;
+  }
+  let givenCents = 0;
+  for (const gift of gifts) {
+    monthOf(gift.date).gifts.push(gift);
+    if (gift.status === 'paid') givenCents += gift.boxCents;
+  }
+
+  return {
+    setAsideCents,
+    givenCents,
+    months: [...months.values()].sort((a, b) => (a.firstDay < b.firstDay ? 1 : -1)),
+  };
+}
