@@ -1,4 +1,5 @@
 import type { Language } from '@asara/contract/rules/language';
+import type { Theme } from '@asara/contract/schemas/communities';
 import type { FastifyReply } from 'fastify';
 import type { ReactElement, ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
@@ -6,12 +7,14 @@ import { renderToStaticMarkup } from 'react-dom/server';
 interface DocumentProps {
   language: Language;
   title: string;
+  /** Without it, the page follows the browser. */
+  theme?: Theme | null;
   head?: ReactNode;
   children: ReactNode;
 }
 
-export const Document = ({ language, title, head, children }: DocumentProps) => (
-  <html lang={language}>
+export const Document = ({ language, title, theme, head, children }: DocumentProps) => (
+  <html lang={language} data-theme={theme}>
     <head>
       <meta charSet="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />

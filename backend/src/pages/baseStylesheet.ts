@@ -5,12 +5,15 @@ const variables = (palette: Palette) =>
     .map(([name, colour]) => `--${name}: ${colour};`)
     .join(' ');
 
+const night = `color-scheme: dark; ${variables(palettes.dark)} --edge: var(--line); --sky: #2C2F6B;`;
+
 /** Tokens, type and buttons for every page that the server renders. */
 export const baseStylesheet = `
 @font-face { font-family: Sora; font-weight: 300; font-display: swap; src: url(/assets/sora-light.ttf); }
 @font-face { font-family: Sora; font-weight: 500; font-display: swap; src: url(/assets/sora-medium.ttf); }
-:root { color-scheme: light dark; ${variables(palettes.light)} }
-@media screen and (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
+:root { color-scheme: light; ${variables(palettes.light)} --edge: transparent; --sky: #B7CFE6; }
+@media screen and (prefers-color-scheme: dark) { :root:not([data-theme='light']) { ${night} } }
+@media screen { :root[data-theme='dark'] { ${night} } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--text); overflow-wrap: break-word;
   font: 1.0625rem/1.45 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif; }

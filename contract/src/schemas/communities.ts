@@ -52,3 +52,15 @@ export const membership = z.object({
   countsTowardMinyan: z.boolean(),
 });
 export type Membership = z.infer<typeof membership>;
+
+const theme = z.enum(['light', 'dark']);
+export type Theme = z.infer<typeof theme>;
+
+export const managementLook = z.object({ language: z.enum(LANGUAGES), theme }).partial();
+export type ManagementLook = z.infer<typeof managementLook>;
+
+export const managementEntry = z.object({
+  url: z.string(),
+  hasTicket: z.boolean().describe('False when the management area is on another server'),
+});
+export type ManagementEntry = z.infer<typeof managementEntry>;

@@ -1,0 +1,47 @@
+import { issueCode } from '@asara/backend/accounts/codes';
+import { browserHeaders, pageRow } from '@/test/support/management';
+import { ADMINS, ANYONE, OFFICIALS, SIGNED_IN } from '@/test/support/routeTable';
+
+const accessRows = {
+  'GET /assets/manage.css': { for: ANYONE },
+  'GET /assets/manage.js': { for: ANYONE },
+  'POST /communities/:id/management-ticket': {
+    for: OFFICIALS,
+    request: ({ community }) => ({ path: `/communities/${community.id}/management-ticket` }),
+  },
+  'GET /manage': { for: ANYONE },
+  'POST /manage/code': {
+    for: ANYONE,
+    request: async ({ server, community }) => ({
+      form: { email: (await server.addPerson(community)).email },
+    }),
+  },
+  'GET /manage/link': {
+    for: ANYONE,
+    request: () => ({ path: '/manage/link?email=noam@example.org&code=secret' }),
+  },
+  'POST /manage/sign-in': {
+    for: ANYONE,
+    async request({ server, community }) {
+      const { email } = await server.addPerson(community);
+      return { form: { email, digits: (await issueCode(server.context, email, 'en')).digits } };
+    },
+  },
+  'GET /manage/enter': {
+    for: OFFICIALS,
+    async request({ community, caller }) {
+      const { body } = await caller.post(`/communities/${community.id}/management-ticket`);
+      return { path: body.url ?? '/manage/enter?ticket=none' };
+    },
+  },
+  'POST /manage/language': {
+    for: SIGNED_IN,
+    request: async (scene) => ({ form: { language: 'fr' }, headers: await browserHeaders(scene) }),
+  },
+  'POST /manage/sign-out': { for: ANYONE },
+};
+
+export const routeRows = {
+  ...accessRows,
+  ...pageRow('GET /log', ADMINS),
+};

@@ -1,0 +1,57 @@
+import type { Language } from '@asara/contract/rules/language';
+import { SECOND } from '@asara/contract/rules/time';
+import type { Theme } from '@asara/contract/schemas/communities';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { seatsOfUser, type Caller } from '../../accounts/caller';
+import { authenticate } from '../../accounts/sessions';
+import type { Context } from '../../context';
+import { languageAskedBy } from '../../http/language';
+import { Refusal } from '../../refusal';
+import { findPass, PASS_LIFETIME } from './passes';
+import { fileTypeOf } from '@asara/contract/rules/files';
+
+const PASS_COOKIE = 'asara_pass';
+
+/** Who is at the browser, and how they want the pages. */
+export interface Visitor {
+  caller: Caller;
+  language: Language;
+  theme: Theme | null;
+  isInApp: boolean;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set under /manage, for someone who is signed in. */
+    visitor?: Visitor;
+  }
+}
+
+export const passOf = (request: FastifyRequest) => request.cookies[PASS_COOKIE] ?? '';
+
+export const givePass = (reply: FastifyReply, secret: string) =>
+  reply.setCookie(PASS_COOKIE, secret, { maxAge: PASS_LIFETIME / SECOND });
+
+export const takePass = (reply: FastifyReply) => reply.clearCookie(PASS_COOKIE);
+
+export const languageOf = (request: FastifyRequest) =>
+  request.visitor?.language ?? languageAskedBy(request) ?? 'en';
+
+export async function identify(context: Context, request: FastifyRequest): Promise<Visitor | undefined> {
+  const { authorization } = request.headers;
+  // A web view can neither save nor print, so the app fetches files itself, with its own token.
+  if (authorization && request.method === 'GET' && fileTypeOf(request.url)) {
+    const caller = await authenticate(context, authorization);
+    return { caller, language: languageOf(request), theme: null, isInApp: true };
+  }
+  const pass = passOf(request) && (await findPass(context, passOf(request)));
+  if (!pass) return undefined;
+  const { userId, sessionId, language, theme, kind } = pass;
+  const caller = { userId, sessionId, seats: await seatsOfUser(context.db, userId) };
+  return { caller, language, theme, isInApp: kind === 'app' };
+}
+
+export function requireVisitor({ visitor }: FastifyRequest): Visitor {
+  if (!visitor) throw new Refusal(401, 'unauthorized', 'Sign in first.');
+  return visitor;
+}

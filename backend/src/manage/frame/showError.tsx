@@ -1,0 +1,43 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { toRefusal } from '../../http/errors';
+import type { Refusal } from '../../refusal';
+import { EmailPage } from '../access/SignInPages';
+import { languageOf } from '../access/visitor';
+import { AccountLinks } from '../ui/AccountLinks';
+import { LinkButton } from '../ui/buttons';
+import { Empty } from '../ui/Empty';
+import { Entrance } from '../ui/Entrance';
+import { Page } from '../ui/Page';
+import { filledWith } from './form';
+import { showPage } from './showPage';
+import { frameText } from './text';
+
+export function showError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code } = toRefusal(error, request);
+  reply.code(status);
+  if (status === 401) {
+    const next = request.method === 'GET' ? request.url : '';
+    return showPage(reply, <EmailPage form={filledWith({ next })} />);
+  }
+
+  const text = frameText[languageOf(request)];
+  const known: Record<string, { title: string; message: string }> = text.errors;
+  const { title, message } =
+    known[code === 'not_a_member' ? 'forbidden' : code] ??
+    text.errors[status < 500 ? 'invalid_request' : 'server_error'];
+  const { visit, visitor } = request;
+  const wayBack = <LinkButton href={visit?.href('') ?? '/manage'} label={text.backToStart} />;
+  return showPage(
+    reply,
+    visit ? (
+      <Page title={title}>
+        <Empty icon="alert" message={message} action={wayBack} />
+      </Page>
+    ) : (
+      <Entrance title={title} lead={message}>
+        {wayBack}
+        {visitor && <AccountLinks />}
+      </Entrance>
+    ),
+  );
+}

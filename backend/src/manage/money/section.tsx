@@ -1,0 +1,3 @@
+import type { Section } from '../frame/section';
+
+export const moneySection: Section = {}; // SLOT

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { createContext, type ReactNode } from 'react';
+import { filledWith, type FormState } from '../frame/form';
+import { useText } from '../frame/look';
+import { frameText } from '../frame/text';
+import { Note } from './Note';
+
+const BLANK = filledWith({});
+export const FormContext = createContext(BLANK);
+
+interface FormProps {
+  action: string;
+  state?: FormState;
+  method?: 'get' | 'post';
+  /** Sends `formId`, a uuid that is the same if the form is sent twice. */
+  hasId?: boolean;
+  hasFile?: boolean;
+  /** Sends itself as soon as a field changes. */
+  isLive?: boolean;
+  children: ReactNode;
+}
+
+/** Its fields take their values and errors from `state`, by name. */
+export const Form = ({ action, state = BLANK, method = 'post', hasId, hasFile, isLive, children }: FormProps) => {
+  const text = useText(frameText);
+  const isLong = Object.keys(state.values).length > 4;
+  const problem = state.problem ?? (isLong && Object.keys(state.errors).length > 0 && text.notSaved);
+  return (
+    <form className="form" noValidate action={action} method={method} encType={hasFile ? 'multipart/form-data' : undefined} data-live={isLive || undefined}>
+      {problem && <Note tone="problem">{problem}</Note>}
+      {hasId && <input type="hidden" name="formId" value={String(state.values.formId ?? randomUUID())} />}
+      <FormContext value={state}>{children}</FormContext>
+    </form>
+  );
+};
