@@ -47,7 +47,9 @@ export async function manageAs(server, community, user, language = 'en') {
       redirect: 'manual',
       body: form && encodeForm(form),
       headers: {
-        cookie: Object.entries(cookies).map((pair) => pair.join('=')).join('; '),
+        cookie: Object.entries(cookies)
+          .map((pair) => pair.join('='))
+          .join('; '),
         ...(form && { origin: server.url }),
         ...headers,
       },

@@ -15,7 +15,12 @@ interface LogFilter {
 }
 
 /** Newest first. */
-export function readLog({ db }: Store, caller: Caller, communityId: string, { page, topic, personId }: LogFilter) {
+export function readLog(
+  { db }: Store,
+  caller: Caller,
+  communityId: string,
+  { page, topic, personId }: LogFilter,
+) {
   requireSeat(caller, communityId, 'administer');
   const entries = db
     .select({

@@ -22,17 +22,19 @@ export async function listMemberships(context: Context, caller: Caller): Promise
   return caller.seats.flatMap(({ communityId, roles, notify, countsTowardMinyan }) =>
     rows
       .filter((row) => row.id === communityId)
-      .map(({ id, name, city, latitude, longitude, timezone, inIsrael, managementUrl }) => ({
+      .map((row) => ({
         community: {
-          id,
-          name,
-          city,
-          latitude,
-          longitude,
-          timezone,
-          inIsrael,
-          utcOffsets: utcOffsetsOf(timezone, context.clock.now()),
-          managementUrl: managementUrl ?? `${context.publicUrl}/manage/${id}`,
+          id: row.id,
+          name: row.name,
+          city: row.city,
+          latitude: row.latitude,
+          longitude: row.longitude,
+          timezone: row.timezone,
+          inIsrael: row.inIsrael,
+          tefillinDegrees: row.tefillinDegrees,
+          candleLightingMinutes: row.candleLightingMinutes,
+          utcOffsets: utcOffsetsOf(row.timezone, context.clock.now()),
+          managementUrl: row.managementUrl ?? `${context.publicUrl}/manage/${row.id}`,
         },
         roles,
         notify,

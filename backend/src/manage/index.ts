@@ -24,7 +24,12 @@ function addAssets(routes: Routes) {
   const styles = [...shared, ...sections.map(({ stylesheet }) => stylesheet)];
   const scripts = [frameScript, ...sections.flatMap(({ script }) => script ?? [])];
   addAsset(routes, STYLESHEET_PATH, 'text/css; charset=utf-8', styles.join(''));
-  addAsset(routes, SCRIPT_PATH, 'text/javascript; charset=utf-8', scripts.map((script) => `{${script}}`).join('\n'));
+  addAsset(
+    routes,
+    SCRIPT_PATH,
+    'text/javascript; charset=utf-8',
+    scripts.map((script) => `{${script}}`).join('\n'),
+  );
 }
 
 async function addArea(area: Routes, context: Context) {

@@ -38,6 +38,8 @@ export type NewCommunity = z.infer<typeof newCommunity>;
 const community = z.object({
   id,
   ...communityFields,
+  tefillinDegrees: z.number(),
+  candleLightingMinutes: z.int(),
   utcOffsets: z
     .array(z.object({ from: instant, minutes: z.int() }))
     .describe("The zone's offsets through this year and the next"),

@@ -33,7 +33,13 @@ export const CodePage = ({ form }: StepProps) => {
       <Form action="/manage/sign-in" state={form}>
         <Hidden name="next" />
         <Hidden name="email" />
-        <Field name="digits" label={text.code} inputMode="numeric" autoComplete="one-time-code" autoFocus />
+        <Field
+          name="digits"
+          label={text.code}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
         <Submit label={text.signIn} />
         <Submit label={text.resend} look="soft" formAction="/manage/code" />
       </Form>

@@ -18,7 +18,11 @@ import { accessText } from './text';
 import { givePass, languageOf, passOf, requireVisitor, takePass } from './visitor';
 
 /** Where to go afterwards: a page of this area, never another site. */
-const next = z.string().max(2000).regex(/^\/manage\/[!-~]*$/).catch('/manage');
+const next = z
+  .string()
+  .max(2000)
+  .regex(/^\/manage\/[!-~]*$/)
+  .catch('/manage');
 
 const digits = z
   .string()

@@ -12,7 +12,8 @@ export const accessText = defineText({
     resend: 'Send a new code',
     otherAddress: 'Use another address',
     choose: 'Choose a community',
-    noCommunity: 'You are not an administrator or official of any community. An administrator of yours can give you that role.',
+    noCommunity:
+      'You are not an administrator or official of any community. An administrator of yours can give you that role.',
     problems: {
       unknown_email: "This address isn't registered with any community yet",
       resend_too_soon: 'A code was sent less than a minute ago. Use that one, or wait a moment.',
@@ -38,11 +39,14 @@ export const accessText = defineText({
     resend: 'Envoyer un nouveau code',
     otherAddress: 'Utiliser une autre adresse',
     choose: 'Choisissez une communauté',
-    noCommunity: 'Vous n’êtes administrateur ou responsable d’aucune communauté. Un administrateur de la vôtre peut vous donner ce rôle.',
+    noCommunity:
+      'Vous n’êtes administrateur ou responsable d’aucune communauté. Un administrateur de la vôtre peut vous donner ce rôle.',
     problems: {
       unknown_email: 'Cette adresse n’est encore enregistrée dans aucune communauté',
-      resend_too_soon: 'Un code est parti il y a moins d’une minute. Utilisez-le, ou patientez un instant.',
-      too_many_requests: 'Trop d’adresses ont été essayées depuis ce réseau. Réessayez dans une heure.',
+      resend_too_soon:
+        'Un code est parti il y a moins d’une minute. Utilisez-le, ou patientez un instant.',
+      too_many_requests:
+        'Trop d’adresses ont été essayées depuis ce réseau. Réessayez dans une heure.',
       mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.',
       six_digits: 'Saisissez les six chiffres de l’e-mail.',
       wrong_code: 'Ce n’est pas le code envoyé.',

@@ -37,7 +37,10 @@ export const takePass = (reply: FastifyReply) => reply.clearCookie(PASS_COOKIE);
 export const languageOf = (request: FastifyRequest) =>
   request.visitor?.language ?? languageAskedBy(request) ?? 'en';
 
-export async function identify(context: Context, request: FastifyRequest): Promise<Visitor | undefined> {
+export async function identify(
+  context: Context,
+  request: FastifyRequest,
+): Promise<Visitor | undefined> {
   const { authorization } = request.headers;
   // A web view can neither save nor print, so the app fetches files itself, with its own token.
   if (authorization && request.method === 'GET' && fileTypeOf(request.url)) {

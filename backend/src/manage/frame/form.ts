@@ -65,10 +65,14 @@ export async function tryForm<Schema extends z.ZodType>(
     const refusal = isOutage(error) ? new Refusal(503, 'unavailable', 'No database.') : error;
     if (!(refusal instanceof Refusal)) throw error;
     if (!words[refusal.code] && [401, 403, 404].includes(refusal.status)) throw error;
-    const problem = words[refusal.code] ?? (refusal.details.field ? common.invalid : common.refused);
+    const problem =
+      words[refusal.code] ?? (refusal.details.field ? common.invalid : common.refused);
     const field = refusal.details.field ?? refusalsAt;
     reply.code(refusal.status);
-    return redraw(field ? { values, errors: { [field]: problem } } : { values, errors: {}, problem }, refusal);
+    return redraw(
+      field ? { values, errors: { [field]: problem } } : { values, errors: {}, problem },
+      refusal,
+    );
   }
 }
 

@@ -10,7 +10,11 @@ import type { Visit } from './visit';
 export type Outcome = ReactElement | FastifyReply | void;
 
 /** The path goes after /manage/:communityId. Anyone without the ability is refused. */
-type AddPage = (path: string, needs: Ability, handle: (visit: Visit) => Outcome | Promise<Outcome>) => void;
+type AddPage = (
+  path: string,
+  needs: Ability,
+  handle: (visit: Visit) => Outcome | Promise<Outcome>,
+) => void;
 
 export interface Pages {
   get: AddPage;
@@ -28,7 +32,12 @@ export interface SetupStep {
 export interface Section {
   routes?(pages: Pages): void;
   /** An entry is the current one on every page under its path. */
-  navigation?: { path: string; needs: Ability; icon: IconName; label(language: Language): string }[];
+  navigation?: {
+    path: string;
+    needs: Ability;
+    icon: IconName;
+    label(language: Language): string;
+  }[];
   stylesheet?: string;
   /** Runs on every page, once it is parsed. */
   script?: string;

@@ -12,7 +12,11 @@ import { filledWith } from './form';
 import { showPage } from './showPage';
 import { frameText } from './text';
 
-export function showError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
+export function showError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
   const { status, code } = toRefusal(error, request);
   reply.code(status);
   if (status === 401) {

@@ -25,13 +25,17 @@ export const frameText = defineText({
       number: 'Type a number.',
       amount: 'Type an amount such as 18 or 52.50.',
       refused: 'This could not be done. Reload the page to see how things stand.',
-      unavailable: 'Asara is briefly unavailable. What you typed is still here: try again in a moment.',
+      unavailable:
+        'Asara is briefly unavailable. What you typed is still here: try again in a moment.',
     },
     tooLong: (limit: number) => `Use at most ${limit} characters.`,
     atMost: (limit: number) => `This can be at most ${limit}.`,
     atLeast: (limit: number) => `This must be at least ${limit}.`,
     errors: {
-      not_found: { title: 'This page does not exist', message: 'The link may be old or incomplete.' },
+      not_found: {
+        title: 'This page does not exist',
+        message: 'The link may be old or incomplete.',
+      },
       forbidden: {
         title: 'This page is not open to you',
         message: 'Your role in this community does not allow it. An administrator can change that.',
@@ -44,10 +48,19 @@ export const frameText = defineText({
         title: 'This link no longer works',
         message: 'Close this screen, then open the management area again from the app.',
       },
-      invalid_request: { title: 'This could not be done', message: 'Nothing was changed. Go back, reload the page and try again.' },
-      too_large: { title: 'This is too large', message: 'Nothing was changed. Go back and send less at a time.' },
+      invalid_request: {
+        title: 'This could not be done',
+        message: 'Nothing was changed. Go back, reload the page and try again.',
+      },
+      too_large: {
+        title: 'This is too large',
+        message: 'Nothing was changed. Go back and send less at a time.',
+      },
       unavailable: { title: 'Asara is briefly unavailable', message: 'Try again in a moment.' },
-      server_error: { title: 'Something went wrong', message: 'The fault is on our side. Please try again.' },
+      server_error: {
+        title: 'Something went wrong',
+        message: 'The fault is on our side. Please try again.',
+      },
     },
   },
   fr: {
@@ -72,16 +85,21 @@ export const frameText = defineText({
       number: 'Saisissez un nombre.',
       amount: 'Saisissez un montant comme 18 ou 52,50.',
       refused: 'Cela n’a pas pu être fait. Rechargez la page pour voir où en sont les choses.',
-      unavailable: 'Asara est momentanément indisponible. Votre saisie est conservée : réessayez dans un instant.',
+      unavailable:
+        'Asara est momentanément indisponible. Votre saisie est conservée : réessayez dans un instant.',
     },
     tooLong: (limit) => `${limit} caractères au maximum.`,
     atMost: (limit) => `Le maximum est ${limit}.`,
     atLeast: (limit) => `Le minimum est ${limit}.`,
     errors: {
-      not_found: { title: 'Cette page n’existe pas', message: 'Le lien est peut-être ancien ou incomplet.' },
+      not_found: {
+        title: 'Cette page n’existe pas',
+        message: 'Le lien est peut-être ancien ou incomplet.',
+      },
       forbidden: {
         title: 'Cette page ne vous est pas ouverte',
-        message: 'Votre rôle dans cette communauté ne le permet pas. Un administrateur peut le changer.',
+        message:
+          'Votre rôle dans cette communauté ne le permet pas. Un administrateur peut le changer.',
       },
       other_site: {
         title: 'Cette demande vient d’un autre site',
@@ -91,10 +109,22 @@ export const frameText = defineText({
         title: 'Ce lien ne fonctionne plus',
         message: 'Fermez cet écran, puis rouvrez l’espace de gestion depuis l’application.',
       },
-      invalid_request: { title: 'Cela n’a pas pu être fait', message: 'Rien n’a été modifié. Revenez en arrière, rechargez la page et réessayez.' },
-      too_large: { title: 'L’envoi est trop volumineux', message: 'Rien n’a été modifié. Revenez en arrière et envoyez moins à la fois.' },
-      unavailable: { title: 'Asara est momentanément indisponible', message: 'Réessayez dans un instant.' },
-      server_error: { title: 'Une erreur est survenue', message: 'Elle vient de chez nous. Veuillez réessayer.' },
+      invalid_request: {
+        title: 'Cela n’a pas pu être fait',
+        message: 'Rien n’a été modifié. Revenez en arrière, rechargez la page et réessayez.',
+      },
+      too_large: {
+        title: 'L’envoi est trop volumineux',
+        message: 'Rien n’a été modifié. Revenez en arrière et envoyez moins à la fois.',
+      },
+      unavailable: {
+        title: 'Asara est momentanément indisponible',
+        message: 'Réessayez dans un instant.',
+      },
+      server_error: {
+        title: 'Une erreur est survenue',
+        message: 'Elle vient de chez nous. Veuillez réessayer.',
+      },
     },
   },
 });

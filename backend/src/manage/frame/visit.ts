@@ -54,7 +54,11 @@ function readOrMiss<Schema extends z.ZodType>(schema: Schema, value: unknown) {
   return result.data;
 }
 
-export async function openVisit(context: Context, sections: Section[], reply: FastifyReply): Promise<Visit> {
+export async function openVisit(
+  context: Context,
+  sections: Section[],
+  reply: FastifyReply,
+): Promise<Visit> {
   const { request } = reply;
   const idParam = (name: string) => readOrMiss(id, (request.params as Query)[name]);
   const communityId = idParam('communityId');
@@ -97,7 +101,10 @@ export async function openVisit(context: Context, sections: Section[], reply: Fa
       return reply
         .type(`${fileTypeOf(name)}${isPdf ? '' : '; charset=utf-8'}`)
         .header('cache-control', 'no-store')
-        .header('content-disposition', `${isPdf ? 'inline' : 'attachment'}; filename="${name.replace(/[^\w.-]+/g, '-')}"`)
+        .header(
+          'content-disposition',
+          `${isPdf ? 'inline' : 'attachment'}; filename="${name.replace(/[^\w.-]+/g, '-')}"`,
+        )
         .send(content);
     },
   };

@@ -34,7 +34,11 @@ const Entries = ({ entries }: { entries: LogEntry[] }) => {
           ),
         },
         { header: text.by, place: 'labelled', cell: ({ actorName }) => actorName ?? text.server },
-        { header: text.when, isFigure: true, cell: ({ at }) => `${format.dateOf(at)}, ${format.timeOf(at)}` },
+        {
+          header: text.when,
+          isFigure: true,
+          cell: ({ at }) => `${format.dateOf(at)}, ${format.timeOf(at)}`,
+        },
       ]}
     />
   );
@@ -55,7 +59,11 @@ async function logPage(visit: Visit) {
         }))}
       />
       <Card>
-        {rows.length > 0 ? <Entries entries={rows} /> : <Empty icon="clock" title={text.emptyTitle} message={text.empty} />}
+        {rows.length > 0 ? (
+          <Entries entries={rows} />
+        ) : (
+          <Empty icon="clock" title={text.emptyTitle} message={text.empty} />
+        )}
       </Card>
       <Pager {...paging} hrefOf={(page) => visit.href('/log', { ...query, page })} />
     </Page>
@@ -63,7 +71,14 @@ async function logPage(visit: Visit) {
 }
 
 export const logSection: Section = {
-  navigation: [{ path: '/log', needs: 'administer', icon: 'clock', label: (language) => logText[language].title }],
+  navigation: [
+    {
+      path: '/log',
+      needs: 'administer',
+      icon: 'clock',
+      label: (language) => logText[language].title,
+    },
+  ],
   stylesheet: '.sentence { overflow-wrap: anywhere; }',
   routes: (pages) => pages.get('/log', 'administer', logPage),
 

@@ -21,14 +21,32 @@ interface FormProps {
 }
 
 /** Its fields take their values and errors from `state`, by name. */
-export const Form = ({ action, state = BLANK, method = 'post', hasId, hasFile, isLive, children }: FormProps) => {
+export const Form = ({
+  action,
+  state = BLANK,
+  method = 'post',
+  hasId,
+  hasFile,
+  isLive,
+  children,
+}: FormProps) => {
   const text = useText(frameText);
   const isLong = Object.keys(state.values).length > 4;
-  const problem = state.problem ?? (isLong && Object.keys(state.errors).length > 0 && text.notSaved);
+  const problem =
+    state.problem ?? (isLong && Object.keys(state.errors).length > 0 && text.notSaved);
   return (
-    <form className="form" noValidate action={action} method={method} encType={hasFile ? 'multipart/form-data' : undefined} data-live={isLive || undefined}>
+    <form
+      className="form"
+      noValidate
+      action={action}
+      method={method}
+      encType={hasFile ? 'multipart/form-data' : undefined}
+      data-live={isLive || undefined}
+    >
       {problem && <Note tone="problem">{problem}</Note>}
-      {hasId && <input type="hidden" name="formId" value={String(state.values.formId ?? randomUUID())} />}
+      {hasId && (
+        <input type="hidden" name="formId" value={String(state.values.formId ?? randomUUID())} />
+      )}
       <FormContext value={state}>{children}</FormContext>
     </form>
   );

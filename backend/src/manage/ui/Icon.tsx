@@ -5,7 +5,8 @@ const OUTLINES = {
   alert: `${circle(12, 12, 9)}M12 7.5V13m0 3.4v.1`,
   back: 'm15 5-7 7 7 7',
   bank: 'M3 9.5 12 4l9 5.5ZM6 13v4m6-4v4m6-4v4M3.5 20h17',
-  calendar: 'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2ZM4 10h16M8 3v4m8-4v4',
+  calendar:
+    'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2ZM4 10h16M8 3v4m8-4v4',
   cash: `M3 6.5h18v11H3Z${circle(12, 12, 2.5)}`,
   chart: 'M4 20v-7h4v7Zm6 0V4h4v16Zm6 0V9h4v11Z',
   check: 'm5 12.5 4.5 4.5L19 7',

@@ -21,7 +21,11 @@ const Menu = () => {
   return (
     <nav className="menu" aria-label={useText(frameText).area}>
       {entries.map((entry) => (
-        <a key={entry.path} href={visit.href(entry.path)} aria-current={entry === current ? 'page' : undefined}>
+        <a
+          key={entry.path}
+          href={visit.href(entry.path)}
+          aria-current={entry === current ? 'page' : undefined}
+        >
           <Icon name={entry.icon} />
           {entry.label(visit.language)}
         </a>

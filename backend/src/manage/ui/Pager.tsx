@@ -13,7 +13,9 @@ export const Pager = ({ page, hasMore, hrefOf }: PagerProps) => {
   if (page === 1 && !hasMore) return null;
   return (
     <nav className="pager" aria-label={text.pages}>
-      <span>{page > 1 && <LinkButton look="soft" href={hrefOf(page - 1)} label={text.previous} />}</span>
+      <span>
+        {page > 1 && <LinkButton look="soft" href={hrefOf(page - 1)} label={text.previous} />}
+      </span>
       <span className="quiet">{text.page(page)}</span>
       <span>{hasMore && <LinkButton look="soft" href={hrefOf(page + 1)} label={text.next} />}</span>
     </nav>

@@ -20,7 +20,9 @@ interface TableProps<Row> {
 
 /** Goes inside a `Card`. */
 export const Table = <Row,>({ label, columns, rows }: TableProps<Row>) => {
-  const classes = columns.map(({ place, isFigure }) => [place, isFigure && 'numeric'].filter(Boolean).join(' ') || undefined);
+  const classes = columns.map(
+    ({ place, isFigure }) => [place, isFigure && 'numeric'].filter(Boolean).join(' ') || undefined,
+  );
   return (
     <table aria-label={label}>
       <thead>
@@ -36,7 +38,11 @@ export const Table = <Row,>({ label, columns, rows }: TableProps<Row>) => {
         {rows.map((row, index) => (
           <tr key={index}>
             {columns.map(({ header, cell, place }, at) => (
-              <td key={at} className={classes[at]} data-label={place === 'labelled' ? header : undefined}>
+              <td
+                key={at}
+                className={classes[at]}
+                data-label={place === 'labelled' ? header : undefined}
+              >
                 {cell(row)}
               </td>
             ))}

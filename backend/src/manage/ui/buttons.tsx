@@ -7,14 +7,24 @@ interface Face {
   look?: 'filled' | 'soft' | 'plain' | 'danger';
 }
 
-export const LinkButton = ({ label, icon, look = 'filled', ...link }: Face & ComponentProps<'a'>) => (
+export const LinkButton = ({
+  label,
+  icon,
+  look = 'filled',
+  ...link
+}: Face & ComponentProps<'a'>) => (
   <a className={`button ${look}`} {...link}>
     {icon && <Icon name={icon} />}
     {label}
   </a>
 );
 
-export const Submit = ({ label, icon, look = 'filled', ...button }: Face & ComponentProps<'button'>) => (
+export const Submit = ({
+  label,
+  icon,
+  look = 'filled',
+  ...button
+}: Face & ComponentProps<'button'>) => (
   <button className={`button ${look}`} {...button}>
     {icon && <Icon name={icon} />}
     {label}

@@ -49,9 +49,17 @@ function useField({ name, label, hint, isOptional }: Labelled) {
   };
 }
 
-export const Field = ({ name, label, hint, isOptional, ...input }: Labelled & ComponentProps<'input'>) => {
+export const Field = ({
+  name,
+  label,
+  hint,
+  isOptional,
+  ...input
+}: Labelled & ComponentProps<'input'>) => {
   const { chosen, ties, labelled } = useField({ name, label, hint, isOptional });
-  return labelled((id) => <input id={id} autoComplete="off" defaultValue={chosen[0]} {...ties} {...input} />);
+  return labelled((id) => (
+    <input id={id} autoComplete="off" defaultValue={chosen[0]} {...ties} {...input} />
+  ));
 };
 
 export const Select = ({ options, ...field }: Labelled & { options: Option[] }) => {
@@ -88,14 +96,24 @@ export const Checkbox = ({ name, label, hint }: Labelled) => {
 };
 
 /** Radio buttons for one of several, checkboxes for any of them. */
-export const Choices = ({ type, options, ...field }: Labelled & { type: 'radio' | 'checkbox'; options: Option[] }) => {
+export const Choices = ({
+  type,
+  options,
+  ...field
+}: Labelled & { type: 'radio' | 'checkbox'; options: Option[] }) => {
   const { caption, remarks, chosen, ties } = useField(field);
   return (
     <fieldset className="field">
       <legend>{caption}</legend>
       <div className="choices">
         {options.map((option) => (
-          <Tick key={option.value} type={type} defaultChecked={chosen.includes(option.value)} {...option} {...ties} />
+          <Tick
+            key={option.value}
+            type={type}
+            defaultChecked={chosen.includes(option.value)}
+            {...option}
+            {...ties}
+          />
         ))}
       </div>
       {remarks}
