@@ -147,6 +147,15 @@ CREATE TABLE "pledges" (
 	CONSTRAINT "pledges_amount" CHECK (amount_cents > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "management_passes" (
+	"secret_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"language" text,
+	"theme" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"service_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
@@ -229,6 +238,7 @@ ALTER TABLE "donations" ADD CONSTRAINT "donations_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "donations" ADD CONSTRAINT "donations_pledge_id_pledges_id_fk" FOREIGN KEY ("pledge_id") REFERENCES "public"."pledges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pledges" ADD CONSTRAINT "pledges_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pledges" ADD CONSTRAINT "pledges_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "management_passes" ADD CONSTRAINT "management_passes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_outs" ADD CONSTRAINT "call_outs_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -254,6 +264,7 @@ CREATE INDEX "donations_by_pledge" ON "donations" USING btree ("pledge_id") WHER
 CREATE INDEX "donations_pending" ON "donations" USING btree ("means","created_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "pledges_by_person" ON "pledges" USING btree ("person_id","created_at");--> statement-breakpoint
 CREATE INDEX "pledges_by_community" ON "pledges" USING btree ("community_id","pledged_on");--> statement-breakpoint
+CREATE INDEX "management_passes_by_session" ON "management_passes" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_person" ON "attendance" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "call_outs_by_service" ON "call_outs" USING btree ("service_id","sent_at");--> statement-breakpoint
 CREATE INDEX "call_outs_by_sender" ON "call_outs" USING btree ("sent_by");--> statement-breakpoint

@@ -9,7 +9,7 @@ const accessRows = {
     for: OFFICIALS,
     request: ({ community }) => ({ path: `/communities/${community.id}/management-ticket` }),
   },
-  'GET /manage': { for: ANYONE },
+  'GET /manage/': { for: ANYONE },
   'POST /manage/code': {
     for: ANYONE,
     request: async ({ server, community }) => ({
