@@ -223,6 +223,63 @@ CREATE TABLE "notices" (
 	"due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "issuers" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "issuers_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"community_id" uuid NOT NULL,
+	"form" text NOT NULL,
+	"name" text NOT NULL,
+	"street" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"city" text NOT NULL,
+	"country" text NOT NULL,
+	"registration" text NOT NULL,
+	"purpose" text NOT NULL,
+	"category" text NOT NULL,
+	"wealth_tax" boolean NOT NULL,
+	"signer_name" text NOT NULL,
+	"signer_role" text NOT NULL,
+	"signature" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_files" (
+	"receipt_id" uuid PRIMARY KEY NOT NULL,
+	"pdf" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_lines" (
+	"receipt_id" uuid NOT NULL,
+	"donation_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"received_on" date NOT NULL,
+	"means" text NOT NULL,
+	"is_live" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "receipt_lines_pkey" PRIMARY KEY("donation_id","receipt_id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issuer_id" integer NOT NULL,
+	"community_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"serial" integer NOT NULL,
+	"person_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"street" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"city" text NOT NULL,
+	"country" text NOT NULL,
+	"language" text NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"replaces" text[] NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"issued_on" date NOT NULL,
+	"dispatched_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "receipts_figures" CHECK (serial > 0 and total_cents > 0)
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +306,13 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOR
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issuers" ADD CONSTRAINT "issuers_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_files" ADD CONSTRAINT "receipt_files_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_donation_id_donations_id_fk" FOREIGN KEY ("donation_id") REFERENCES "public"."donations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_issuer_id_issuers_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."issuers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_community" ON "audit_log" USING btree ("community_id","id");--> statement-breakpoint
@@ -271,4 +335,10 @@ CREATE INDEX "call_outs_by_sender" ON "call_outs" USING btree ("sent_by");--> st
 CREATE INDEX "services_by_start" ON "services" USING btree ("community_id","starts_at");--> statement-breakpoint
 CREATE INDEX "services_by_creator" ON "services" USING btree ("created_by") WHERE created_by is not null;--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
-CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");
+CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "issuers_by_community" ON "issuers" USING btree ("community_id","id");--> statement-breakpoint
+CREATE INDEX "receipt_lines_by_receipt" ON "receipt_lines" USING btree ("receipt_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "receipt_lines_one_live" ON "receipt_lines" USING btree ("donation_id") WHERE is_live;--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_number" ON "receipts" USING btree ("community_id","year","serial");--> statement-breakpoint
+CREATE INDEX "receipts_by_person" ON "receipts" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "receipts_waiting" ON "receipts" USING btree ("issued_at") WHERE dispatched_at is null;
