@@ -20,7 +20,7 @@ export const MinyanEntry = ({ service, dayTitle }: MinyanEntryProps) => {
   const words = useServiceWords();
   return (
     <Section title={dayTitle}>
-      <ServiceCard service={service} subtitle={service.location}>
+      <ServiceCard service={service}>
         {takesAnswers(service.status) &&
           (service.myState ? (
             <MyAnswer state={service.myState} isWaiting={service.answerWaiting} />

@@ -1,8 +1,12 @@
+import { can } from '@asara/contract/rules/roles';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NotificationsBanner } from '@/components/notices/NotificationsBanner';
 import { Screen } from '@/components/screen/Screen';
+import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { useActiveMembership } from '@/contexts/CommunityContext';
+import { useHebrewDate } from '@/hooks/calendar/useHebrewDate';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { useServices } from '@/hooks/minyan/useServices';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,6 +16,7 @@ import { NoServices } from './NoServices';
 export const MinyanScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
+  const hebrewDate = useHebrewDate();
   const membership = useActiveMembership();
   const services = useServices(membership);
   const { today, zoneNote } = useCommunityTime(membership.community);
@@ -22,6 +27,9 @@ export const MinyanScreen = () => {
       refreshable
       title={t('minyan.title')}
       subtitle={zoneNote}
+      titleAction={can(membership.roles, 'runMinyan') && (
+        <Button compact variant="soft" icon="megaphone-outline" label={t('admin.manage')} onPress={() => router.navigate('/manage-minyan')} />
+      )}
       list={{
         identity: membership.community.id,
         data: services.data,
@@ -31,7 +39,7 @@ export const MinyanScreen = () => {
           return (
             <MinyanEntry
               service={item}
-              dayTitle={startsDay ? format.day(item.localDate, today) : undefined}
+              dayTitle={startsDay ? format.line(format.day(item.localDate, today), hebrewDate(item.localDate)) : undefined}
             />
           );
         },

@@ -1,6 +1,7 @@
 import type { Service } from '@asara/contract/schemas/minyan';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -19,12 +20,15 @@ const STANDING_COLOURS = {
 
 interface ServiceCardProps {
   service: Service;
-  subtitle: string;
+  /** For a list that has no day titles. */
+  day?: string;
+  footer?: ReactNode;
   /** What can be done about the service, beside its standing. */
   children: ReactNode;
 }
 
-export const ServiceCard = ({ service, subtitle, children }: ServiceCardProps) => {
+export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps) => {
+  const { t } = useTranslation();
   const words = useServiceWords();
   const format = useFormat();
   const isShort = service.status === 'scheduled';
@@ -39,7 +43,7 @@ export const ServiceCard = ({ service, subtitle, children }: ServiceCardProps) =
           <View style={styles.words}>
             <Text variant="strong">{words.name(service)}</Text>
             <Text variant="small" colour="quiet">
-              {subtitle}
+              {format.line(day, service.location, service.kaddishCount > 0 && t('minyan.kaddish'))}
             </Text>
           </View>
           <Text variant="heading">{service.localTime}</Text>
@@ -57,6 +61,7 @@ export const ServiceCard = ({ service, subtitle, children }: ServiceCardProps) =
         </Text>
         {children}
       </View>
+      {footer}
     </Card>
   );
 };

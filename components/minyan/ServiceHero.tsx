@@ -32,7 +32,11 @@ export const ServiceHero = ({ service, membership }: ServiceHeroProps) => {
     stillNeeded(service.confirmedCount) === 1 &&
     service.myState !== 'confirmed' &&
     membership.countsTowardMinyan;
-  const aside = format.line(words.onTheWay(service));
+  const aside = format.line(
+    words.onTheWay(service),
+    service.uncountedCount > 0 && t('minyan.alsoComing', { count: service.uncountedCount }),
+    takesAnswers(service.status) && service.kaddishCount > 0 && t('minyan.kaddishSaid'),
+  );
 
   return (
     <View style={styles.hero}>

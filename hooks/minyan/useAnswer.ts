@@ -48,15 +48,16 @@ export function useAnswer() {
     return isNeeded ? t('minyan.stayCounted', { returnObjects: true }) : undefined;
   }
 
-  return async (service: Service, state: AnswerState | null) => {
+  return async (service: Service, state: AnswerState | null, kaddish?: boolean) => {
+    const isConfirming = state === 'confirmed' && service.myState !== 'confirmed';
     const question =
-      (state === 'confirmed' && questionBeforeConfirming(service)) ||
+      (isConfirming && questionBeforeConfirming(service)) ||
       (state === 'onTheWay' && questionBeforeSettingOut(service));
     if (question && !(await prompts.ask(question))) return;
 
-    const isTheTenth = state === 'confirmed' && service.confirmedCount === MINYAN - 1;
+    const isTheTenth = isConfirming && service.confirmedCount === MINYAN - 1;
     await outbox
-      .add('answer', { serviceId: service.id, state, tappedAt: Date.now() })
+      .add('answer', { serviceId: service.id, state, kaddish, tappedAt: Date.now() })
       .then(isTheTenth ? haptics.succeed : haptics.tap, (error: unknown) =>
         prompts.tell({
           tone: 'problem',

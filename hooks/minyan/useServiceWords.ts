@@ -1,12 +1,16 @@
 import { stillNeeded } from '@asara/contract/rules/minyan';
+import { serviceInWords, serviceName, type NamedStart } from '@asara/contract/rules/serviceText';
 import type { Service } from '@asara/contract/schemas/minyan';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
 
 export function useServiceWords() {
   const { t } = useTranslation();
+  const { language } = useFormat();
   return {
-    name: ({ type, name }: Pick<Service, 'type' | 'name'>) =>
-      (type === 'other' && name) || t(`minyan.types.${type}`),
+    name: (service: Parameters<typeof serviceName>[0]) => serviceName(service, language),
+    /** "Shacharit tomorrow at 07:45" */
+    nameAndStart: (service: NamedStart, today: string) => serviceInWords(service, today, language),
     /** "3 more needed", "Secured", and so on. */
     standing: ({ status, confirmedCount }: Service) =>
       status === 'scheduled'

@@ -9,6 +9,8 @@ export interface QueuedAnswer {
   serviceId: string;
   /** Null is "Undo". */
   state: AnswerState | null;
+  /** Left as it was when absent. */
+  kaddish?: boolean;
   /** By this phone's clock, which is corrected when the tap is sent. */
   tappedAt: number;
 }

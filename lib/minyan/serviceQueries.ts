@@ -5,6 +5,7 @@ import { communityKey } from '../communities/memberships';
 import { MEMORY_ONLY } from '../readCache';
 
 export const listKey = (communityId: string) => [...communityKey(communityId), 'services'];
+export const callOutsKey = (communityId: string) => [...listKey(communityId), 'callOuts'];
 export const detailKey = (id: string) => ['service', id];
 
 export const servicesQuery = (api: Api, communityId: string) =>
@@ -40,14 +41,23 @@ function withService(list: Service[], service: Service): Service[] {
   );
 }
 
+function storeInList(queries: QueryClient, { attendees: _names, ...service }: ServiceDetail) {
+  queries.setQueryData<Service[]>(listKey(service.communityId), (list) => list && withService(list, service));
+  if (service.lastCallOutAt) void queries.invalidateQueries({ queryKey: callOutsKey(service.communityId) });
+}
+
 /** Takes in the server's newest word on one service. */
-export function storeService(
-  queries: QueryClient,
-  { attendees: _names, ...service }: ServiceDetail,
-) {
-  queries.setQueryData<Service[]>(
-    listKey(service.communityId),
-    (list) => list && withService(list, service),
-  );
+export function storeService(queries: QueryClient, service: Service) {
+  storeInList(queries, service);
   void queries.invalidateQueries({ queryKey: detailKey(service.id) });
+}
+
+/** Takes in the reply to an official's change, which has the names too. */
+export function storeServiceDetail(queries: QueryClient, detail: ServiceDetail): ServiceDetail {
+  storeInList(queries, detail);
+  // Only an entry that the query made is filled: a new one would be written to the phone.
+  queries.setQueryData<ServiceDetail>(detailKey(detail.id), (held) =>
+    held && held.revision < detail.revision ? detail : held,
+  );
+  return detail;
 }

@@ -1,7 +1,7 @@
-import { statusAt, takesAnswers, type AnswerState } from '@asara/contract/rules/minyan';
+import { isComing, statusAt, takesAnswers } from '@asara/contract/rules/minyan';
 import { HOUR, MINUTE } from '@asara/contract/rules/time';
 import type { Membership } from '@asara/contract/schemas/communities';
-import type { Service } from '@asara/contract/schemas/minyan';
+import type { OwnAnswer, Service } from '@asara/contract/schemas/minyan';
 import type { QueuedAnswer } from './sendAnswers';
 
 const SOON = 3 * HOUR;
@@ -16,23 +16,25 @@ export interface ShownService extends Service {
 /** A service as the server last gave it, with this phone's unsent tap and the clock applied. */
 export function showService(
   service: Service,
-  membership: Membership,
+  { countsTowardMinyan: iCount }: Membership,
   waiting: QueuedAnswer[],
   now: number,
 ): ShownService {
-  const tap = waiting.filter((answer) => answer.serviceId === service.id).pop();
-  const myState = tap ? tap.state : service.myState;
-  const myShare = (state: AnswerState) =>
-    membership.countsTowardMinyan
-      ? Number(myState === state) - Number(service.myState === state)
-      : 0;
+  const taps = waiting.filter((answer) => answer.serviceId === service.id);
+  const mine = taps.reduce<OwnAnswer>(
+    ({ myKaddish }, tap) => ({ myState: tap.state, myKaddish: tap.kaddish ?? myKaddish }),
+    service,
+  );
+  const myShare = (holds: (answer: OwnAnswer) => boolean) => Number(holds(mine)) - Number(holds(service));
 
   const counted = {
     ...service,
-    myState,
-    confirmedCount: service.confirmedCount + myShare('confirmed'),
-    onTheWayCount: service.onTheWayCount + myShare('onTheWay'),
-    answerWaiting: tap !== undefined,
+    ...mine,
+    confirmedCount: service.confirmedCount + myShare(({ myState }) => iCount && myState === 'confirmed'),
+    onTheWayCount: service.onTheWayCount + myShare(({ myState }) => iCount && myState === 'onTheWay'),
+    uncountedCount: service.uncountedCount + myShare(({ myState }) => !iCount && isComing(myState)),
+    kaddishCount: service.kaddishCount + myShare(({ myState, myKaddish }) => myKaddish && isComing(myState)),
+    answerWaiting: taps.length > 0,
   };
   return { ...counted, status: statusAt(counted, now) };
 }

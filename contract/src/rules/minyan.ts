@@ -1,3 +1,4 @@
+import type { ServiceCounts } from '../schemas/minyan';
 import { MINUTE } from './time';
 
 export const MINYAN = 10;
@@ -41,4 +42,9 @@ export function stillNeeded(confirmedCount: number): number {
 
 export function isComing(state: AnswerState | null): boolean {
   return state === 'confirmed' || state === 'onTheWay';
+}
+
+/** Those who are told of a change. Guests have no address. */
+export function peopleComing(counts: ServiceCounts): number {
+  return counts.confirmedCount - counts.guestCount + counts.onTheWayCount + counts.uncountedCount;
 }

@@ -56,14 +56,14 @@ export function startInWords(
   return `${day} ${text.at} ${localTime}`.trim();
 }
 
-type Named = LocalStart & Pick<Service, 'type' | 'name'>;
+export type NamedStart = LocalStart & Pick<Service, 'type' | 'name'>;
 
 /** "Shacharit tomorrow at 07:45" */
-export const serviceInWords = (service: Named, today: string, language: Language) =>
+export const serviceInWords = (service: NamedStart, today: string, language: Language) =>
   `${serviceName(service, language)} ${startInWords(service, today, language)}`;
 
 interface CallOutFacts {
-  service: Named & Pick<Service, 'location' | 'confirmedCount' | 'kaddishCount'>;
+  service: NamedStart & Pick<Service, 'location' | 'confirmedCount' | 'kaddishCount'>;
   communityName: string;
   today: string;
   words: string;

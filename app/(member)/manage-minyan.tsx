@@ -1,0 +1,1 @@
+export { ManageMinyanScreen as default } from '@/components/admin/ManageMinyanScreen';

@@ -1,0 +1,1 @@
+export { AnswerForSomeoneScreen as default } from '@/components/admin/AnswerForSomeoneScreen';

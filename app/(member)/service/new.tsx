@@ -1,0 +1,1 @@
+export { NewServiceScreen as default } from '@/components/admin/ServiceFormScreens';

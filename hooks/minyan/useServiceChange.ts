@@ -1,0 +1,55 @@
+import { peopleComing } from '@asara/contract/rules/minyan';
+import type { AnswerOnBehalf, Service, ServiceDetail } from '@asara/contract/schemas/minyan';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { Api } from '@/lib/api/api';
+import { haptics } from '@/lib/haptics';
+import { explain } from '@/lib/i18n';
+import { storeServiceDetail } from '@/lib/minyan/serviceQueries';
+import { useServiceWords } from './useServiceWords';
+
+/** An official's one-tap change to a service. Changes go in order, and a failure is told. */
+function useServiceChange<Input>(serviceId: string, send: (api: Api, input: Input) => Promise<ServiceDetail>) {
+  const { api, queries, prompts } = useRuntime();
+  const { t } = useTranslation();
+  return useMutation({
+    scope: { id: serviceId },
+    mutationFn: (input: Input) => send(api, input),
+    onMutate: haptics.tap,
+    onSuccess: (service) => storeServiceDetail(queries, service),
+    onError: (error) =>
+      prompts.tell({ tone: 'problem', message: t('admin.notSaved', { reason: explain(error) }) }),
+  });
+}
+
+export function useGuests({ id, guestCount }: Service) {
+  const change = useServiceChange(id, (api, count: number) => api.put(`/services/${id}/guests`, { count }));
+  return [change.isPending ? change.variables : guestCount, change.mutate] as const;
+}
+
+export const useAnswerOnBehalf = (serviceId: string, personId: string) =>
+  useServiceChange(serviceId, (api, answer: AnswerOnBehalf) =>
+    api.put(`/services/${serviceId}/attendance/${personId}`, answer),
+  );
+
+export function useCancelService(service: Service, today: string) {
+  const { prompts } = useRuntime();
+  const { t } = useTranslation();
+  const words = useServiceWords();
+  const cancel = useServiceChange<void>(service.id, (api) => api.post(`/services/${service.id}/cancel`));
+  const count = peopleComing(service);
+
+  return async () => {
+    const isSure = await prompts.ask({
+      title: t('admin.cancel.title', { service: words.nameAndStart(service, today) }),
+      message: count > 0 ? t('admin.cancel.told', { count }) : t('admin.cancel.nobodyTold'),
+      yes: t('admin.cancel.yes'),
+      no: t('admin.cancel.no'),
+      destructive: true,
+    });
+    // A failure has been told already.
+    if (isSure && (await cancel.mutateAsync().catch(() => null)))
+      prompts.tell({ tone: 'done', message: t('admin.cancel.done') });
+  };
+}
