@@ -30,5 +30,8 @@ const Inline = (props: DatePickerProps) => (
 
 export const PhoneDatePicker: DatePicker =
   Platform.OS === 'android'
-    ? { openDialog: (props) => DateTimePickerAndroid.open({ ...nativeProps(props), is24Hour: true }) }
+    ? {
+        openDialog: (props) =>
+          DateTimePickerAndroid.open({ ...nativeProps(props), is24Hour: true }),
+      }
     : { Inline };

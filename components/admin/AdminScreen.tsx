@@ -11,8 +11,16 @@ export const AdminScreen = () => {
   const membership = useActiveMembership();
   const { zoneNote } = useCommunityTime(membership.community);
   return (
-    <Screen withChips refreshable title={t('admin.title')} subtitle={zoneNote} titleAction={<NewServiceButton />}>
-      {can(membership.roles, 'runMinyan') && <MinyanPanel key={membership.community.id} membership={membership} />}
+    <Screen
+      withChips
+      refreshable
+      title={t('admin.title')}
+      subtitle={zoneNote}
+      titleAction={<NewServiceButton />}
+    >
+      {can(membership.roles, 'runMinyan') && (
+        <MinyanPanel key={membership.community.id} membership={membership} />
+      )}
     </Screen>
   );
 };

@@ -38,11 +38,21 @@ const Congregation = ({ service, community, attendees }: CongregationProps) => {
         data: found,
         keyExtractor: ({ personId }) => personId,
         renderItem: ({ item }) => (
-          <CongregantRow serviceId={service.id} person={attendees?.find(({ personId }) => personId === item.personId) ?? item} />
+          <CongregantRow
+            serviceId={service.id}
+            person={attendees?.find(({ personId }) => personId === item.personId) ?? item}
+          />
         ),
       }}
     >
-      <TextField label={t('admin.onBehalf.search')} value={typed} onChangeText={setTyped} autoCorrect={false} enterKeyHint="search" clearButtonMode="while-editing" />
+      <TextField
+        label={t('admin.onBehalf.search')}
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+      />
       <Loaded query={congregation}>
         {() =>
           found.length === 0 && (

@@ -27,7 +27,9 @@ export const CallOutForm = ({ service, community, whyNot, onClose }: CallOutForm
   const preview = useQuery(callOutPreviewQuery(useRuntime().api, service.id));
 
   const count = preview.data?.recipientsCount;
-  const audience = count ? t('admin.callOut.audience', { count }) : t('admin.callOut.audienceUnknown');
+  const audience = count
+    ? t('admin.callOut.audience', { count })
+    : t('admin.callOut.audienceUnknown');
   const sendLabel = count ? t('admin.callOut.sendTo', { count }) : t('admin.callOut.action');
   const obstacle = whyNot ?? (count === 0 ? t('admin.callOut.nobody') : undefined);
   const error = send.error ?? preview.error;
@@ -54,8 +56,21 @@ export const CallOutForm = ({ service, community, whyNot, onClose }: CallOutForm
         onPress={() => send.mutate(undefined, { onSuccess: onClose })}
       />
       <View style={styles.others}>
-        <Button compact variant="plain" icon="share-outline" label={t('admin.callOut.share')} onPress={share} style={styles.other} />
-        <Button compact variant="plain" label={t('common.notNow')} onPress={onClose} style={styles.other} />
+        <Button
+          compact
+          variant="plain"
+          icon="share-outline"
+          label={t('admin.callOut.share')}
+          onPress={share}
+          style={styles.other}
+        />
+        <Button
+          compact
+          variant="plain"
+          label={t('common.notNow')}
+          onPress={onClose}
+          style={styles.other}
+        />
       </View>
     </>
   );

@@ -31,7 +31,10 @@ export const CallOutOutcome = ({ service, style }: CallOutOutcomeProps) => {
         <Text variant="label" aria-live="polite">
           {answeredCount === 0
             ? t('admin.callOut.noAnswers')
-            : format.line(t('admin.callOut.answered', { count: answeredCount }), t('admin.callOut.coming', { count: comingCount }))}
+            : format.line(
+                t('admin.callOut.answered', { count: answeredCount }),
+                t('admin.callOut.coming', { count: comingCount }),
+              )}
         </Text>
         <Text variant="caption" colour="quiet">
           {format.line(

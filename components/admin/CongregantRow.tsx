@@ -28,7 +28,10 @@ export const CongregantRow = ({ serviceId, person }: CongregantRowProps) => {
       <View style={styles.name}>
         <Row
           title={person.name}
-          subtitle={format.line(person.state && t(`minyan.states.${person.state}`), !person.countsTowardMinyan && t('minyan.notCounted'))}
+          subtitle={format.line(
+            person.state && t(`minyan.states.${person.state}`),
+            !person.countsTowardMinyan && t('minyan.notCounted'),
+          )}
           trailing={isConfirmed && <Icon name="checkmark-circle" colour="secured" size={26} />}
           onPress={() => setIsOpen(true)}
         />
@@ -44,7 +47,12 @@ export const CongregantRow = ({ serviceId, person }: CongregantRowProps) => {
           style={styles.confirm}
         />
       )}
-      <PersonSheet person={person} isOpen={isOpen} onClose={() => setIsOpen(false)} onAnswer={answer.mutate} />
+      <PersonSheet
+        person={person}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onAnswer={answer.mutate}
+      />
     </Card>
   );
 };

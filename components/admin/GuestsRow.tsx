@@ -22,7 +22,12 @@ export const GuestsRow = ({ service }: GuestsRowProps) => {
   const stepButton = (step: 'add' | 'remove', next: number) => {
     const disabled = next < 0 || next > MAX_GUESTS;
     return (
-      <Touchable aria-label={t(`admin.guests.${step}`)} disabled={disabled} onPress={() => setCount(next)} style={styles.step}>
+      <Touchable
+        aria-label={t(`admin.guests.${step}`)}
+        disabled={disabled}
+        onPress={() => setCount(next)}
+        style={styles.step}
+      >
         <Icon name={step} size={22} colour={disabled ? 'openSeat' : 'blue'} />
       </Touchable>
     );
@@ -46,6 +51,12 @@ export const GuestsRow = ({ service }: GuestsRowProps) => {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
-  step: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  step: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+  },
   count: { minWidth: 20 },
 });

@@ -1,4 +1,3 @@
-import { palettes } from '@asara/contract/palette';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -6,6 +5,7 @@ import { Mark } from '@/components/brand/Mark';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 interface MessagePreviewProps {
   title: string;
@@ -15,10 +15,11 @@ interface MessagePreviewProps {
 /** A call-out, drawn as the notification that members get. */
 export const MessagePreview = ({ title, body }: MessagePreviewProps) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <Card padded role="group" aria-label={t('admin.callOut.preview')} style={styles.card}>
       <View style={styles.message}>
-        <View style={styles.appIcon}>
+        <View style={[styles.appIcon, { backgroundColor: colors.page }]}>
           <Mark size={28} />
         </View>
         <View style={styles.grows}>
@@ -43,6 +44,6 @@ export const MessagePreview = ({ title, body }: MessagePreviewProps) => {
 const styles = StyleSheet.create({
   card: { gap: space.md, paddingBottom: space.md },
   message: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  appIcon: { padding: 6, borderRadius: radius.tile, backgroundColor: palettes.dark.page },
+  appIcon: { padding: 6, borderRadius: radius.tile },
   grows: { flex: 1 },
 });

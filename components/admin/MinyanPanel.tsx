@@ -3,11 +3,9 @@ import type { Membership } from '@asara/contract/schemas/communities';
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ManagementRow } from '@/components/manage/ManagementRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/hooks/minyan/useServices';
@@ -37,7 +35,11 @@ export const MinyanPanel = ({ membership }: MinyanPanelProps) => {
           (all.some(({ status }) => takesAnswers(status)) ? (
             <EmptyState icon="checkmark-done" {...t('admin.allSecured', { returnObjects: true })} />
           ) : (
-            <EmptyState icon="people-outline" title={t('minyan.empty')} message={t('admin.emptyHint')} />
+            <EmptyState
+              icon="people-outline"
+              title={t('minyan.empty')}
+              message={t('admin.emptyHint')}
+            />
           ))
         }
       </Loaded>
@@ -55,9 +57,6 @@ export const MinyanPanel = ({ membership }: MinyanPanelProps) => {
           onPress={() => setShown(shown + SHOWN_PER_TAP)}
         />
       )}
-      <RowGroup>
-        <ManagementRow />
-      </RowGroup>
     </>
   );
 };

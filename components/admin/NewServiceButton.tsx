@@ -4,5 +4,12 @@ import { Button } from '@/components/ui/Button';
 
 export const NewServiceButton = () => {
   const { t } = useTranslation();
-  return <Button compact icon="add" label={t('admin.newService')} onPress={() => router.navigate('/service/new')} />;
+  return (
+    <Button
+      compact
+      icon="add"
+      label={t('admin.newService')}
+      onPress={() => router.navigate('/service/new')}
+    />
+  );
 };

@@ -19,7 +19,11 @@ export const OfficialsOnly = ({ membership, children }: OfficialsOnlyProps) => {
   if (can(membership.roles, 'runMinyan')) return children;
   return (
     <Screen leave="back">
-      <EmptyState icon="key-outline" title={t('admin.forOfficials')} message={t('errors.forbidden')} />
+      <EmptyState
+        icon="key-outline"
+        title={t('admin.forOfficials')}
+        message={t('common.errors.forbidden')}
+      />
     </Screen>
   );
 };

@@ -25,13 +25,29 @@ export const PanelCard = ({ service, community }: ServiceProps) => {
       {!!service.lastCallOutAt && <CallOutOutcome service={service} style={styles.outcome} />}
       <Divider />
       <View style={styles.actions}>
-        <Button compact variant="plain" label={t('admin.edit')} hint={hint} onPress={() => router.navigate(`/service/${service.id}/edit`)} />
-        <Button compact variant="plain" label={t('admin.cancel.action')} hint={hint} onPress={cancel} />
+        <Button
+          compact
+          variant="plain"
+          label={t('admin.edit')}
+          hint={hint}
+          onPress={() => router.navigate(`/service/${service.id}/edit`)}
+        />
+        <Button
+          compact
+          variant="plain"
+          label={t('admin.cancel.action')}
+          hint={hint}
+          onPress={cancel}
+        />
       </View>
     </>
   );
   return (
-    <ServiceCard service={service} day={format.day(service.localDate, today, 'brief')} footer={footer}>
+    <ServiceCard
+      service={service}
+      day={format.day(service.localDate, today, 'brief')}
+      footer={footer}
+    >
       <CallOutButton service={service} community={community} />
     </ServiceCard>
   );
@@ -39,5 +55,10 @@ export const PanelCard = ({ service, community }: ServiceProps) => {
 
 const styles = StyleSheet.create({
   outcome: { marginHorizontal: space.lg, marginBottom: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: 2,
+  },
 });

@@ -35,7 +35,12 @@ export const PersonSheet = ({ person, onAnswer, ...sheet }: PersonSheetProps) =>
       </RowGroup>
       {isComing(current) && (
         <RowGroup>
-          <SwitchRow icon="flame-outline" title={t('admin.onBehalf.kaddish')} isOn={kaddish} onChange={(isOn) => answer({ state: current, kaddish: isOn })} />
+          <SwitchRow
+            icon="flame-outline"
+            title={t('admin.onBehalf.kaddish')}
+            isOn={kaddish}
+            onChange={(isOn) => answer({ state: current, kaddish: isOn })}
+          />
         </RowGroup>
       )}
     </Sheet>

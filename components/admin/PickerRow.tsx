@@ -32,7 +32,13 @@ export const PickerRow = ({ valueInWords, subtitle, ...props }: PickerRowProps) 
   };
   return (
     <>
-      <Row icon={ICONS[props.mode]} title={props.label} subtitle={subtitle} value={valueInWords ?? props.value} onPress={open} />
+      <Row
+        icon={ICONS[props.mode]}
+        title={props.label}
+        subtitle={subtitle}
+        value={valueInWords ?? props.value}
+        onPress={open}
+      />
       {'Inline' in DatePicker && (
         <Sheet isOpen={isOpen} onClose={close} title={props.label} message={subtitle}>
           <View style={styles.picker}>

@@ -28,7 +28,13 @@ export const PlaceField = ({ place, recent, problem, onChange }: PlaceFieldProps
       {offered.length > 0 && (
         <View role="group" aria-label={t('admin.form.recentPlaces')} style={styles.places}>
           {offered.map((other) => (
-            <Button key={other} compact variant="soft" label={other} onPress={() => onChange(other)} />
+            <Button
+              key={other}
+              compact
+              variant="soft"
+              label={other}
+              onPress={() => onChange(other)}
+            />
           ))}
         </View>
       )}

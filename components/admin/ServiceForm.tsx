@@ -21,7 +21,10 @@ export const ServiceForm = (source: ServiceFormSource) => {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useServiceWords();
-  const { draft, today, choose, problems, peopleToTell, submit, isSaving } = useServiceForm(source, goBack);
+  const { draft, today, choose, problems, peopleToTell, submit, isSaving } = useServiceForm(
+    source,
+    goBack,
+  );
   const sunHint = useSunHint(community, draft.type, draft.localDate);
 
   return (
@@ -34,9 +37,16 @@ export const ServiceForm = (source: ServiceFormSource) => {
         <>
           <Problem message={problems.saving} />
           {peopleToTell > 0 && (
-            <Banner icon="notifications-outline" message={t('admin.form.willTell', { count: peopleToTell })} />
+            <Banner
+              icon="notifications-outline"
+              message={t('admin.form.willTell', { count: peopleToTell })}
+            />
           )}
-          <Button label={t(existing ? 'common.save' : 'admin.form.create')} busy={isSaving} onPress={submit} />
+          <Button
+            label={t(existing ? 'common.save' : 'admin.form.create')}
+            busy={isSaving}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -75,7 +85,12 @@ export const ServiceForm = (source: ServiceFormSource) => {
         />
       </RowGroup>
       <Problem message={problems.start} />
-      <PlaceField place={draft.location} recent={recentPlaces(known, today)} problem={problems.location} onChange={(location) => choose({ location })} />
+      <PlaceField
+        place={draft.location}
+        recent={recentPlaces(known, today)}
+        problem={problems.location}
+        onChange={(location) => choose({ location })}
+      />
       <TextField
         multiline
         label={t('minyan.note')}

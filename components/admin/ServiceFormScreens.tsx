@@ -29,6 +29,8 @@ export const NewServiceScreen = () => {
 
 export const EditServiceScreen = () => (
   <ManagedService>
-    {({ service, membership }) => <FormWithDefaults community={membership.community} existing={service} />}
+    {({ service, membership }) => (
+      <FormWithDefaults community={membership.community} existing={service} />
+    )}
   </ManagedService>
 );

@@ -26,8 +26,18 @@ export const ServiceTools = ({ service, community }: ServiceProps) => {
         </View>
       )}
       <GuestsRow service={service} />
-      <Row title={t('admin.onBehalf.title')} subtitle={t('admin.onBehalf.hint')} onPress={() => router.navigate(`/service/${service.id}/people`)} />
-      {isShort && <Row title={t('admin.callOut.shareMessage')} subtitle={t('admin.callOut.shareHint')} onPress={share} />}
+      <Row
+        title={t('admin.onBehalf.title')}
+        subtitle={t('admin.onBehalf.hint')}
+        onPress={() => router.navigate(`/service/${service.id}/people`)}
+      />
+      {isShort && (
+        <Row
+          title={t('admin.callOut.shareMessage')}
+          subtitle={t('admin.callOut.shareHint')}
+          onPress={share}
+        />
+      )}
     </RowGroup>
   );
 };
@@ -37,7 +47,12 @@ export const CancelServiceRow = ({ service, community }: ServiceProps) => {
   const cancel = useCancelService(service, useCommunityTime(community).today);
   return (
     <RowGroup>
-      <Row icon="close-circle-outline" colour="danger" title={t('admin.cancel.action')} onPress={cancel} />
+      <Row
+        icon="close-circle-outline"
+        colour="danger"
+        title={t('admin.cancel.action')}
+        onPress={cancel}
+      />
     </RowGroup>
   );
 };

@@ -35,9 +35,16 @@ export const AttendeeList = ({ service, attendees }: AttendeeListProps) => {
       total > 0 && (
         <RowGroup key={group} title={format.line(t(`minyan.groups.${group}`), String(total))}>
           {named.map((attendee) => (
-            <AttendeeRow key={attendee.personId} serviceId={service.id} status={service.status} attendee={attendee} />
+            <AttendeeRow
+              key={attendee.personId}
+              serviceId={service.id}
+              status={service.status}
+              attendee={attendee}
+            />
           ))}
-          {guests > 0 && <Row icon="people-outline" title={t('minyan.guests', { count: guests })} />}
+          {guests > 0 && (
+            <Row icon="people-outline" title={t('minyan.guests', { count: guests })} />
+          )}
         </RowGroup>
       )
     );

@@ -32,7 +32,12 @@ export const AttendeeRow = ({ serviceId, status, attendee }: AttendeeRowProps) =
         trailing={kaddish && isComing(state) ? <Badge label={t('minyan.kaddish')} /> : undefined}
         onPress={takesAnswers(status) ? () => setIsOpen(true) : undefined}
       />
-      <PersonSheet person={attendee} isOpen={isOpen} onClose={() => setIsOpen(false)} onAnswer={answer.mutate} />
+      <PersonSheet
+        person={attendee}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onAnswer={answer.mutate}
+      />
     </>
   );
 };

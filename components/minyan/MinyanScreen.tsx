@@ -27,9 +27,17 @@ export const MinyanScreen = () => {
       refreshable
       title={t('minyan.title')}
       subtitle={zoneNote}
-      titleAction={can(membership.roles, 'runMinyan') && (
-        <Button compact variant="soft" icon="megaphone-outline" label={t('admin.manage')} onPress={() => router.navigate('/manage-minyan')} />
-      )}
+      titleAction={
+        can(membership.roles, 'runMinyan') && (
+          <Button
+            compact
+            variant="soft"
+            icon="megaphone-outline"
+            label={t('admin.manage')}
+            onPress={() => router.navigate('/manage-minyan')}
+          />
+        )
+      }
       list={{
         identity: membership.community.id,
         data: services.data,
@@ -39,7 +47,11 @@ export const MinyanScreen = () => {
           return (
             <MinyanEntry
               service={item}
-              dayTitle={startsDay ? format.line(format.day(item.localDate, today), hebrewDate(item.localDate)) : undefined}
+              dayTitle={
+                startsDay
+                  ? format.line(format.day(item.localDate, today), hebrewDate(item.localDate))
+                  : undefined
+              }
             />
           );
         },

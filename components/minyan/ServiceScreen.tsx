@@ -29,7 +29,16 @@ export const ServiceScreen = () => {
       leave="back"
       refreshable
       sky={query.data?.service.type ?? 'other'}
-      barAction={canManage && <Button compact variant="plain" label={t('admin.edit')} onPress={() => router.navigate(`/service/${id}/edit`)} />}
+      barAction={
+        canManage && (
+          <Button
+            compact
+            variant="plain"
+            label={t('admin.edit')}
+            onPress={() => router.navigate(`/service/${id}/edit`)}
+          />
+        )
+      }
     >
       <Loaded query={query}>
         {({ service, membership, attendees }) => (

@@ -20,7 +20,10 @@ export function useCallOut(service: Service, community: Community, words = '') {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { today } = useCommunityTime(community);
-  const message = callOutMessage({ service, communityName: community.name, today, words }, language);
+  const message = callOutMessage(
+    { service, communityName: community.name, today, words },
+    language,
+  );
 
   function share() {
     const link = new URL(`${SHARED_SERVICE_PATH}/${service.id}`, device.apiUrl).href;

@@ -19,11 +19,22 @@ export function useSaveService(communityId: string, today: string, existing?: Se
   async function send(draft: ServiceDraft, refuseDuplicate: boolean): Promise<Service> {
     const stored =
       existing ??
-      storeServiceDetail(queries, await api.post<ServiceDetail>('/services', { ...draft, id: newId, communityId, refuseDuplicate }));
+      storeServiceDetail(
+        queries,
+        await api.post<ServiceDetail>('/services', {
+          ...draft,
+          id: newId,
+          communityId,
+          refuseDuplicate,
+        }),
+      );
     // After a lost reply, creating again gives the first attempt's service, whatever was typed since.
     const changes = changesTo(stored, draft);
     if (!changes) return stored;
-    return storeServiceDetail(queries, await api.patch<ServiceDetail>(`/services/${stored.id}`, { ...changes, refuseDuplicate }));
+    return storeServiceDetail(
+      queries,
+      await api.patch<ServiceDetail>(`/services/${stored.id}`, { ...changes, refuseDuplicate }),
+    );
   }
 
   return useMutation({
@@ -33,7 +44,10 @@ export function useSaveService(communityId: string, today: string, existing?: Se
         const other = { ...(error.reply.duplicate as HeldService), name: draft.name };
         const wantsBoth = await prompts.ask({
           title: t('admin.duplicate.title'),
-          message: t('admin.duplicate.message', { service: words.nameAndStart(other, today), place: other.location }),
+          message: t('admin.duplicate.message', {
+            service: words.nameAndStart(other, today),
+            place: other.location,
+          }),
           yes: t('admin.duplicate.yes'),
           no: t('admin.duplicate.no'),
         });

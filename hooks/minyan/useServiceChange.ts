@@ -10,7 +10,10 @@ import { storeServiceDetail } from '@/lib/minyan/serviceQueries';
 import { useServiceWords } from './useServiceWords';
 
 /** An official's one-tap change to a service. Changes go in order, and a failure is told. */
-function useServiceChange<Input>(serviceId: string, send: (api: Api, input: Input) => Promise<ServiceDetail>) {
+function useServiceChange<Input>(
+  serviceId: string,
+  send: (api: Api, input: Input) => Promise<ServiceDetail>,
+) {
   const { api, queries, prompts } = useRuntime();
   const { t } = useTranslation();
   return useMutation({
@@ -24,7 +27,9 @@ function useServiceChange<Input>(serviceId: string, send: (api: Api, input: Inpu
 }
 
 export function useGuests({ id, guestCount }: Service) {
-  const change = useServiceChange(id, (api, count: number) => api.put(`/services/${id}/guests`, { count }));
+  const change = useServiceChange(id, (api, count: number) =>
+    api.put(`/services/${id}/guests`, { count }),
+  );
   return [change.isPending ? change.variables : guestCount, change.mutate] as const;
 }
 
@@ -37,7 +42,9 @@ export function useCancelService(service: Service, today: string) {
   const { prompts } = useRuntime();
   const { t } = useTranslation();
   const words = useServiceWords();
-  const cancel = useServiceChange<void>(service.id, (api) => api.post(`/services/${service.id}/cancel`));
+  const cancel = useServiceChange<void>(service.id, (api) =>
+    api.post(`/services/${service.id}/cancel`),
+  );
   const count = peopleComing(service);
 
   return async () => {

@@ -21,7 +21,10 @@ export interface ServiceFormSource {
   existing?: Service;
 }
 
-export function useServiceForm({ community, known, existing }: ServiceFormSource, leave: () => void) {
+export function useServiceForm(
+  { community, known, existing }: ServiceFormSource,
+  leave: () => void,
+) {
   const { t } = useTranslation();
   const { prompts } = useRuntime();
   const words = useServiceWords();
@@ -32,13 +35,17 @@ export function useServiceForm({ community, known, existing }: ServiceFormSource
   const save = useSaveService(community.id, now.date, existing);
 
   const draft = existing ? { ...existing, ...chosen } : completeDraft(chosen, known, openedAt);
-  const changes = changesTo(existing ?? completeDraft({ type: draft.type }, known, openedAt), draft);
+  const changes = changesTo(
+    existing ?? completeDraft({ type: draft.type }, known, openedAt),
+    draft,
+  );
   const markSaved = useDiscardGuard(changes !== null);
 
   const isRetimed = changes?.localDate ?? changes?.localTime;
   const isPast = (!existing || isRetimed) && hasPassed(draft, now);
-  const start = isPast ? t('errors.starts_in_past') : undefined;
-  const name = draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
+  const start = isPast ? t('admin.errors.starts_in_past') : undefined;
+  const name =
+    draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
   const location = draft.location.trim() ? undefined : t('admin.form.whereMissing');
   const firstProblem = name ?? start ?? location;
 
@@ -47,8 +54,12 @@ export function useServiceForm({ community, known, existing }: ServiceFormSource
     haptics.succeed();
     prompts.tell({
       tone: 'done',
-      message: t(existing ? 'admin.form.saved' : 'admin.form.created', { service: words.nameAndStart(saved, now.date) }),
-      action: existing ? undefined : { label: t('admin.form.open'), onPress: () => router.push(`/service/${saved.id}`) },
+      message: t(existing ? 'admin.form.saved' : 'admin.form.created', {
+        service: words.nameAndStart(saved, now.date),
+      }),
+      action: existing
+        ? undefined
+        : { label: t('admin.form.open'), onPress: () => router.push(`/service/${saved.id}`) },
     });
     markSaved();
     leave();

@@ -13,5 +13,4 @@ export interface DatePickerProps {
 
 /** iOS draws its picker inside a sheet of ours. Android opens a dialog of its own. */
 export type DatePicker =
-  | { Inline: ComponentType<DatePickerProps> }
-  | { openDialog(props: DatePickerProps): void };
+  { Inline: ComponentType<DatePickerProps> } | { openDialog(props: DatePickerProps): void };

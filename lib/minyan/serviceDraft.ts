@@ -29,7 +29,8 @@ function nearestFirst(known: HeldService[], date: string) {
 function usualOn(localDate: string, type: ServiceType, known: HeldService[]): HeldService {
   const nearest = nearestFirst(known, localDate);
   const alike = nearest.filter((service) => service.type === type);
-  const model = alike.find((service) => weekdayOf(service.localDate) === weekdayOf(localDate)) ?? alike[0];
+  const model =
+    alike.find((service) => weekdayOf(service.localDate) === weekdayOf(localDate)) ?? alike[0];
   return {
     type,
     localDate,
@@ -54,9 +55,15 @@ function nextMissingPrayer(known: HeldService[], now: WallClock): ServiceType {
 }
 
 /** Fills in what the official has not chosen, from the community's recent and upcoming services. */
-export function completeDraft(chosen: Partial<ServiceDraft>, known: HeldService[], now: WallClock): ServiceDraft {
+export function completeDraft(
+  chosen: Partial<ServiceDraft>,
+  known: HeldService[],
+  now: WallClock,
+): ServiceDraft {
   const type = chosen.type ?? nextMissingPrayer(known, now);
-  const usual = chosen.localDate ? usualOn(chosen.localDate, type, known) : nextMissing(type, known, now);
+  const usual = chosen.localDate
+    ? usualOn(chosen.localDate, type, known)
+    : nextMissing(type, known, now);
   return { name: '', note: '', ...usual, ...chosen };
 }
 
@@ -68,5 +75,7 @@ export function recentPlaces(known: HeldService[], today: string): string[] {
 /** Only these are sent, so that an edit leaves alone what another official changed meanwhile. */
 export function changesTo(saved: ServiceDraft, draft: ServiceDraft): Partial<ServiceDraft> | null {
   const changed = FIELDS.filter((field) => draft[field].trim() !== saved[field]);
-  return changed.length > 0 ? Object.fromEntries(changed.map((field) => [field, draft[field]])) : null;
+  return changed.length > 0
+    ? Object.fromEntries(changed.map((field) => [field, draft[field]]))
+    : null;
 }

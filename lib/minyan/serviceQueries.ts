@@ -42,8 +42,12 @@ function withService(list: Service[], service: Service): Service[] {
 }
 
 function storeInList(queries: QueryClient, { attendees: _names, ...service }: ServiceDetail) {
-  queries.setQueryData<Service[]>(listKey(service.communityId), (list) => list && withService(list, service));
-  if (service.lastCallOutAt) void queries.invalidateQueries({ queryKey: callOutsKey(service.communityId) });
+  queries.setQueryData<Service[]>(
+    listKey(service.communityId),
+    (list) => list && withService(list, service),
+  );
+  if (service.lastCallOutAt)
+    void queries.invalidateQueries({ queryKey: callOutsKey(service.communityId) });
 }
 
 /** Takes in the server's newest word on one service. */

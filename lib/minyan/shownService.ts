@@ -25,15 +25,19 @@ export function showService(
     ({ myKaddish }, tap) => ({ myState: tap.state, myKaddish: tap.kaddish ?? myKaddish }),
     service,
   );
-  const myShare = (holds: (answer: OwnAnswer) => boolean) => Number(holds(mine)) - Number(holds(service));
+  const myShare = (holds: (answer: OwnAnswer) => boolean) =>
+    Number(holds(mine)) - Number(holds(service));
 
   const counted = {
     ...service,
     ...mine,
-    confirmedCount: service.confirmedCount + myShare(({ myState }) => iCount && myState === 'confirmed'),
-    onTheWayCount: service.onTheWayCount + myShare(({ myState }) => iCount && myState === 'onTheWay'),
+    confirmedCount:
+      service.confirmedCount + myShare(({ myState }) => iCount && myState === 'confirmed'),
+    onTheWayCount:
+      service.onTheWayCount + myShare(({ myState }) => iCount && myState === 'onTheWay'),
     uncountedCount: service.uncountedCount + myShare(({ myState }) => !iCount && isComing(myState)),
-    kaddishCount: service.kaddishCount + myShare(({ myState, myKaddish }) => myKaddish && isComing(myState)),
+    kaddishCount:
+      service.kaddishCount + myShare(({ myState, myKaddish }) => myKaddish && isComing(myState)),
     answerWaiting: taps.length > 0,
   };
   return { ...counted, status: statusAt(counted, now) };

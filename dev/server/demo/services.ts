@@ -3,6 +3,7 @@ import type { Context } from '@asara/backend/context';
 import { lockService, recount } from '@asara/backend/minyan/count';
 import { attendance, services } from '@asara/backend/minyan/tables';
 import { MINUTE, shiftDate } from '@asara/contract/rules/time';
+import { recordPastCallOut } from './callOut';
 import { COMMUNITIES, congregationOf, demoId, PLACES, type Place } from './cast';
 
 const DAYS_BACK = 28;
@@ -18,6 +19,7 @@ const TURNOUT: Record<Place, number[]> = {
   marseille: [7, 9, 10, 5, 3, 11, 10],
   antwerp: [9, 4, 10, 6, 2],
 };
+const NEXT_IN_PARIS = { guestCount: 1, note: 'Entrée par la cour pendant les travaux.' };
 
 function timetableOf(place: Place, now: Date) {
   const { id: communityId, timezone } = COMMUNITIES[place];
@@ -47,20 +49,35 @@ export async function layServices({ transaction, pool, clock }: Context) {
     await pool.query('delete from services where id = any($1)', [timetable.map(({ id }) => id)]);
 
     await transaction(async (tx) => {
-      await tx.insert(services).values(timetable);
-      for (const [index, { id }] of timetable.entries()) {
-        const confirmed = TURNOUT[place].at((index - next) % TURNOUT[place].length) ?? 0;
-        const answering = congregationOf(place)
-          .slice(index % 4)
-          .slice(0, confirmed + (index === next ? 1 : 0));
+      for (const [index, service] of timetable.entries()) {
+        const { id } = service;
+        const isNext = index === next;
+        const wasCalledOut = index === next + 2 && place === 'paris';
+        const extras = isNext && place === 'paris' ? NEXT_IN_PARIS : { guestCount: 0 };
+        const turnout = TURNOUT[place].at((index - next) % TURNOUT[place].length) ?? 0;
+        const confirmed = turnout - extras.guestCount;
+        const congregation = congregationOf(place).slice(index % 4);
+        const answering = congregation.slice(0, confirmed + (isNext ? 1 : 0));
+
+        await tx.insert(services).values({ ...service, ...extras });
         await tx.insert(attendance).values(
           answering.map((person, rank) => ({
             serviceId: id,
             personId: person.id,
             state: rank < confirmed ? ('confirmed' as const) : ('onTheWay' as const),
-            tappedAt: new Date(now.getTime() - (answering.length - rank) * 7 * MINUTE),
+            kaddish: rank === 0 && (isNext || wasCalledOut) && place === 'paris',
+            byOfficial: person.email === null,
+            tappedAt: new Date(now.getTime() - (answering.length - rank) * 2 * MINUTE),
           })),
         );
+        // It went five minutes ago, so the last two answers are replies to it.
+        if (wasCalledOut)
+          await recordPastCallOut(
+            tx,
+            service,
+            congregation.slice(confirmed - 2),
+            new Date(now.getTime() - 5 * MINUTE),
+          );
         await recount(tx, await lockService(tx, id, now), now);
       }
     });
