@@ -39,7 +39,7 @@ const LetterHtml = ({
       <title>{subject}</title>
     </head>
     <body style={styles.page}>
-      <div style={styles.column}>
+      <div role="main" style={styles.column}>
         <p style={styles.brand}>
           Asara <span style={styles.tenth}>●</span>
         </p>

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@asara/contract/rules/time';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { onlyRow, type Db } from '../db/database';
+import { claim } from '../jobs/claim';
 import { announceNotice, announceServices } from '../live/announce';
 import { createCourier } from './courier';
 import { nextBatch, recordDelivery, reschedule, settleTheRest, spread } from './deliveries';
@@ -15,19 +15,6 @@ const AT_ONCE = 16;
 const GIVE_UP_AFTER = 3 * DAY;
 
 const retryDelay = (age: number) => Math.min(Math.max(age / 4, 10 * SECOND), 30 * MINUTE);
-
-/**
- * A lock, unlike a lease, ends with a killed server's connection. The keep-alives end it too when
- * the whole machine vanishes.
- */
-async function claim(tx: Db, noticeId: string): Promise<boolean> {
-  const { rows } = await tx.execute<{ claimed: boolean }>(sql`
-    select pg_try_advisory_xact_lock(hashtextextended(${noticeId}, 0)) as claimed,
-      set_config('tcp_keepalives_idle', '15', true),
-      set_config('tcp_keepalives_interval', '5', true),
-      set_config('tcp_keepalives_count', '3', true)`);
-  return onlyRow(rows).claimed;
-}
 
 async function sendBatch(context: Context, draft: Draft, createdAt: Date) {
   const { db, clock } = context;
