@@ -80,6 +80,8 @@ export const Screen = <Item,>({
       },
     ],
     keyboardShouldPersistTaps: 'handled',
+    // Lets a hardware keyboard scroll a screen that holds no button.
+    tabIndex: 0,
     scrollEventThrottle: 32,
     onScroll: ({ nativeEvent }) => setIsFolded(nativeEvent.contentOffset.y > FOLD_AFTER),
     refreshControl: refreshable ? (

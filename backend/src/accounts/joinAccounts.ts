@@ -1,6 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { joinBoxes } from '../box/joinBoxes';
 import type { Db } from '../db/database';
+import { moveDonations } from '../giving/moveDonations';
 import { moveMinyanAuthorship } from '../minyan/moveAuthorship';
 import { Refusal } from '../refusal';
 import { addresses, sessions, users } from './tables';
@@ -23,7 +24,8 @@ export async function joinAccounts(tx: Db, { from, into }: Joining) {
 
   await tx.update(addresses).set({ userId: into }).where(eq(addresses.userId, from));
   await tx.update(sessions).set({ userId: into }).where(eq(sessions.userId, from));
-  for (const move of [joinBoxes, moveMinyanAuthorship]) await move(tx, { from, into });
+  for (const move of [joinBoxes, moveDonations, moveMinyanAuthorship])
+    await move(tx, { from, into });
 
   const formerIds = [from, ...both.flatMap((user) => user.formerIds)];
   await tx.update(users).set({ formerIds }).where(eq(users.id, into));

@@ -1,0 +1,89 @@
+import type { OwnData } from '@asara/contract/schemas/privacy';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import type { Caller } from '../accounts/caller';
+import { sessions } from '../accounts/tables';
+import { readUser } from '../accounts/users';
+import { readBox } from '../box/readBox';
+import { communities, people } from '../communities/tables';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { listDonations } from '../giving/ownDonations';
+import { listPledges } from '../giving/ownPledges';
+import { personIdsOf } from '../giving/paging';
+import { attendance, services } from '../minyan/tables';
+import { devices } from '../notices/tables';
+
+const EVERYTHING = { limit: Number.MAX_SAFE_INTEGER };
+
+function readRosterEntries(db: Db, personIds: string[]) {
+  const {
+    communityId,
+    name,
+    email,
+    phone,
+    street,
+    postalCode,
+    city,
+    country,
+    roles,
+    notify,
+    countsTowardMinyan,
+  } = people;
+  return db
+    .select({
+      communityId,
+      community: communities.name,
+      name,
+      email,
+      phone,
+      street,
+      postalCode,
+      city,
+      country,
+      roles,
+      notify,
+      countsTowardMinyan,
+    })
+    .from(people)
+    .innerJoin(communities, eq(communities.id, communityId))
+    .where(inArray(people.id, personIds));
+}
+
+async function readAnswers(db: Db, personIds: string[]) {
+  const { communityId, type, startsAt } = services;
+  const { state, kaddish, tappedAt } = attendance;
+  const rows = await db
+    .select({ communityId, type, startsAt, state, kaddish, tappedAt })
+    .from(attendance)
+    .innerJoin(services, eq(services.id, attendance.serviceId))
+    .where(and(inArray(attendance.personId, personIds), isNotNull(state)))
+    .orderBy(startsAt);
+  return rows.map((row) => ({
+    ...row,
+    startsAt: row.startsAt.toISOString(),
+    tappedAt: row.tappedAt.toISOString(),
+  }));
+}
+
+async function readSignIns(db: Db, userId: string) {
+  const rows = await db
+    .select({ since: sessions.createdAt, pushPlatform: devices.platform })
+    .from(sessions)
+    .leftJoin(devices, eq(devices.sessionId, sessions.id))
+    .where(eq(sessions.userId, userId));
+  return rows.map((row) => ({ ...row, since: row.since.toISOString() }));
+}
+
+/** "Download my data". */
+export async function readOwnData(context: Context, caller: Caller): Promise<OwnData> {
+  const { db } = context;
+  return {
+    account: await readUser(db, caller.userId),
+    signIns: await readSignIns(db, caller.userId),
+    rosterEntries: await readRosterEntries(db, personIdsOf(caller)),
+    answers: await readAnswers(db, personIdsOf(caller)),
+    box: await readBox(db, caller.userId),
+    donations: await listDonations(context, caller, EVERYTHING),
+    pledges: await listPledges(context, caller, EVERYTHING),
+  };
+}
