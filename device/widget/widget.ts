@@ -1,3 +1,5 @@
-import type { Widget } from '@/lib/device/widget';
+import { Platform } from 'react-native';
+import { androidWidget } from './androidWidget';
+import { iosWidget } from './iosWidget';
 
-export const widget: Widget = {}; // SLOT
+export const widget = Platform.OS === 'android' ? androidWidget : iosWidget;
