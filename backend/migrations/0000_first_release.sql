@@ -88,6 +88,7 @@ CREATE TABLE "people" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"folded_name" text GENERATED ALWAYS AS (translate(regexp_replace(regexp_replace(lower(regexp_replace(normalize(name, NFKD), '[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7]', '', 'g')), '[Œœ]', 'oe', 'g'), '[Ææ]', 'ae', 'g'), '-’''', '   ')) STORED NOT NULL,
 	"email" text,
 	"signs_in" boolean DEFAULT false NOT NULL,
 	"phone" text DEFAULT '' NOT NULL,
@@ -319,7 +320,7 @@ CREATE INDEX "audit_log_by_community" ON "audit_log" USING btree ("community_id"
 CREATE INDEX "audit_log_by_person" ON "audit_log" USING btree ("person_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "box_entries_by_id" ON "box_entries" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "box_entries_by_revision" ON "box_entries" USING btree ("user_id","revision","amount_cents");--> statement-breakpoint
-CREATE INDEX "people_by_community" ON "people" USING btree ("community_id");--> statement-breakpoint
+CREATE INDEX "people_by_community" ON "people" USING btree ("community_id","folded_name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "people_one_sign_in" ON "people" USING btree ("email","community_id") WHERE signs_in;--> statement-breakpoint
 CREATE INDEX "donations_by_person" ON "donations" USING btree ("person_id","created_at");--> statement-breakpoint
 CREATE INDEX "donations_by_community" ON "donations" USING btree ("community_id","received_on");--> statement-breakpoint

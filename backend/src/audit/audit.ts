@@ -13,11 +13,15 @@ export interface AuditEntry {
   at: Date;
 }
 
-/** Writes a line of the community's log, in the transaction that makes the change. */
-export async function audit(tx: Db, actor: Actor, { describe, ...entry }: AuditEntry) {
-  await tx.insert(auditLog).values({
+/** A statement takes at most 65,535 parameters. */
+const ENTRIES_PER_STATEMENT = 1000;
+
+/** Writes to the community's log, in the transaction that makes the change. */
+export async function audit(tx: Db, actor: Actor, entries: AuditEntry | AuditEntry[]) {
+  const rows = [entries].flat().map(({ describe, ...entry }) => ({
     ...entry,
     actorId: authorize(actor, entry.communityId, 'takePart')?.personId,
     wording: { en: describe('en'), fr: describe('fr') },
-  });
+  }));
+  while (rows.length > 0) await tx.insert(auditLog).values(rows.splice(0, ENTRIES_PER_STATEMENT));
 }

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../db/columns';
+import { folded } from '../db/folded';
 
 export const communities = pgTable('communities', {
   id: primaryId(),
@@ -40,6 +41,10 @@ export const people = pgTable(
       .notNull()
       .references(() => communities.id),
     name: text().notNull(),
+    /** For searching and sorting. */
+    foldedName: text()
+      .notNull()
+      .generatedAlwaysAs(folded(sql`name`)),
     email: text(),
     /** Of a community's rows that share an address, the one that the address signs in as. */
     signsIn: boolean().notNull().default(false),
@@ -55,7 +60,7 @@ export const people = pgTable(
     removedAt: moment(),
   },
   (table) => [
-    index('people_by_community').on(table.communityId),
+    index('people_by_community').on(table.communityId, table.foldedName, table.id),
     // Removed rows keep their claim, so that a removal never hands sign-in to someone else.
     uniqueIndex('people_one_sign_in')
       .on(table.email, table.communityId)

@@ -41,7 +41,27 @@ const accessRows = {
   'POST /manage/sign-out': { for: ANYONE },
 };
 
+const NOAM = { name: 'Noam Arbel', roles: 'member' };
+
+const onPerson =
+  (suffix, form?) =>
+  async ({ server, community }) => ({
+    path: `/people/${(await server.addPerson(community)).id}${suffix}`,
+    form,
+  });
+
 export const routeRows = {
   ...accessRows,
+  ...pageRow('GET /people', ADMINS),
+  ...pageRow('GET /people.csv', ADMINS),
+  ...pageRow('GET /people/new', ADMINS),
+  ...pageRow('POST /people/new', ADMINS, () => ({ form: NOAM })),
+  ...pageRow('GET /people/:personId', ADMINS, onPerson('')),
+  ...pageRow('GET /people/:personId/edit', ADMINS, onPerson('/edit')),
+  ...pageRow('POST /people/:personId/edit', ADMINS, onPerson('/edit', NOAM)),
+  ...pageRow('GET /people/:personId/remove', ADMINS, onPerson('/remove')),
+  ...pageRow('POST /people/:personId/remove', ADMINS, onPerson('/remove')),
+  ...pageRow('POST /people/:personId/restore', ADMINS, onPerson('/restore')),
+  ...pageRow('POST /people/:personId/sign-in', ADMINS, onPerson('/sign-in')),
   ...pageRow('GET /log', ADMINS),
 };

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Language } from '@asara/contract/rules/language';
 import type { FastifyReply } from 'fastify';
 import type { z } from 'zod';
@@ -79,3 +80,13 @@ export async function tryForm<Schema extends z.ZodType>(
 /** Checks a posted form and saves it, or draws it again with what was typed. */
 export const submit = <Schema extends z.ZodType>(visit: Visit, submission: Submission<Schema>) =>
   tryForm(visit.reply, visit.language, submission);
+
+/**
+ * The id for what a form creates: the same if the form is sent twice, but another if its user went
+ * back to it and typed something else.
+ */
+export const idOfSubmission = (formId: string, content: unknown) =>
+  hash('sha256', JSON.stringify([formId, content])).replace(
+    /(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );

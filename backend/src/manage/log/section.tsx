@@ -29,7 +29,7 @@ const Entries = ({ entries }: { entries: LogEntry[] }) => {
           cell: ({ person, wording }) => (
             <>
               {person && <RowLink href={href(`/people/${person.id}`)}>{person.name}</RowLink>}
-              <p className="sentence">{wording[language]}</p>
+              <p className="breakable">{wording[language]}</p>
             </>
           ),
         },
@@ -79,7 +79,6 @@ export const logSection: Section = {
       label: (language) => logText[language].title,
     },
   ],
-  stylesheet: '.sentence { overflow-wrap: anywhere; }',
   routes: (pages) => pages.get('/log', 'administer', logPage),
 
   async personPanel({ context, caller, community, language }, { id }) {

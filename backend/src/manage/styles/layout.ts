@@ -1,6 +1,7 @@
 export const layoutStyles = `
 p, dl, dd, ol, ul { margin: 0; padding: 0; }
 small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 400; }
+.breakable { overflow-wrap: anywhere; }
 .icon { flex: none; width: 22px; height: 22px; fill: none; stroke: currentColor; stroke-width: 1.7;
   stroke-linecap: round; stroke-linejoin: round; }
 .sky { min-height: 100vh; background: linear-gradient(var(--sky), var(--page) calc(12vh + 170px)); }
@@ -34,7 +35,7 @@ small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 4
 h2 { font-size: 1.1875rem; }
 h1::first-letter, h2::first-letter { text-transform: uppercase; }
 .actions { display: flex; flex-wrap: wrap; gap: 8px; }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr)); align-items: start; gap: 16px; }
+.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr)); gap: 16px; }
 .card .columns { grid-template-columns: repeat(auto-fit, minmax(min(100%, 190px), 1fr)); }
 
 @media (max-width: 639px) { .actions, .actions > * { flex: 1 1 auto; } }

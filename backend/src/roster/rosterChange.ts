@@ -1,0 +1,105 @@
+import { can } from '@asara/contract/rules/roles';
+import { and, arrayContains, eq, sql } from 'drizzle-orm';
+import { authorize, type Actor } from '../accounts/caller';
+import { addresses } from '../accounts/tables';
+import { audit, type AuditEntry } from '../audit/audit';
+import { opensBySignIn, people, type PersonRow } from '../communities/tables';
+import type { Db } from '../db/database';
+import { countUserOnce, recountAnswersOf } from '../minyan/rosterChanges';
+import { Refusal } from '../refusal';
+import { changedFields, type PersonFields } from './person';
+import { changesInWords, fieldInWords, rosterText } from './text';
+
+/** A transaction in which an admin, and nobody else meanwhile, changes a roster. */
+export interface RosterChange {
+  tx: Db;
+  actor: Actor;
+  communityId: string;
+  now: Date;
+}
+
+export async function openRoster(
+  tx: Db,
+  actor: Actor,
+  communityId: string,
+  now: Date,
+): Promise<RosterChange> {
+  authorize(actor, communityId, 'administer');
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${communityId}))`);
+  return { tx, actor, communityId, now };
+}
+
+type Entry = Omit<AuditEntry, 'communityId' | 'at'>;
+
+export const record = ({ tx, actor, communityId, now }: RosterChange, entries: Entry[]) =>
+  audit(
+    tx,
+    actor,
+    entries.map((entry) => ({ ...entry, communityId, at: now })),
+  );
+
+export const arrivalEntry = (person: PersonFields & { id: string }): Entry => ({
+  topic: can(person.roles, 'runMinyan') ? 'roles' : 'people',
+  personId: person.id,
+  describe: (language) => rosterText[language].added(fieldInWords(person, 'roles', language)),
+});
+
+export interface Edit {
+  before: PersonRow;
+  after: PersonFields;
+}
+
+function editEntries({ before, after }: Edit): Entry[] {
+  const changed = changedFields(before, after);
+  return (['people', 'roles'] as const).flatMap((topic): Entry[] => {
+    const fields = changed.filter((field) => (field === 'roles') === (topic === 'roles'));
+    if (fields.length === 0) return [];
+    return [
+      {
+        topic,
+        personId: before.id,
+        describe: (language) => changesInWords(before, after, fields, language).join(' · '),
+      },
+    ];
+  });
+}
+
+/** Call it after writing, with the touched rows as they were. An admin who cannot sign in is none. */
+export async function keepAnAdmin({ tx, communityId }: RosterChange, touched: PersonRow[]) {
+  if (!touched.some((row) => row.roles.includes('admin') && row.signsIn && !row.removedAt)) return;
+  const admins = await tx.$count(
+    people,
+    and(eq(people.communityId, communityId), arrayContains(people.roles, ['admin']), opensBySignIn),
+  );
+  if (admins === 0) {
+    throw new Refusal(409, 'last_admin', 'A community must keep one admin who can sign in.');
+  }
+}
+
+/** After these addresses begin to open a row, which may be their user's second. */
+export async function countOwnersOnce({ tx, now }: RosterChange, emails: (string | null)[]) {
+  if (!emails.some(Boolean)) return;
+  const owners = await tx
+    .selectDistinct({ id: addresses.userId })
+    .from(addresses)
+    .where(sql`${addresses.email} = any(${sql.param(emails)})`);
+  for (const { id } of owners) await countUserOnce(tx, id, now);
+}
+
+/** All that follows from rows that were just rewritten. */
+export async function settleEdits(change: RosterChange, edits: Edit[]) {
+  await keepAnAdmin(
+    change,
+    edits.map(({ before }) => before),
+  );
+  for (const { before, after } of edits) {
+    if (before.countsTowardMinyan === after.countsTowardMinyan) continue;
+    await recountAnswersOf(change.tx, before.id, change.now);
+  }
+  const readdressed = edits.filter(({ before, after }) => before.email !== after.email);
+  await countOwnersOnce(
+    change,
+    readdressed.map(({ after }) => after.email),
+  );
+  await record(change, edits.flatMap(editEntries));
+}
