@@ -31,7 +31,7 @@ const Congregation = ({ service, community, attendees }: CongregationProps) => {
   return (
     <Screen
       leave="back"
-      title={t('admin.onBehalf.title')}
+      title={t('admin.onBehalf.heading')}
       subtitle={words.nameAndStart(service, today)}
       footer={<TenBar service={service} />}
       list={{

@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@asara/contract/rules/time';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServiceWords } from '@/hooks/minyan/useServiceWords';
@@ -41,6 +42,7 @@ export const CallOutButton = ({ service, community }: ServiceProps) => {
         label={whyNot ?? t('admin.callOut.action')}
         hint={`${words.name(service)} ${service.localTime}`}
         onPress={() => setIsOpen(true)}
+        style={styles.button}
       />
       <Sheet isOpen={isOpen} onClose={close} title={t('admin.callOut.title')}>
         <CallOutForm service={service} community={community} whyNot={whyNot} onClose={close} />
@@ -48,3 +50,5 @@ export const CallOutButton = ({ service, community }: ServiceProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -17,10 +17,10 @@ export const ManageMinyanScreen = () => {
       <Screen
         leave="back"
         refreshable
-        title={t('minyan.title')}
+        title={t('admin.manage')}
         subtitle={format.line(membership.community.name, zoneNote)}
-        titleAction={<NewServiceButton />}
       >
+        <NewServiceButton />
         <MinyanPanel membership={membership} />
       </Screen>
     </OfficialsOnly>

@@ -3,9 +3,11 @@ import type { Membership } from '@asara/contract/schemas/communities';
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ManagementRow } from '@/components/manage/ManagementRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/hooks/minyan/useServices';
@@ -57,6 +59,9 @@ export const MinyanPanel = ({ membership }: MinyanPanelProps) => {
           onPress={() => setShown(shown + SHOWN_PER_TAP)}
         />
       )}
+      <RowGroup>
+        <ManagementRow />
+      </RowGroup>
     </>
   );
 };

@@ -14,11 +14,12 @@ const ICONS = { date: 'calendar-outline', time: 'time-outline' } as const;
 
 interface PickerRowProps extends Omit<DatePickerProps, 'locale' | 'scheme'> {
   valueInWords?: string;
-  subtitle?: string;
+  /** Shown above the picker. */
+  hint?: string;
 }
 
 /** A row that shows a date or a time, and opens the phone's picker. */
-export const PickerRow = ({ valueInWords, subtitle, ...props }: PickerRowProps) => {
+export const PickerRow = ({ valueInWords, hint, ...props }: PickerRowProps) => {
   const { t } = useTranslation();
   const { DatePicker } = useRuntime().device;
   const [isOpen, setIsOpen] = useState(false);
@@ -35,12 +36,11 @@ export const PickerRow = ({ valueInWords, subtitle, ...props }: PickerRowProps) 
       <Row
         icon={ICONS[props.mode]}
         title={props.label}
-        subtitle={subtitle}
         value={valueInWords ?? props.value}
         onPress={open}
       />
       {'Inline' in DatePicker && (
-        <Sheet isOpen={isOpen} onClose={close} title={props.label} message={subtitle}>
+        <Sheet isOpen={isOpen} onClose={close} title={props.label} message={hint}>
           <View style={styles.picker}>
             <DatePicker.Inline {...picker} />
           </View>

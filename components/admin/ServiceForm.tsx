@@ -67,7 +67,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
           problem={problems.name}
         />
       )}
-      <RowGroup title={t('admin.form.when')}>
+      <RowGroup title={t('admin.form.when')} footnote={sunHint}>
         <PickerRow
           mode="date"
           label={t('admin.form.date')}
@@ -79,7 +79,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
         <PickerRow
           mode="time"
           label={t('admin.form.time')}
-          subtitle={sunHint}
+          hint={sunHint}
           value={draft.localTime}
           onChange={(localTime) => choose({ localTime })}
         />

@@ -51,14 +51,16 @@ export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps
         <TenBar service={service} />
       </Touchable>
       <View style={[styles.line, styles.foot]}>
-        <Text
-          aria-live="polite"
-          variant={isShort ? 'small' : 'label'}
-          colour={STANDING_COLOURS[service.status]}
-          style={styles.standing}
-        >
-          {format.line(words.standing(service), isShort && words.onTheWay(service))}
-        </Text>
+        <View aria-live="polite" style={styles.standing}>
+          <Text variant={isShort ? 'small' : 'label'} colour={STANDING_COLOURS[service.status]}>
+            {words.standing(service)}
+          </Text>
+          {isShort && service.onTheWayCount > 0 && (
+            <Text variant="small" colour="brassText">
+              {words.onTheWay(service)}
+            </Text>
+          )}
+        </View>
         {children}
       </View>
       {footer}
@@ -77,5 +79,12 @@ const styles = StyleSheet.create({
     marginHorizontal: space.lg,
     marginBottom: space.md,
   },
-  standing: { flexGrow: 1, flexBasis: 110 },
+  // Takes the spare room, so a button grows only once it has wrapped to a line of its own.
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    flexGrow: 1000,
+    flexBasis: 110,
+  },
 });

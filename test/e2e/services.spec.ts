@@ -149,7 +149,7 @@ test('an official reaches ten with a member who has no phone and two guests', as
   await button(page, 'Answer for someone').click();
   await page.getByRole('textbox', { name: 'Search by name' }).fill('tam eli');
   await expect(page.getByRole('group')).toHaveCount(1);
-  await button(page, 'Coming').click();
+  await button(page, 'Confirm').click();
   await expect(text(page, '8/10')).toBeVisible();
 
   await button(page, 'Back').click();
@@ -160,6 +160,30 @@ test('an official reaches ten with a member who has no phone and two guests', as
   await button(page, 'Élie Tamir').click();
   await sheet(page).getByRole('radio', { name: 'No answer' }).click();
   await expect(text(page, '9/10')).toBeVisible();
+});
+
+test('a call-out can be shared, and gives way to one that another official sends', async ({
+  server,
+  community,
+  phone,
+}) => {
+  const service = await server.addService(community, { confirmed: 8 });
+  const other = await server.addUser(community, { roles: ['member', 'official'] });
+  const page = await phone({ as: await server.addPerson(community, ADMIN), path: '/admin' });
+  await page.evaluate(() => {
+    navigator.share = async (shared) => (globalThis.sharedText = shared.text);
+  });
+
+  await button(page, 'Send call-out').click();
+  await button(sheet(page), 'Share').click();
+  expect((await page.evaluate(() => globalThis.sharedText)).split('\n')).toEqual([
+    '2 more for Mincha at 16:45',
+    'Beth Shalom, Main hall. Can you come?',
+    `${server.url}/open/service/${service.id}`,
+  ]);
+
+  await other.post(`/services/${service.id}/callout`);
+  await expect(button(sheet(page), 'Again in 15 min')).toBeDisabled();
 });
 
 test('Kaddish marked offline confirms, and only officials see who', async ({
