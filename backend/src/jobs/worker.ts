@@ -1,4 +1,4 @@
-import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import { Logger, parseCronItems, run, type CronItem, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context';
 import { describeFault } from '../faults';
 import { features } from '../features';
@@ -37,20 +37,39 @@ function keepQueueing({ db, log }: Context, job: Job) {
   return setInterval(queue, job.every);
 }
 
-export async function startWorker(context: Context) {
-  const recurring = jobs.flatMap(({ name, cron }) =>
-    // The next tick is the retry.
-    cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
-  );
+/** Runs queued jobs, and those in `cronItems` when their time comes. */
+export async function runQueue(context: Context, cronItems: CronItem[] = []) {
   const runner = await run({
     ...workerOptions(context),
-    parsedCronItems: parseCronItems(recurring),
+    parsedCronItems: parseCronItems(cronItems),
   });
+  return {
+    async stop() {
+      await runner.stop();
+      // Queues behind the write that marks the last job done, which ending the pool would strand.
+      await Promise.allSettled([context.pool.query('select 1')]);
+    },
+  };
+}
+
+export async function startWorker(context: Context) {
+  // graphile-worker does not await the write that marks a job done, so a database that is away at
+  // that moment would end the process. The job stays locked, as a killed server's does.
+  process.on('unhandledRejection', (error) =>
+    context.log.error({ fault: describeFault(error) }, 'unhandled rejection'),
+  );
+  const queue = await runQueue(
+    context,
+    jobs.flatMap(({ name, cron }) =>
+      // The next tick is the retry.
+      cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
+    ),
+  );
   const timers = jobs.filter((job) => job.every).map((job) => keepQueueing(context, job));
   return {
     stop() {
       timers.forEach(clearInterval);
-      return runner.stop();
+      return queue.stop();
     },
   };
 }

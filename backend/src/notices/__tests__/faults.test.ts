@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
+import { urlOfDatabase } from '@/dev/server/postgres';
 import { openStream } from '@/test/support/liveStream';
 import { addMembers, callOut, deliveryStates, runJob } from '@/test/support/notices';
 import { testPort } from '@/test/support/ports';
 import { startServerProcess } from '@/test/support/serverProcess';
 import { test as serverTest } from '@/test/support/serverTest';
 import { systemClock } from '../../context';
+import { openDatabase } from '../../db/database';
 
 // The test's own server only sets the scene. Release servers, in processes of their own, deliver.
 const test = serverTest.extend({ serverOptions: { jobs: false, clock: systemClock } });
@@ -81,6 +83,33 @@ test('two servers send each email once, and a sign-in code overtakes them', asyn
   smtp.open();
   await expect.poll(() => deliveryStates(server)).toEqual({ sent: 250 });
   expect(smtp.received).toHaveLength(252);
+});
+
+test('a server outlives its database going away during a call-out, and finishes it', async ({
+  server,
+  community,
+}) => {
+  await addMembers(server, community, 40);
+  const smtp = await startSmtp({ room: 0 });
+  const release = await startRelease(server, smtp);
+  await callOut(server, community);
+  await smtp.isJammed();
+
+  const { pool } = openDatabase(urlOfDatabase('postgres'));
+  onTestFinished(() => pool.end());
+  const name = new URL(server.databaseUrl).pathname.slice(1);
+  await pool.query(`alter database ${name} allow_connections false`);
+  await pool.query('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1', [
+    name,
+  ]);
+  smtp.open();
+  await expect.poll(release.output).toContain('unhandled rejection');
+  await pool.query(`alter database ${name} allow_connections true`);
+
+  await runJob(server, 'resume_notices');
+  await expect.poll(() => deliveryStates(server)).toEqual({ sent: 40 });
+  expect(new Set(smtp.received).size).toBe(40);
+  expect(await release.stop()).toBe(0);
 });
 
 test('mail leaves once the mail server is back, with no restart', async ({ server, community }) => {
