@@ -1,6 +1,6 @@
 import type { ServiceType } from '@asara/contract/rules/minyan';
 import type { Community } from '@asara/contract/schemas/communities';
-import { eveningOf } from '@asara/contract/rules/festivals';
+import { eveningOf, isRestDay } from '@asara/contract/rules/festivals';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
 import { useCalendarDay } from './useCalendarDay';
@@ -22,6 +22,7 @@ export function useSunHint(community: Community, prayer: ServiceType, date: stri
   const lightsByDay = eveningOf(date, community.inIsrael) === 'candlesBeforeSunset';
   const hints = BEARING_ON[prayer]
     .filter((name) => name !== 'candleLighting' || lightsByDay)
+    .filter((name) => name !== 'tefillinTime' || !isRestDay(date, community.inIsrael))
     .map((name) => times[name] && t(`calendar.hints.${name}`, { time: times[name] }));
   return format.line(...hints) || undefined;
 }

@@ -5,6 +5,8 @@ import { DateTime, GeoLocation, JewishCalendar, NOAACalculator, Parsha } from 'k
 
 const calculator = new NOAACalculator();
 const HORIZON = 90;
+/** The calculator takes any earlier date for the day after it. */
+const COUNTED_RIGHT_FROM = Date.parse('2000-03-01');
 const inUtc = (instant: number) => DateTime.fromMillis(instant, { zone: 'utc' });
 
 /**
@@ -15,7 +17,7 @@ export function sunCourse(latitude: number, longitude: number, civilNoon: number
   const noonInUtcDay = (12 - longitude / 15) * HOUR;
   // Where a zone lies across the date line, as in Samoa, this is not the civil date.
   const solarDate = Math.round((civilNoon - noonInUtcDay) / DAY) * DAY;
-  const day = inUtc(solarDate);
+  const day = inUtc(solarDate < COUNTED_RIGHT_FROM ? solarDate - DAY : solarDate);
   const place = new GeoLocation(null, latitude, longitude, 'UTC');
 
   /** The calculator gives an hour in UTC without its date, or NaN when there is no such event. */

@@ -89,7 +89,7 @@ export function festivalsOf(date: string, inIsrael: boolean): Festival[] {
 
 export function dayKindOf(date: string, inIsrael: boolean): DayKind {
   const kind = fixedOn(date, inIsrael)[0]?.[1].kind ?? 'weekday';
-  return kind !== 'yomTov' && weekdayOf(date) === SATURDAY ? 'shabbat' : kind;
+  return kind !== 'yomTov' && isShabbat(date) ? 'shabbat' : kind;
 }
 
 /** Shabbat, or a festival on which no work is done. */
@@ -105,4 +105,5 @@ export function eveningOf(date: string, inIsrael: boolean) {
   return restsToday && weekdayOf(date) !== FRIDAY ? 'candlesAfterNightfall' : 'candlesBeforeSunset';
 }
 
+export const isShabbat = (date: string) => weekdayOf(date) === SATURDAY;
 export const shabbatOf = (date: string) => shiftDate(date, SATURDAY - weekdayOf(date));

@@ -23,15 +23,13 @@ export async function recordPastCallOut(
     createdAt: sentAt,
     spreadAt: sentAt,
   });
-  await tx
-    .insert(deliveries)
-    .values(
-      recipients.map(({ id, email }) => ({
-        noticeId,
-        personId: id,
-        state: email ? ('sent' as const) : ('failed' as const),
-      })),
-    );
+  await tx.insert(deliveries).values(
+    recipients.map(({ id, email }) => ({
+      noticeId,
+      personId: id,
+      state: email ? ('sent' as const) : ('failed' as const),
+    })),
+  );
   await tx
     .insert(callOuts)
     .values({ ...payload, noticeId, sentAt, recipientsCount: recipients.length });

@@ -1,0 +1,113 @@
+import { isRestDay, isShabbat } from '@asara/contract/rules/festivals';
+import type { Membership } from '@asara/contract/schemas/communities';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ServiceRow } from '@/components/minyan/ServiceRow';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCalendarDay } from '@/hooks/calendar/useCalendarDay';
+import { useDayNames } from '@/hooks/calendar/useDayNames';
+import { useHebrewDate } from '@/hooks/calendar/useHebrewDate';
+import type { MonthServices } from '@/hooks/calendar/useMonthServices';
+import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
+import { useFormat } from '@/hooks/useFormat';
+import { useWaiting } from '@/hooks/useWaiting';
+import { showService } from '@/lib/minyan/shownService';
+import { AwaitedRow } from './AwaitedRow';
+import { TefillinRow } from './TefillinRow';
+import { TimesOfDay } from './TimesOfDay';
+
+interface DayDetailsProps {
+  membership: Membership;
+  date: string;
+  services: MonthServices;
+}
+
+export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
+  const { community } = membership;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hebrewDate = useHebrewDate();
+  const namesOf = useDayNames(community.inIsrael);
+  const waiting = useWaiting('answer');
+  const { now, zoneNote } = useCommunityTime(community);
+  const { day, isCached, error, refetch } = useCalendarDay(community, date);
+  // The list of times lies below the fold, so it is drawn after the rest.
+  const unhurried = useDeferredValue(day);
+
+  const names = format.line(...namesOf(date));
+  const portion = day?.portions.map((name) => t(`calendar.portions.${name}`)).join(' – ');
+  const listed = (services.byDate[date] ?? []).map((service) =>
+    showService(service, membership, waiting, now),
+  );
+  const isLocated = community.latitude !== null;
+
+  return (
+    <>
+      <RowGroup
+        title={format.line(format.date(date, 'weekdayDayMonth'), hebrewDate(date))}
+        footnote={
+          portion && !isShabbat(date) ? t('calendar.portionOfWeek', { name: portion }) : undefined
+        }
+      >
+        {!!names && (
+          <Row
+            icon={isRestDay(date, community.inIsrael) ? 'flame-outline' : 'bookmark-outline'}
+            colour="brassText"
+            title={names}
+            subtitle={
+              portion && isShabbat(date) ? t('calendar.portion', { name: portion }) : undefined
+            }
+          />
+        )}
+        {!isLocated && (
+          <Row
+            icon="location-outline"
+            title={t('calendar.errors.location_not_set')}
+            subtitle={t('calendar.locationHint')}
+          />
+        )}
+        {isLocated && !day && (
+          <AwaitedRow error={error} failure={t('calendar.timesNotLoaded')} onRetry={refetch} />
+        )}
+        {day?.times && (
+          <TefillinRow
+            date={date}
+            times={day.times}
+            inIsrael={community.inIsrael}
+            zoneNote={zoneNote}
+            isCached={isCached}
+          />
+        )}
+        {listed.map((service) => (
+          <ServiceRow
+            key={service.id}
+            service={service}
+            when={format.line(
+              service.localTime,
+              service.status === 'past' && t('minyan.status.past'),
+            )}
+          />
+        ))}
+        {listed.length === 0 &&
+          (services.covers(date) ? (
+            <Row title={t('calendar.noServices')} colour="quiet" />
+          ) : (
+            <AwaitedRow
+              error={services.error}
+              failure={t('calendar.servicesNotLoaded')}
+              onRetry={services.refetch}
+            />
+          ))}
+      </RowGroup>
+      {unhurried?.times && (
+        <TimesOfDay
+          title={format.line(t('calendar.timesOfDay'), zoneNote)}
+          community={community}
+          date={unhurried.date}
+          times={unhurried.times}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,23 @@
+import type { Membership } from '@asara/contract/schemas/communities';
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { monthServicesQuery } from '@/lib/calendar/calendarQueries';
+import { servicesByDate } from '@/lib/calendar/servicesByDate';
+import { servicesQuery } from '@/lib/minyan/serviceQueries';
+
+/** A month's services by date. The upcoming list is laid over them, since answers and live counts go there. */
+export function useMonthServices({ community }: Membership, month: string, today: string) {
+  const { api } = useRuntime();
+  const { data, error, refetch } = useQuery(monthServicesQuery(api, community, month));
+  const { data: upcoming } = useQuery(servicesQuery(api, community.id));
+  const upcomingUntil = upcoming?.[upcoming.length - 1]?.localDate ?? today;
+  return {
+    byDate: servicesByDate([...(data ?? []), ...(upcoming ?? [])]),
+    /** Whether a date without services is known to have none. */
+    covers: (date: string) => data !== undefined || (today < date && date <= upcomingUntil),
+    error,
+    refetch,
+  };
+}
+
+export type MonthServices = ReturnType<typeof useMonthServices>;
