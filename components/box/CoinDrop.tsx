@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { radius } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useCoinMotion } from '@/hooks/box/useCoinMotion';
 import { Coin } from './Coin';
@@ -39,7 +39,12 @@ export const CoinDrop = ({ amount, hasCoin, onPress }: CoinDropProps) => {
       style={styles.scene}
     >
       <View aria-hidden style={styles.picture}>
-        <View style={[styles.halo, { backgroundColor: colors.brassWash }]}>
+        <View
+          style={[
+            styles.halo,
+            { backgroundColor: colors.brassWash, boxShadow: `0 0 28px ${colors.brass}38` },
+          ]}
+        >
           <Sparks rise={motion.rise} />
         </View>
         <Animated.View style={[styles.box, motion.box]}>
@@ -56,7 +61,7 @@ export const CoinDrop = ({ amount, hasCoin, onPress }: CoinDropProps) => {
 };
 
 const styles = StyleSheet.create({
-  scene: { alignSelf: 'center', borderRadius: radius.card },
+  scene: { alignSelf: 'center', marginVertical: space.sm, borderRadius: radius.card },
   picture: { alignItems: 'center' },
   halo: {
     width: HALO,

@@ -2,8 +2,9 @@ import type { BoxDay } from '@asara/contract/rules/streak';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useBoxActions } from '@/hooks/box/useBoxActions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
@@ -41,7 +42,7 @@ export const TodaysCoin = ({ ledger, today, day }: TodaysCoinProps) => {
   };
 
   return (
-    <View>
+    <View style={styles.block}>
       <CoinDrop
         amount={euros(ledger.settings.coinCents)}
         hasCoin={day.hasCoin}
@@ -61,3 +62,5 @@ export const TodaysCoin = ({ ledger, today, day }: TodaysCoinProps) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({ block: { paddingBottom: space.sm } });

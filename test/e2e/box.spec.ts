@@ -47,7 +47,7 @@ test('the box takes coins after the sign-in has expired', async ({ server, user,
   const page = await openBox(phone, user);
   await server.rows('delete from sessions');
   await page.reload();
-  await button(page, /^(Not now|Close|Cancel|Back)$/).click();
+  await button(page, 'Close').click();
 
   await coin(page).click();
   await boxHolds(page, '€2.20', 3);
