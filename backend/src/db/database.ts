@@ -35,7 +35,13 @@ const queriesOn = oncePer((client: pg.Pool | pg.PoolClient): Db =>
 const leaveToTheQuery = () => {};
 
 export function openDatabase(url: string): Database {
-  const pool = new pg.Pool({ connectionString: url, max: 12, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 12,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', leaveToTheQuery);
   pool.on('connect', (client) => client.on('error', leaveToTheQuery));
 
