@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@asara/contract/rules/time';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
+import { createCacheTable } from './database/cacheTable';
 import type { LocalDatabase } from './database/localDatabase';
 
 const PREFIX = 'query';
@@ -24,29 +25,7 @@ export function createReadCache(database: LocalDatabase) {
     },
   });
 
-  const storage = {
-    getItem: (key: string) =>
-      database.run(
-        async (sql) =>
-          (
-            await sql.getFirstAsync<{ value: string }>('select value from cache where key = ?', [
-              key,
-            ])
-          )?.value,
-      ),
-    setItem: (key: string, value: string) =>
-      database.run((sql) => sql.runAsync('replace into cache values (?, ?)', [key, value])),
-    removeItem: (key: string) =>
-      database.run(
-        async (sql) => void (await sql.runAsync('delete from cache where key = ?', [key])),
-      ),
-    async entries() {
-      const rows = await database.run((sql) =>
-        sql.getAllAsync<{ key: string; value: string }>('select * from cache'),
-      );
-      return rows.map(({ key, value }): [string, string] => [key, value]);
-    },
-  };
+  const storage = createCacheTable(database);
   const persister = experimental_createQueryPersister({
     storage,
     prefix: PREFIX,
@@ -55,12 +34,20 @@ export function createReadCache(database: LocalDatabase) {
 
   async function restore() {
     await persister.restoreQueries(queries);
+    const saved = new WeakMap<object, unknown>(
+      queries
+        .getQueryCache()
+        .getAll()
+        .map((query) => [query, query.state.data]),
+    );
     // Following the cache, not the fetches, also saves what replies to writes and live events bring.
     queries.getQueryCache().subscribe((event) => {
       if (event.query.meta?.memoryOnly) return;
       if (event.type === 'removed') void storage.removeItem(`${PREFIX}-${event.query.queryHash}`);
-      if (event.type === 'updated' && event.action.type === 'success')
-        void persister.persistQuery(event.query);
+      // A reply that changes nothing keeps the data's identity.
+      if (event.type !== 'updated' || saved.get(event.query) === event.query.state.data) return;
+      saved.set(event.query, event.query.state.data);
+      if (event.action.type === 'success') void persister.persistQuery(event.query);
     });
   }
 

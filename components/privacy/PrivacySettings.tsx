@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Spinner } from '@/components/ui/Spinner';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useUnsentWarning } from '@/hooks/account/useUnsentWarning';
+import { unsentWarning } from '@/lib/account/unsentWarning';
 import { explain } from '@/lib/i18n';
 
 const DATA_FILE = 'asara.json';
@@ -13,7 +13,6 @@ const DATA_FILE = 'asara.json';
 export const PrivacySettings = () => {
   const { t } = useTranslation();
   const { api, account, device, outbox, prompts } = useRuntime();
-  const unsent = useUnsentWarning();
 
   const download = useMutation({
     async mutationFn() {
@@ -25,6 +24,7 @@ export const PrivacySettings = () => {
   });
 
   async function deleteLocalData() {
+    const unsent = await unsentWarning(outbox);
     const loss = unsent ? `${unsent} ${t('privacy.deleteLocal.unsent')}\n\n` : '';
     const isSure = await prompts.ask({
       title: t('privacy.deleteLocal.title'),

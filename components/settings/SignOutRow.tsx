@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useUnsentWarning } from '@/hooks/account/useUnsentWarning';
+import { unsentWarning } from '@/lib/account/unsentWarning';
 
 export const SignOutRow = () => {
   const { t } = useTranslation();
-  const { account, prompts } = useRuntime();
-  const unsent = useUnsentWarning();
+  const { account, outbox, prompts } = useRuntime();
 
   async function signOut() {
+    const unsent = await unsentWarning(outbox);
     const isSure = await prompts.ask({
       title: t('settings.signOut.title'),
       message: unsent ? `${unsent} ${t('settings.signOut.unsent')}` : t('settings.signOut.message'),

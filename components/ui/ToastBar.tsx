@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useRuntime, useStore } from '@/contexts/RuntimeContext';
+import { useIsLocked } from '@/hooks/lock/useIsLocked';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Toast } from '@/lib/prompts';
 import { Button } from './Button';
@@ -25,13 +26,14 @@ export const ToastBar = () => {
   const { prompts } = useRuntime();
   const toast = useStore(prompts.toast);
   const insets = useSafeAreaInsets();
+  const isLocked = useIsLocked();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isLocked) return;
     const timer = setTimeout(() => prompts.toast.set(null), readingTime(toast));
     return () => clearTimeout(timer);
-  }, [toast, prompts]);
+  }, [toast, isLocked, prompts]);
 
   return (
     <View

@@ -99,6 +99,9 @@ export function createOutbox(
         waiting.set(rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) })));
     },
 
+    /** What waits, with any write that is still on its way into SQLite. */
+    onceSaved: () => database.run((sql) => sql.execAsync('select 1')).then(waiting.get),
+
     dropWaiting: () => remove(waiting.get()),
 
     /** Other users' unsent writes too. */

@@ -25,7 +25,7 @@ export const loginsTool = (bus: Bus, mail: MailCatcher): PanelTool => ({
     http.post<{ Body: { email: string } }>('/logins', async ({ body: { email }, ip }, reply) => {
       // Lifts the resend wait, then follows the mailed link as a person would.
       await context.pool.query('delete from sign_in_codes where email = $1', [email]);
-      await requestCode(context, { email, clientIp: ip });
+      await requestCode(context, { email, clientIp: ip, language: 'en' });
       const sent = mail.messages.findLast((message) => message.to === email && message.code);
       if (sent) bus.publish('switchUser', { path: signInPathOf(sent) });
       return reply.code(204).send();
