@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { workerOptions } from '@asara/backend/jobs/worker';
-import { run } from 'graphile-worker';
+import { runQueue } from '@asara/backend/jobs/worker';
 import { assemble } from '../../dev/server/assemble';
 import { createBuilders } from './builders';
 import { createClient } from './client';
@@ -44,7 +43,7 @@ export async function startTestServer({ clock = createTestClock(), jobs = true, 
   if (process.env.SHOW_FAULTS)
     server.http.addHook('onError', async (_request, _reply, error) => console.error(error));
   await server.http.listen({ host, port: apiPort });
-  const worker = jobs ? await run({ ...workerOptions(server.context), parsedCronItems: [] }) : null;
+  const worker = jobs ? await runQueue(server.context) : null;
 
   return {
     ...server,
