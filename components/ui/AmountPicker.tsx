@@ -60,6 +60,7 @@ export const AmountPicker = ({
   const range = { min: brief(min), max: brief(max) };
   // "0," is on its way to being an amount.
   const isWrong = value === null && !/^0?[.,]?$/.test(typed ?? '');
+  const fault = parseEuros(typed ?? '') === null ? 'unreadable' : 'outOfRange';
 
   const choose = (cents: number | null) => {
     haptics.choose();
@@ -109,7 +110,7 @@ export const AmountPicker = ({
           autoFocus
           label={t('giving.amount.field')}
           placeholder={t('giving.amount.range', range)}
-          problem={isWrong ? t('giving.amount.outOfRange', range) : undefined}
+          problem={isWrong ? t(`giving.amount.${fault}`, range) : undefined}
           inputMode="decimal"
           returnKeyType="done"
           maxLength={16}

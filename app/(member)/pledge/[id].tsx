@@ -1,0 +1,1 @@
+export { PledgeScreen as default } from '@/components/giving/PledgeScreen';

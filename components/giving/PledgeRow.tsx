@@ -1,0 +1,44 @@
+import type { Pledge } from '@asara/contract/schemas/giving';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Row';
+import { usePhoneDate } from '@/hooks/box/useBox';
+import { useFormat } from '@/hooks/useFormat';
+import { RowAmount } from './RowAmount';
+
+export const PLEDGE_COLOURS = { open: undefined, paid: 'secured', cancelled: 'quiet' } as const;
+
+interface PledgeRowProps {
+  pledge: Pledge;
+}
+
+export const PledgeRow = ({ pledge }: PledgeRowProps) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const thisYear = usePhoneDate().slice(0, 4);
+  const { status, dueDate, paidCents, leftCents } = pledge;
+  const inWords = (date: string) =>
+    format.date(date, date.startsWith(thisYear) ? 'dayMonth' : 'dayMonthYear');
+
+  const lines = [
+    status === 'open' && dueDate
+      ? t('giving.pledges.due', { date: inWords(dueDate) })
+      : inWords(pledge.pledgedOn),
+    paidCents > 0 && leftCents > 0 && t('giving.pledges.left', { amount: format.euros(leftCents) }),
+  ];
+  return (
+    <Row
+      icon="ribbon-outline"
+      title={pledge.occasion || t('giving.pledge.title')}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        <RowAmount
+          cents={pledge.amountCents}
+          badge={{ label: t(`giving.pledges.status.${status}`), colour: PLEDGE_COLOURS[status] }}
+          isVoid={status === 'cancelled'}
+        />
+      }
+      onPress={() => router.push(`/pledge/${pledge.id}`)}
+    />
+  );
+};

@@ -1,0 +1,40 @@
+import { SECOND } from '@asara/contract/rules/time';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { withdrawGift } from '@/lib/giving/give';
+import { donationsQuery, giftQuery, rereadGiving } from '@/lib/giving/givingQueries';
+import { explain } from '@/lib/i18n';
+
+const ASK_EVERY = 3 * SECOND;
+
+export function useGift(id: string) {
+  const { t } = useTranslation();
+  const { api, queries, prompts } = useRuntime();
+  const { data: detail, error, refetch } = useQuery(giftQuery(api, id, ASK_EVERY));
+  const listed = useQuery(donationsQuery(api)).data?.find((known) => known.id === id);
+  const gift = detail ?? listed;
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => withdrawGift({ api, queries }, id),
+    onSuccess({ status }) {
+      void rereadGiving(queries);
+      if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });
+    },
+    onError: (fault) => prompts.tell({ message: explain(fault), tone: 'problem' }),
+  });
+  const means = gift?.means === 'card' ? 'card' : 'transfer';
+
+  return {
+    gift: { data: gift, error, refetch },
+    transfer: { data: detail?.transfer, error, refetch },
+    withdrawal: {
+      label: t(`giving.withdraw.${means}.label`),
+      busy: isPending,
+      async onPress() {
+        const question = t(`giving.withdraw.${means}`, { returnObjects: true });
+        if (await prompts.ask({ ...question, destructive: true })) mutate();
+      },
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type {
+  AcceptedMeans,
+  Donation,
+  DonationDetail,
+  Pledge,
+} from '@asara/contract/schemas/giving';
+import type { Receipt } from '@asara/contract/schemas/receipts';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import type { Api } from '../api/api';
+import { MEMORY_ONLY } from '../readCache';
+
+const PAGE = 500;
+
+async function readAll<Item extends { id: string }>(
+  api: Api,
+  path: string,
+  before?: string,
+): Promise<Item[]> {
+  const page = await api.get<Item[]>(path, { limit: PAGE, before });
+  const last = page[PAGE - 1];
+  return last ? [...page, ...(await readAll<Item>(api, path, last.id))] : page;
+}
+
+export const donationsQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['giving', 'donations'],
+    queryFn: () => readAll<Donation>(api, '/me/donations'),
+  });
+
+export const pledgesQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['giving', 'pledges'],
+    queryFn: () => readAll<Pledge>(api, '/me/pledges'),
+  });
+
+export const receiptsQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['receipts'],
+    queryFn: () => api.get<Receipt[]>('/me/receipts', { limit: PAGE }),
+  });
+
+export const acceptedMeansQuery = (api: Api) =>
+  queryOptions({
+    queryKey: ['giving', 'means'],
+    queryFn: () => api.get<AcceptedMeans[]>('/me/payment-means'),
+  });
+
+/** Reads again all that a gift can change. */
+export const rereadGiving = (queries: QueryClient) =>
+  Promise.all(['giving', 'box'].map((key) => queries.invalidateQueries({ queryKey: [key] })));
+
+export const isWithTheBank = (gift: Donation) => gift.status === 'pending' && gift.means === 'card';
+
+/** Reading a card payment makes the server ask the provider, so this asks until it is settled. */
+export const giftQuery = (api: Api, id: string, askEvery: number) =>
+  queryOptions({
+    ...MEMORY_ONLY,
+    queryKey: ['gift', id],
+    staleTime: 0,
+    async queryFn({ client }) {
+      const gift = await api.get<DonationDetail>(`/donations/${encodeURIComponent(id)}`);
+      const listed = client
+        .getQueryData(donationsQuery(api).queryKey)
+        ?.find((known) => known.id === id);
+      if (listed && listed.status !== gift.status) void rereadGiving(client);
+      return gift;
+    },
+    refetchInterval: ({ state }) => !!state.data && isWithTheBank(state.data) && askEvery,
+  });
+
+/** Lets a gift's screen open on what a write has just replied. */
+export function keepGift(queries: QueryClient, gift: DonationDetail) {
+  queries.setQueryDefaults(['gift'], MEMORY_ONLY);
+  queries.setQueryData(['gift', gift.id], gift);
+  return gift;
+}
