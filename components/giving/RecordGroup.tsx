@@ -26,7 +26,9 @@ export const RecordGroup = <Item extends { id: string }>({
 }: RecordGroupProps<Item>) => {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(0);
-  const shown = Math.max(ROWS_AT_FIRST, waitingCount) + unfolded;
+  const room = Math.max(ROWS_AT_FIRST, waitingCount) + unfolded;
+  // One last row takes no more room than the button that would unfold it.
+  const shown = items.length > room + 1 ? room : items.length;
   return (
     <RowGroup title={title}>
       {items.length === 0 && <Row title={empty} colour="quiet" />}
@@ -37,7 +39,7 @@ export const RecordGroup = <Item extends { id: string }>({
         <Button
           compact
           variant="plain"
-          label={t('giving.showMore', { count: Math.min(ROWS_PER_STEP, items.length - shown) })}
+          label={t('giving.showMore', { count: items.length - shown })}
           hint={title}
           onPress={() => setUnfolded(unfolded + ROWS_PER_STEP)}
         />

@@ -39,7 +39,7 @@ const CopyRow = ({ field, value, shown = value }: CopyRowProps) => {
         <Text variant="caption" colour="quiet">
           {t(`giving.transfer.${field}`)}
         </Text>
-        <Text variant="figure">{shown}</Text>
+        <Text variant="strong">{shown}</Text>
       </View>
       <Icon name="copy-outline" />
     </Touchable>

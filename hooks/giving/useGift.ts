@@ -2,8 +2,8 @@ import { SECOND } from '@asara/contract/rules/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { withdrawGift } from '@/lib/giving/give';
 import { donationsQuery, giftQuery, rereadGiving } from '@/lib/giving/givingQueries';
+import { withdrawGift } from '@/lib/giving/unfinishedGifts';
 import { explain } from '@/lib/i18n';
 
 const ASK_EVERY = 3 * SECOND;
@@ -16,7 +16,7 @@ export function useGift(id: string) {
   const gift = detail ?? listed;
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => withdrawGift({ api, queries }, id),
+    mutationFn: () => withdrawGift({ api, queries, prompts }, id),
     onSuccess({ status }) {
       void rereadGiving(queries);
       if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });

@@ -36,7 +36,7 @@ export const pledgesQuery = (api: Api) =>
 export const receiptsQuery = (api: Api) =>
   queryOptions({
     queryKey: ['receipts'],
-    queryFn: () => api.get<Receipt[]>('/me/receipts', { limit: PAGE }),
+    queryFn: () => readAll<Receipt>(api, '/me/receipts'),
   });
 
 export const acceptedMeansQuery = (api: Api) =>
