@@ -6,6 +6,9 @@ import { capitalize, formatDate, type DateStyle } from '@/lib/dates';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
+/** Joins the parts that are there with a middle dot. */
+const line = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const language = i18n.language as Language;
@@ -27,7 +30,6 @@ export function useFormat() {
       if (age < DAY) return t('common.hoursAgo', { hours: Math.floor(age / HOUR) });
       return t('common.daysAgo', { count: Math.floor(age / DAY) });
     },
-    /** Joins the parts that are there with a middle dot. */
-    line: (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · '),
+    line,
   };
 }
