@@ -201,7 +201,7 @@ CREATE TABLE "deliveries" (
 	"notice_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
 	"state" text DEFAULT 'waiting' NOT NULL,
-	"due_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	CONSTRAINT "deliveries_pkey" PRIMARY KEY("notice_id","person_id")
 );
 --> statement-breakpoint

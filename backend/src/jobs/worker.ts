@@ -16,7 +16,7 @@ const asTask = (context: Context, job: Job) => async (payload: unknown) => {
   }
 };
 
-export function workerOptions(context: Context): RunnerOptions {
+function workerOptions(context: Context): RunnerOptions {
   return {
     pgPool: context.pool,
     concurrency: 4,

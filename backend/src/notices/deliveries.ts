@@ -19,8 +19,8 @@ export async function spread(db: Db, noticeId: string, now: Date) {
       update ${notices} set spread_at = ${now} where id = ${noticeId} and spread_at is null
       returning person_ids
     )
-    insert into ${deliveries} (notice_id, person_id, due_at)
-    select distinct on (${someone}) ${noticeId}::uuid, ${people.id}, ${now}::timestamptz
+    insert into ${deliveries} (notice_id, person_id)
+    select distinct on (${someone}) ${noticeId}::uuid, ${people.id}
     from ${people} left join ${addresses} on ${rowsOfAddress}
     where ${people.id} in (select unnest(person_ids) from notice)
     order by ${someone}, ${people.createdAt}`);

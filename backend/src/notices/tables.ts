@@ -40,8 +40,10 @@ export const deliveries = pgTable(
       .notNull()
       .references(() => people.id),
     state: text().$type<DeliveryState>().notNull().default('waiting'),
-    /** When a waiting one is next tried. */
-    dueAt: moment().notNull(),
+    /** When a waiting one is next tried. By default, at once. */
+    dueAt: moment()
+      .notNull()
+      .default(sql`'epoch'`),
   },
   (table) => [primaryKey({ name: 'deliveries_pkey', columns: [table.noticeId, table.personId] })],
 );
