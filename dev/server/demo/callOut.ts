@@ -27,6 +27,7 @@ export async function recordPastCallOut(
     recipients.map(({ id, email }) => ({
       noticeId,
       personId: id,
+      dueAt: sentAt,
       state: email ? ('sent' as const) : ('failed' as const),
     })),
   );
