@@ -34,21 +34,22 @@ export const MonthGrid = ({
 }: MonthGridProps) => {
   const { t } = useTranslation();
   const month = monthOf(chosen);
-  const marks = useMonthDays(month, inIsrael).map(
-    ({ date, inWords, ...day }): [string, DayMarks] => {
-      const marked = servicesByDate[date]?.some(({ status }) => status !== 'cancelled');
-      const spoken = [
-        ...inWords,
-        marked && t('calendar.hasServices'),
-        date === today && t('common.today'),
-      ];
-      const accessibilityLabel = spoken.filter(Boolean).join(', ');
-      return [
-        date,
-        { ...day, marked, selected: date === chosen, today: date === today, accessibilityLabel },
-      ];
-    },
-  );
+  const days = useMonthDays(month, inIsrael);
+  const { width } = useWindowDimensions();
+
+  const marks = days.map(({ date, inWords, ...day }): [string, DayMarks] => {
+    const marked = servicesByDate[date]?.some(({ status }) => status !== 'cancelled');
+    const spoken = [
+      ...inWords,
+      marked && t('calendar.hasServices'),
+      date === today && t('common.today'),
+    ];
+    const accessibilityLabel = spoken.filter(Boolean).join(', ');
+    return [
+      date,
+      { ...day, marked, selected: date === chosen, today: date === today, accessibilityLabel },
+    ];
+  });
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -59,7 +60,7 @@ export const MonthGrid = ({
     });
 
   // On a narrow phone the card reaches into the gutters, so that each day stays a thumb wide.
-  const spare = (useWindowDimensions().width - NARROWEST_CARD) / 2 - space.gutter;
+  const spare = (width - NARROWEST_CARD) / 2 - space.gutter;
   const fit = spare < 0 ? { marginHorizontal: spare } : { paddingHorizontal: Math.min(spare, 6) };
 
   return (

@@ -85,7 +85,8 @@ test('any point on earth is right on any day of the century', () => {
     fc.integer({ min: -limit * 100, max: limit * 100 }).map((number) => number / 100);
   fc.assert(
     fc.property(
-      hundredths(90),
+      // At the poles themselves the sun rises once a year, and has no daily times.
+      hundredths(89),
       hundredths(180),
       fc.integer({ min: -2, max: 2 }),
       fc.nat(36_524),
