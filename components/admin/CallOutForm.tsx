@@ -23,7 +23,7 @@ interface CallOutFormProps extends ServiceProps {
 export const CallOutForm = ({ service, community, whyNot, onClose }: CallOutFormProps) => {
   const { t } = useTranslation();
   const [words, setWords] = useState('');
-  const { message, share, send } = useCallOut(service, community, words);
+  const { message, share, send } = useCallOut(service, community, words, onClose);
   const preview = useQuery(callOutPreviewQuery(useRuntime().api, service.id));
 
   const count = preview.data?.recipientsCount;
@@ -53,7 +53,7 @@ export const CallOutForm = ({ service, community, whyNot, onClose }: CallOutForm
         label={obstacle ?? sendLabel}
         disabled={!!obstacle}
         busy={send.isPending}
-        onPress={() => send.mutate(undefined, { onSuccess: onClose })}
+        onPress={send.mutate}
       />
       <View style={styles.others}>
         <Button

@@ -17,15 +17,15 @@ interface GuestsRowProps {
 export const GuestsRow = ({ service }: GuestsRowProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [count, setCount] = useGuests(service);
+  const { count, addGuests } = useGuests(service);
 
-  const stepButton = (step: 'add' | 'remove', next: number) => {
-    const disabled = next < 0 || next > MAX_GUESTS;
+  const stepButton = (step: 'add' | 'remove', by: number) => {
+    const disabled = count + by < 0 || count + by > MAX_GUESTS;
     return (
       <Touchable
         aria-label={t(`admin.guests.${step}`)}
         disabled={disabled}
-        onPress={() => setCount(next)}
+        onPress={() => addGuests(by)}
         style={styles.step}
       >
         <Icon name={step} size={22} colour={disabled ? 'openSeat' : 'blue'} />
@@ -38,11 +38,11 @@ export const GuestsRow = ({ service }: GuestsRowProps) => {
       subtitle={t('admin.guests.hint')}
       trailing={
         <View style={[styles.stepper, { backgroundColor: colors.blueWash }]}>
-          {stepButton('remove', count - 1)}
+          {stepButton('remove', -1)}
           <Text variant="figure" centred aria-live="polite" style={styles.count}>
             {count}
           </Text>
-          {stepButton('add', count + 1)}
+          {stepButton('add', 1)}
         </View>
       }
     />

@@ -15,7 +15,12 @@ import { useCommunityTime } from '../communities/useCommunityTime';
 import { useFormat } from '../useFormat';
 
 /** A call-out as members would read it, and the two ways to get it to them. */
-export function useCallOut(service: Service, community: Community, words = '') {
+export function useCallOut(
+  service: Service,
+  community: Community,
+  words = '',
+  onSent?: () => void,
+) {
   const { api, queries, prompts, device } = useRuntime();
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -37,6 +42,7 @@ export function useCallOut(service: Service, community: Community, words = '') {
   const send = useMutation({
     mutationFn: () => api.post<CallOut>(`/services/${service.id}/callout`, { words }),
     onSuccess({ recipientsCount }) {
+      onSent?.();
       haptics.succeed();
       prompts.tell({
         tone: 'done',

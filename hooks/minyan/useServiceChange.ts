@@ -1,6 +1,7 @@
-import { peopleComing } from '@asara/contract/rules/minyan';
+import { MAX_GUESTS, peopleComing } from '@asara/contract/rules/minyan';
 import type { AnswerOnBehalf, Service, ServiceDetail } from '@asara/contract/schemas/minyan';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Api } from '@/lib/api/api';
@@ -30,7 +31,13 @@ export function useGuests({ id, guestCount }: Service) {
   const change = useServiceChange(id, (api, count: number) =>
     api.put(`/services/${id}/guests`, { count }),
   );
-  return [change.isPending ? change.variables : guestCount, change.mutate] as const;
+  // Quick taps come before the next draw, so each builds on the number last asked for.
+  const asked = useRef<number>(undefined);
+  const addGuests = (step: number) => {
+    asked.current = Math.min(MAX_GUESTS, Math.max(0, (asked.current ?? guestCount) + step));
+    change.mutate(asked.current, { onSettled: () => (asked.current = undefined) });
+  };
+  return { count: change.isPending ? change.variables : guestCount, addGuests };
 }
 
 export const useAnswerOnBehalf = (serviceId: string, personId: string) =>
