@@ -25,12 +25,12 @@ export const HomeScreen = () => {
       <Loaded query={{ ...services, data: next }}>
         {(loaded) => <NextServices services={loaded} membership={membership} />}
       </Loaded>
+      <NotificationsBanner />
       <View style={styles.tiles}>
         <TefillinTile />
         <BoxTile />
       </View>
       <LatestPledge />
-      <NotificationsBanner />
     </Screen>
   );
 };

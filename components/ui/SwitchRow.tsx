@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useTheme } from '@/contexts/ThemeContext';
 import { haptics } from '@/lib/haptics';
@@ -24,10 +25,15 @@ export const SwitchRow = ({ isOn, onChange, disabled, ...row }: SwitchRowProps) 
           value={isOn}
           onValueChange={change}
           disabled={disabled}
-          color={colors.blue}
+          color={colors.onBlue}
+          thumbColor={isOn ? colors.onBlue : colors.quiet}
+          trackColor={{ true: colors.blue, false: colors.line }}
+          style={disabled && styles.disabled}
           hitSlop={12}
         />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });
