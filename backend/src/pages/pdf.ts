@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 
+const LONGEST_WORD = 30;
+
 const fontFile = (family: string, weight: string) =>
   createRequire(import.meta.url).resolve(
     `@expo-google-fonts/${family.toLowerCase()}/${weight}/${family}_${weight}.ttf`,
@@ -7,7 +9,10 @@ const fontFile = (family: string, weight: string) =>
 
 async function load() {
   const library = await import('@react-pdf/renderer');
-  const weights = { Heebo: ['400Regular', '700Bold'], Sora: ['500Medium'] };
+  const weights = {
+    Heebo: ['400Regular', '500Medium', '700Bold'],
+    Sora: ['300Light', '500Medium'],
+  };
   for (const [family, names] of Object.entries(weights)) {
     const fonts = names.map((name) => ({
       src: fontFile(family, name),
@@ -15,7 +20,10 @@ async function load() {
     }));
     library.Font.register({ family, fonts });
   }
-  library.Font.registerHyphenationCallback((word) => [word]);
+  // Names are never hyphenated, unless one word would run off its column.
+  library.Font.registerHyphenationCallback(
+    (word) => (word.length > LONGEST_WORD && word.match(/[^-]{1,12}-*|-+/g)) || [word],
+  );
   return library;
 }
 

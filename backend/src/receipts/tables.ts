@@ -75,7 +75,7 @@ export const receipts = pgTable(
     ...nameAndAddress(),
     language: text().$type<Language>().notNull(),
     totalCents: bigint({ mode: 'number' }).notNull(),
-    /** The printed numbers of the cancelled receipts that last held its gifts. */
+    /** The printed numbers of the cancelled receipts that once held its gifts. */
     replaces: text().array().notNull(),
     issuedAt: moment().notNull(),
     /** In the community's zone, as printed. */

@@ -1,5 +1,44 @@
-import { SIGNED_IN } from '@/test/support/routeTable';
+import { PARIS_ISSUER } from '@/dev/server/demo/receipts';
+import { pageRow } from '@/test/support/management';
+import { ADDRESS, openBooks } from '@/test/support/receipts';
+import { ADMINS, SIGNED_IN } from '@/test/support/routeTable';
+
+async function addReceipt({ server, community }) {
+  const books = await openBooks(server, community);
+  await books.addGift(await server.addPerson(community, ADDRESS), 18_00);
+  await books.issue();
+  const [{ id }] = await books.receipts();
+  await server.rows(`update receipts set dispatched_at = '2027-01-02' where id = $1`, [id]);
+  return id;
+}
+
+const onReceipt = (suffix, form?) => async (scene) => ({
+  path: `/receipts/${await addReceipt(scene)}${suffix}`,
+  form,
+});
+
+const withReceipts = (path) => async (scene) => {
+  await addReceipt(scene);
+  return { path: `${path}?year=2026` };
+};
 
 export const routeRows = {
   'GET /me/receipts': { for: SIGNED_IN },
+  'GET /receipts/:id/receipt.pdf': { for: ADMINS, request: onReceipt('/receipt.pdf') },
+  ...pageRow('GET /receipts', ADMINS),
+  ...pageRow('GET /receipts/progress', ADMINS, withReceipts('/receipts/progress')),
+  ...pageRow('GET /receipts/print.pdf', ADMINS, withReceipts('/receipts/print.pdf')),
+  ...pageRow('GET /receipts/specimen.pdf', ADMINS, withReceipts('/receipts/specimen.pdf')),
+  ...pageRow('GET /receipts/issue', ADMINS, withReceipts('/receipts/issue')),
+  ...pageRow('POST /receipts/issue', ADMINS, withReceipts('/receipts/issue')),
+  ...pageRow('GET /receipts/identity', ADMINS),
+  ...pageRow('POST /receipts/identity', ADMINS, () => ({ form: PARIS_ISSUER })),
+  ...pageRow('GET /receipts/:receiptId', ADMINS, onReceipt('')),
+  ...pageRow('GET /receipts/:receiptId/receipt.pdf', ADMINS, onReceipt('/receipt.pdf')),
+  ...pageRow('POST /receipts/:receiptId/send', ADMINS, onReceipt('/send')),
+  ...pageRow(
+    'POST /receipts/:receiptId/cancel',
+    ADMINS,
+    onReceipt('/cancel', { reason: 'Wrong address', replace: 'yes' }),
+  ),
 };
