@@ -1,44 +1,13 @@
-import { DAY, MINUTE, SECOND } from '@asara/contract/rules/time';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { claim } from '../jobs/claim';
 import { announceNotice, announceServices } from '../live/announce';
-import { createCourier } from './courier';
-import { nextBatch, recordDelivery, reschedule, settleTheRest, spread } from './deliveries';
-import { draftNotice, selectNotices, type Draft } from './draft';
+import { reschedule, settleTheRest, spread } from './deliveries';
+import { draftNotice, selectNotices } from './draft';
 import type { FindKind } from './noticeKind';
 import { deliveryQueueing } from './queueNotice';
+import { sendBatch } from './sendBatch';
 import { notices } from './tables';
-
-/** Keeps the mail connections busy. At most this many people hear twice from a killed server. */
-const AT_ONCE = 16;
-const GIVE_UP_AFTER = 3 * DAY;
-
-const retryDelay = (age: number) => Math.min(Math.max(age / 4, 10 * SECOND), 30 * MINUTE);
-
-async function sendBatch(context: Context, draft: Draft, createdAt: Date) {
-  const { db, clock } = context;
-  const deliver = createCourier(context, draft);
-  const queue = (await nextBatch(db, draft.id, clock.now())).values();
-
-  async function workThroughQueue() {
-    for (const addressee of queue) {
-      const outcome = await deliver(addressee);
-      const now = clock.now().getTime();
-      const age = now - createdAt.getTime();
-      await recordDelivery(db).execute({
-        noticeId: draft.id,
-        personId: addressee.personId,
-        state: outcome === 'waiting' && age > GIVE_UP_AFTER ? 'failed' : outcome,
-        dueAt: new Date(now + retryDelay(age)),
-      });
-    }
-  }
-  // The claim must outlast every send, also when one of them throws.
-  for (const lane of await Promise.allSettled(Array.from({ length: AT_ONCE }, workThroughQueue))) {
-    if (lane.status === 'rejected') throw lane.reason;
-  }
-}
 
 /**
  * Sends one batch and queues the next, so that notices take turns and a server stops promptly.

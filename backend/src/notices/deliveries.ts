@@ -1,8 +1,8 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { rowsOfAddress } from '../accounts/caller';
 import { addresses } from '../accounts/tables';
 import { people } from '../communities/tables';
-import { onlyRow, prepared, type Db } from '../db/database';
+import { onlyRow, type Db } from '../db/database';
 import { selectAddressees } from './addressees';
 import { deliveries, notices, type DeliveryState } from './tables';
 
@@ -27,27 +27,32 @@ export async function spread(db: Db, noticeId: string, now: Date) {
 }
 
 export const nextBatch = (db: Db, noticeId: string, now: Date) =>
-  selectAddressees(db).where(
-    sql`${people.id} = any(array(${db
-      .select({ id: deliveries.personId })
-      .from(deliveries)
-      .where(and(waitingOf(noticeId), lte(deliveries.dueAt, now)))
-      .orderBy(deliveries.dueAt)
-      .limit(BATCH_SIZE)}))`,
-  );
-
-export const recordDelivery = prepared((db) =>
-  db
-    .update(deliveries)
-    .set({ state: sql`${sql.placeholder('state')}`, dueAt: sql`${sql.placeholder('dueAt')}` })
+  selectAddressees(db)
     .where(
-      and(
-        eq(deliveries.noticeId, sql.placeholder('noticeId')),
-        eq(deliveries.personId, sql.placeholder('personId')),
-      ),
+      sql`${people.id} = any(array(${db
+        .select({ id: deliveries.personId })
+        .from(deliveries)
+        .where(and(waitingOf(noticeId), lte(deliveries.dueAt, now)))
+        .orderBy(deliveries.dueAt)
+        .limit(BATCH_SIZE)}))`,
     )
-    .prepare('record_delivery'),
-);
+    // Users come first, so that their pushes do not wait behind a slow mail server.
+    .orderBy(addresses.userId);
+
+export interface Outcome {
+  personId: string;
+  state: DeliveryState;
+}
+
+export async function recordOutcomes(db: Db, noticeId: string, outcomes: Outcome[], dueAt: Date) {
+  for (const state of new Set(outcomes.map((outcome) => outcome.state))) {
+    const personIds = outcomes.filter((one) => one.state === state).map((one) => one.personId);
+    await db
+      .update(deliveries)
+      .set({ state, dueAt })
+      .where(and(eq(deliveries.noticeId, noticeId), inArray(deliveries.personId, personIds)));
+  }
+}
 
 export async function settleTheRest(db: Db, noticeId: string, state: DeliveryState) {
   await db.update(deliveries).set({ state }).where(waitingOf(noticeId));

@@ -46,32 +46,42 @@ export const AnswerForm = ({ holder, service, intended }: AnswerFormProps) => {
   }
 
   const main = intended ?? myState ?? 'confirmed';
-  const isAnswered = main === myState;
+  const isAnswered = myState !== null && !intended;
   const isNeeded = myState === 'confirmed' && confirmedCount === MINYAN && countsTowardMinyan;
-  const offered = [...new Set([main, ...ANSWER_STATES])].filter((state) => state !== myState);
+  const offered = [...new Set([main, ...ANSWER_STATES])];
+  const form = (
+    <form method="post">
+      {isNeeded && <p className="quiet">{text.stayCounted}</p>}
+      {offered.map((state) => (
+        <button
+          key={state}
+          name="state"
+          value={state}
+          className={state === main ? 'button' : 'button soft'}
+        >
+          {text.answers[state]}
+        </button>
+      ))}
+      {myState && (
+        <button name="state" value="undo" className="button soft">
+          {text.undo}
+        </button>
+      )}
+    </form>
+  );
   return (
-    <SmallPage language={language} title={myState ? text.mine[myState] : text.question}>
+    <SmallPage language={language} title={isAnswered ? text.mine[main] : text.question}>
       {facts}
       <h2>{text.count(confirmedCount)}</h2>
       <p className="quiet">{isAnswered ? text.recorded(name) : text.tapToAnswer(name)}</p>
-      {isNeeded && <p className="quiet">{text.stayCounted}</p>}
-      <form method="post">
-        {offered.map((state) => (
-          <button
-            key={state}
-            name="state"
-            value={state}
-            className={state === main ? 'button' : 'button soft'}
-          >
-            {text.answers[state]}
-          </button>
-        ))}
-        {myState && (
-          <button name="state" value="undo" className="button soft">
-            {text.undo}
-          </button>
-        )}
-      </form>
+      {/* With buttons here, the second half of a double tap would replace the answer. */}
+      {isAnswered ? (
+        <a className="button soft" href={`?state=${main}`}>
+          {text.change}
+        </a>
+      ) : (
+        form
+      )}
     </SmallPage>
   );
 };
