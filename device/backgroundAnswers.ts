@@ -5,7 +5,7 @@ import {
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { answerFromNotice } from '@/lib/notices/answerFromNotice';
+import { answerFromNotice, followUp } from '@/lib/notices/answerFromNotice';
 import type { Runtime } from '@/lib/runtime';
 import { toTap } from './notificationTap';
 
@@ -18,10 +18,18 @@ export function registerBackgroundAnswers(runtime: Runtime) {
     if (!data || !('actionIdentifier' in data)) return;
     const tap = toTap(data);
     if (!tap) return;
-    await runtime.ready;
+    const { ready, outbox, prompts, device } = runtime;
+    await ready;
+    const earlierToast = prompts.toast.get();
     await answerFromNotice(runtime, tap);
     await dismissNotificationAsync(data.notification.request.identifier);
-    await runtime.outbox.flush();
+    await outbox.flush();
+
+    // The outbox tells of a refused answer in a toast, which nobody would see from here.
+    const toast = prompts.toast.get();
+    if (toast && toast !== earlierToast) {
+      await device.notifier.show(followUp(tap.notice, { body: toast.message }));
+    }
   });
   void registerTaskAsync(TASK);
 }

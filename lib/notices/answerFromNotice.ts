@@ -23,6 +23,14 @@ function isNeededForTen({ queries, api, outbox, transport }: Runtime, notice: No
   return shown.myState === 'confirmed' && shown.confirmedCount === MINYAN;
 }
 
+/** A second notification about the same service, with no buttons. */
+export const followUp = (notice: Notice, words: Partial<Notice>): Notice => ({
+  ...notice,
+  ...words,
+  id: `${notice.id}.followUp`,
+  answerServiceId: undefined,
+});
+
 /** Puts a notification's button into the outbox, once, by however many ways the tap arrives. */
 export async function answerFromNotice(runtime: Runtime, { notice, answer, opensApp }: NoticeTap) {
   const { outbox, prompts, device } = runtime;
@@ -36,12 +44,8 @@ export async function answerFromNotice(runtime: Runtime, { notice, answer, opens
     const question = i18n.t('minyan.stayCounted', { returnObjects: true });
     if (opensApp) return void prompts.ask(question).then((yes) => (yes ? queue() : undefined));
     // Nothing can be asked outside the app, so the user stays counted and is told why.
-    return device.notifier.show({
-      ...notice,
-      id: `${notice.id}.counted`,
-      title: i18n.t('notices.stillCounted'),
-      body: question.message,
-      answerServiceId: undefined,
-    });
+    return device.notifier.show(
+      followUp(notice, { title: i18n.t('notices.stillCounted'), body: question.message }),
+    );
   });
 }

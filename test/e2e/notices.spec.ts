@@ -1,5 +1,7 @@
+import { MINUTE } from '@asara/contract/rules/time';
 import { expect, test } from '../support/browserTest';
 import { button, chip, goOffline, goOnline, openTab, text } from '../support/gestures';
+import { ownerPrompt, passPrompt, stayAway, turnLockOn } from '../support/lockGestures';
 import { callOut, denyNotifications, notification, reachablePhone } from '../support/notices';
 
 const answers = (server) => server.rows('select state from attendance');
@@ -45,6 +47,27 @@ test('a tap that starts the app answers, and opens the service in its community'
   await expect.poll(() => answers(server)).toEqual([{ state: 'onTheWay' }]);
   await button(page, 'Back').click();
   await expect(chip(page, 'Ohel Sarah')).toBeChecked();
+});
+
+test('a tap waits behind the lock, and then arrives', async ({ server, community, phone }) => {
+  const page = await reachablePhone(phone, { as: await server.addPerson(community) });
+  await turnLockOn(page);
+  const { service } = await callOut(server, community);
+  await notification(page).waitFor();
+
+  await stayAway(6 * MINUTE, server, page);
+  await ownerPrompt(page).waitFor();
+  await button(notification(page), /Mincha/).click();
+  await expect(notification(page)).toBeHidden();
+  await expect(page).toHaveURL('/settings');
+  await passPrompt(page);
+  await expect(page).toHaveURL(`/service/${service.id}`);
+
+  const { service: later } = await callOut(server, community, { type: 'maariv' });
+  await notification(page).waitFor();
+  server.bus.publish('coldStartTap', {});
+  await passPrompt(page);
+  await expect(page).toHaveURL(`/service/${later.id}`);
 });
 
 test('"On my way" from a notification does not cost a minyan its tenth', async ({
