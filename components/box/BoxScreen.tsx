@@ -15,7 +15,8 @@ import { RestDayOffer } from './RestDayOffer';
 import { TodaysCoin } from './TodaysCoin';
 import { WeekStrip } from './WeekStrip';
 
-export const BoxScreen = () => {
+/** Apart from the frame, so that a coin redraws only what it changes. */
+const BoxContents = () => {
   const { t } = useTranslation();
   const ledger = useBox();
   const today = usePhoneDate();
@@ -24,6 +25,22 @@ export const BoxScreen = () => {
   // Another phone may have added a coin since this tab was last in view.
   useQuery({ ...boxSyncQuery(useRuntime().box), subscribed: useIsFocused() });
 
+  return (
+    <>
+      <TodaysCoin ledger={ledger} today={today} day={day} />
+      {isStillUnread && <Banner icon="sync-outline" message={t('box.notLoaded')} />}
+      <RowGroup>
+        <WeekStrip day={day} />
+        <CoinAmountRow />
+      </RowGroup>
+      <GiveTheBox pendingGifts={ledger.pendingGifts} />
+      {ledger.isKnown && ledger.settings.restDays === null && <RestDayOffer />}
+    </>
+  );
+};
+
+export const BoxScreen = () => {
+  const { t } = useTranslation();
   return (
     <Screen
       refreshable
@@ -40,14 +57,7 @@ export const BoxScreen = () => {
         />
       }
     >
-      <TodaysCoin ledger={ledger} today={today} day={day} />
-      {isStillUnread && <Banner icon="sync-outline" message={t('box.notLoaded')} />}
-      <RowGroup>
-        <WeekStrip day={day} />
-        <CoinAmountRow />
-      </RowGroup>
-      <GiveTheBox pendingGifts={ledger.pendingGifts} />
-      {ledger.isKnown && ledger.settings.restDays === null && <RestDayOffer />}
+      <BoxContents />
     </Screen>
   );
 };

@@ -42,7 +42,7 @@ export const CoinDrop = ({ amount, hasCoin, onPress }: CoinDropProps) => {
         <View
           style={[
             styles.halo,
-            { backgroundColor: colors.brassWash, boxShadow: `0 0 28px ${colors.brass}38` },
+            { backgroundColor: colors.card, boxShadow: `0 0 22px ${colors.brass}66` },
           ]}
         >
           <Sparks rise={motion.rise} />

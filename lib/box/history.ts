@@ -12,13 +12,14 @@ export interface BoxMonth {
 
 /** Coins and gifts by month, the latest first, from this phone alone. */
 export async function readHistory(database: LocalDatabase, unsent: BoxEntry[]) {
-  const [stored, gifts] = await database.run(
-    async (sql) =>
-      [
-        await sql.getAllAsync<Coin>('select date, amountCents from box_coins'),
-        await sql.getAllAsync<BoxGift>('select * from box_gifts order by date desc, rowid'),
-      ] as const,
-  );
+  const { row, gifts } = await database.run(async (sql) => ({
+    row: await sql.getFirstAsync<{ coins: string }>(
+      `select json_group_array(json_object('date', date, 'amountCents', amountCents)) as coins
+       from box_coins`,
+    ),
+    gifts: await sql.getAllAsync<BoxGift>('select * from box_gifts order by date desc, rowid'),
+  }));
+  const stored: Coin[] = JSON.parse(row?.coins ?? '[]');
   const extra = unsent
     .filter((coin) => !stored.some(({ date }) => date === coin.date))
     .map((coin) => ({ ...coin, isUnsent: true }));

@@ -1,6 +1,6 @@
 import type { BoxSettings } from '@asara/contract/rules/box';
 import { isRestDay } from '@asara/contract/rules/festivals';
-import { boxDays, type BoxDay } from '@asara/contract/rules/streak';
+import { boxDays, runsOf, type BoxDay, type Run } from '@asara/contract/rules/streak';
 import type { BoxEntry } from '@asara/contract/schemas/box';
 import type { StoredBox } from './storedBox';
 
@@ -13,6 +13,9 @@ export interface Ledger extends StoredBox {
   on(date: string): BoxDay;
 }
 
+/** Keeps a tap as quick after ten years as after a week. */
+const storedRuns = new WeakMap<StoredBox, { restDays: BoxSettings['restDays']; runs: Run[] }>();
+
 /** The box as the user sees it: the server's last word, with the unsent writes applied. */
 export function ledgerOf(
   stored: StoredBox,
@@ -20,17 +23,28 @@ export function ledgerOf(
   unsentSettings: Partial<BoxSettings>[],
 ): Ledger {
   const settings: BoxSettings = Object.assign({}, stored.settings, ...unsentSettings);
+  const { restDays } = settings;
+  const rests = (date: string) =>
+    restDays !== null && restDays !== 'off' && isRestDay(date, restDays === 'israel');
+
   const coinDates = [...stored.coinDates];
+  const newDates: string[] = [];
   let { totalCents } = stored;
   for (const { date, amountCents } of unsentCoins) {
+    const before = coinDates.findLastIndex((other) => other <= date);
     // The server has counted this date already: our own coin whose reply was lost, or another phone's.
-    if (coinDates.includes(date)) continue;
-    coinDates.push(date);
+    if (coinDates[before] === date) continue;
+    coinDates.splice(before + 1, 0, date);
+    newDates.push(date);
     totalCents += amountCents;
   }
-  if (coinDates.length > stored.coinDates.length) coinDates.sort();
 
-  const restDays = settings.restDays ?? 'off';
+  let known = storedRuns.get(stored);
+  if (known?.restDays !== restDays) {
+    known = { restDays, runs: runsOf(stored.coinDates, rests) };
+    storedRuns.set(stored, known);
+  }
+
   return {
     ...stored,
     settings,
@@ -38,6 +52,6 @@ export function ledgerOf(
     totalCents,
     isKnown: stored.cursor !== undefined,
     freeCents: Math.max(0, totalCents - stored.reservedCents),
-    on: boxDays(coinDates, (date) => restDays !== 'off' && isRestDay(date, restDays === 'israel')),
+    on: boxDays(coinDates, rests, runsOf(newDates.sort(), rests, known.runs)),
   };
 }

@@ -1,4 +1,4 @@
-import { DAY, shiftDate, weekdayOf } from './time';
+import { daysBetween, shiftDate, weekdayOf } from './time';
 
 /** `open` is today without its coin. */
 export type DayMark = 'coin' | 'rest' | 'missed' | 'open' | 'ahead';
@@ -12,39 +12,59 @@ export interface BoxDay {
 
 type IsRestDay = (date: string) => boolean;
 
-/** The last date on which a coin still follows on from the coin of `date`. */
-function lastChanceAfter(date: string, isRestDay: IsRestDay): string {
-  const next = shiftDate(date, 1);
-  return isRestDay(next) ? lastChanceAfter(next, isRestDay) : next;
+/** Coins with nothing but rest days between them. */
+export interface Run {
+  first: string;
+  last: string;
+  coins: number;
 }
 
-function runsOf(sortedDates: readonly string[], isRestDay: IsRestDay) {
-  const runs: { coins: number; last: string }[] = [];
-  let lastTime = 0;
-  for (const date of sortedDates) {
+/** Whether no working day lies between a coin and a later date. */
+function reaches(coinDate: string, date: string, isRestDay: IsRestDay): boolean {
+  const distance = daysBetween(coinDate, date);
+  for (let day = 1; day < distance; day++) if (!isRestDay(shiftDate(coinDate, day))) return false;
+  return true;
+}
+
+/** Oldest first. Adding a date to `known` runs does not read their years of coins again. */
+export function runsOf(
+  sortedDates: readonly string[],
+  isRestDay: IsRestDay,
+  known: Run[] = [],
+): Run[] {
+  const pieces = [
+    ...known.map((run) => ({ ...run })),
+    ...sortedDates.map((date) => ({ first: date, last: date, coins: 1 })),
+  ];
+  if (known.length > 0) pieces.sort((a, b) => (a.first < b.first ? -1 : 1));
+
+  const runs: Run[] = [];
+  for (const piece of pieces) {
     const run = runs[runs.length - 1];
-    const time = Date.parse(date);
-    if (run && (time - lastTime === DAY || date <= lastChanceAfter(run.last, isRestDay))) {
-      run.coins += 1;
-      run.last = date;
+    if (run && reaches(run.last, piece.first, isRestDay)) {
+      run.coins += piece.coins;
+      if (piece.last > run.last) run.last = piece.last;
     } else {
-      runs.push({ coins: 1, last: date });
+      runs.push(piece);
     }
-    lastTime = time;
   }
   return runs;
 }
 
 /** Reads the dates of a box's coins once, and then gives the streak and week as seen on any day. */
-export function boxDays(sortedDates: readonly string[], isRestDay: IsRestDay) {
-  const latestRuns = runsOf(sortedDates, isRestDay).reverse();
-  const hasCoin = (date: string) => sortedDates.lastIndexOf(date) >= 0;
+export function boxDays(
+  sortedDates: readonly string[],
+  isRestDay: IsRestDay,
+  runs = runsOf(sortedDates, isRestDay),
+) {
+  const latestRuns = [...runs].reverse();
+  const hasCoin = (date: string) => sortedDates.findLast((other) => other <= date) === date;
 
   /** A run that lies ahead counts too, so a date that moves backwards never costs a streak. */
   function streakOn(today: string) {
     let streak = 0;
     for (const { coins, last } of latestRuns) {
-      if (lastChanceAfter(last, isRestDay) < today) break;
+      if (!reaches(last, today, isRestDay)) break;
       streak = Math.max(streak, coins);
     }
     return streak;
