@@ -33,24 +33,17 @@ export const GiftStanding = ({ gift }: GiftStandingProps) => {
   const community = useCommunityName(gift.communityId);
   const { data: receipts = [] } = useQuery(receiptsQuery(useRuntime().api));
   const standing = standingOf(gift);
-  const year = yearOf(gift);
-  const issuedSince = receipts.filter(
-    (receipt) =>
-      receipt.communityId === gift.communityId &&
-      receipt.year === year &&
-      receipt.issuedAt > gift.createdAt,
-  );
+  const receipt = receipts.find(({ id }) => id === gift.receiptId);
   const receiptState = gift.eligible ? 'pending' : 'none';
-  const receiptRows =
-    gift.eligible && issuedSince.length > 0 ? (
-      issuedSince.map((receipt) => <ReceiptRow key={receipt.id} receipt={receipt} />)
-    ) : (
-      <Row
-        icon="document-text-outline"
-        title={t(`giving.gift.receipt.${receiptState}.title`)}
-        subtitle={t(`giving.gift.receipt.${receiptState}.message`, { year })}
-      />
-    );
+  const receiptRow = receipt ? (
+    <ReceiptRow receipt={receipt} />
+  ) : (
+    <Row
+      icon="document-text-outline"
+      title={t(`giving.gift.receipt.${receiptState}.title`)}
+      subtitle={t(`giving.gift.receipt.${receiptState}.message`, { year: yearOf(gift) })}
+    />
+  );
 
   return (
     <>
@@ -61,7 +54,7 @@ export const GiftStanding = ({ gift }: GiftStandingProps) => {
         caption={format.line(community, format.date(gift.date, 'dayMonthYear'))}
       />
       <RowGroup>
-        {standing === 'paid' && receiptRows}
+        {standing === 'paid' && receiptRow}
         <Row
           icon={MEANS_ICONS[gift.means]}
           title={t(`giving.means.${gift.means}`)}

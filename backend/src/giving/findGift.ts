@@ -4,12 +4,16 @@ import { prepared, type Db } from '../db/database';
 import { notFound } from '../refusal';
 import { donations, type DonationRow } from './tables';
 
-/** A donation, with the zone in which its dates are told. */
-export type Gift = DonationRow & { timezone: string };
+/** A donation, with its receipt and the zone in which its dates are told. */
+export type Gift = DonationRow & { timezone: string; receiptId: string | null };
+
+const receiptId = sql<string | null>`(
+  select receipt_id from receipt_lines where donation_id = donations.id and is_live
+)`;
 
 export const selectGifts = (db: Db) =>
   db
-    .select({ ...getTableColumns(donations), timezone: communities.timezone })
+    .select({ ...getTableColumns(donations), timezone: communities.timezone, receiptId })
     .from(donations)
     .innerJoin(communities, eq(communities.id, donations.communityId));
 

@@ -26,6 +26,7 @@ const toDonation = (gift: Gift, { userId }: Caller): Donation => ({
   boxCents: gift.userId === userId ? gift.boxCents : 0,
   pledgeId: gift.pledgeId,
   eligible: gift.eligible,
+  receiptId: gift.receiptId,
   date: gift.receivedOn ?? wallClockIn(gift.timezone, gift.createdAt).date,
   createdAt: gift.createdAt.toISOString(),
 });

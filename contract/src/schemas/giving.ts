@@ -36,6 +36,7 @@ export const donation = z.object({
   boxCents: z.int().describe('What it takes from the charity box'),
   pledgeId: id.nullable(),
   eligible: z.boolean().describe('Whether it earns a tax receipt'),
+  receiptId: id.nullable().describe('The live receipt that it is on'),
   date: calendarDate.describe("When it was received, or else begun, in the community's zone"),
   createdAt: instant,
 });
