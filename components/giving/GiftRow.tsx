@@ -1,9 +1,8 @@
 import type { Donation } from '@asara/contract/schemas/giving';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useFormat';
-import { RowAmount } from './RowAmount';
+import { MoneyRow } from './MoneyRow';
 
 export const MEANS_ICONS = {
   box: 'archive-outline',
@@ -28,17 +27,15 @@ export const GiftRow = ({ gift }: GiftRowProps) => {
     failed: { label: t(`giving.donations.${failure}`), colour: 'danger' } as const,
   };
   return (
-    <Row
+    <MoneyRow
       icon={MEANS_ICONS[how]}
       title={t(`giving.means.${how}`)}
       subtitle={format.date(gift.date, 'dayMonthYear')}
-      trailing={
-        <RowAmount
-          cents={gift.amountCents}
-          badge={badges[gift.status]}
-          isVoid={gift.status === 'failed'}
-        />
-      }
+
+      cents={gift.amountCents}
+      badge={badges[gift.status]}
+      isVoid={gift.status === 'failed'}
+
       onPress={() => router.push(`/gift/${gift.id}`)}
     />
   );

@@ -1,10 +1,9 @@
 import type { Pledge } from '@asara/contract/schemas/giving';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Row';
 import { usePhoneDate } from '@/hooks/box/useBox';
 import { useFormat } from '@/hooks/useFormat';
-import { RowAmount } from './RowAmount';
+import { MoneyRow } from './MoneyRow';
 
 export const PLEDGE_COLOURS = { open: undefined, paid: 'secured', cancelled: 'quiet' } as const;
 
@@ -27,17 +26,15 @@ export const PledgeRow = ({ pledge }: PledgeRowProps) => {
     paidCents > 0 && leftCents > 0 && t('giving.pledges.left', { amount: format.euros(leftCents) }),
   ];
   return (
-    <Row
+    <MoneyRow
       icon="ribbon-outline"
       title={pledge.occasion || t('giving.pledge.title')}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={
-        <RowAmount
-          cents={pledge.amountCents}
-          badge={{ label: t(`giving.pledges.status.${status}`), colour: PLEDGE_COLOURS[status] }}
-          isVoid={status === 'cancelled'}
-        />
-      }
+
+      cents={pledge.amountCents}
+      badge={{ label: t(`giving.pledges.status.${status}`), colour: PLEDGE_COLOURS[status] }}
+      isVoid={status === 'cancelled'}
+
       onPress={() => router.push(`/pledge/${pledge.id}`)}
     />
   );

@@ -17,9 +17,9 @@ import { giftsToShow } from '@/lib/giving/donorRecord';
 import { donationsQuery } from '@/lib/giving/givingQueries';
 import { GiftRow } from './GiftRow';
 import { MoneyHero } from './MoneyHero';
+import { MoneyRow } from './MoneyRow';
 import { PLEDGE_COLOURS } from './PledgeRow';
 import { RecordGroup } from './RecordGroup';
-import { RowAmount } from './RowAmount';
 
 const SHARES = ['paidCents', 'pendingCents', 'leftCents'] as const;
 
@@ -51,11 +51,7 @@ const PledgeDetail = ({ pledge }: { pledge: Pledge }) => {
           <Row title={t('giving.pledge.due')} value={format.date(dueDate, 'dayMonthYear')} />
         )}
         {SHARES.filter((share) => shares[share] > 0).map((share) => (
-          <Row
-            key={share}
-            title={t(`giving.pledge.${share}`)}
-            trailing={<RowAmount cents={shares[share]} />}
-          />
+          <MoneyRow key={share} title={t(`giving.pledge.${share}`)} cents={shares[share]} />
         ))}
       </RowGroup>
       <RecordGroup

@@ -10,13 +10,14 @@ const ASK_EVERY = 3 * SECOND;
 
 export function useGift(id: string) {
   const { t } = useTranslation();
-  const { api, queries, prompts } = useRuntime();
+  const runtime = useRuntime();
+  const { api, queries, prompts } = runtime;
   const { data: detail, error, refetch } = useQuery(giftQuery(api, id, ASK_EVERY));
   const listed = useQuery(donationsQuery(api)).data?.find((known) => known.id === id);
   const gift = detail ?? listed;
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => withdrawGift({ api, queries, prompts }, id),
+    mutationFn: () => withdrawGift(runtime, id),
     onSuccess({ status }) {
       void rereadGiving(queries);
       if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });

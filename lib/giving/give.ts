@@ -24,14 +24,14 @@ export async function give(
 
   underWay.add(id);
   try {
-    if (request.means === 'card') markUnfinished(runtime, id);
+    if (request.means === 'card') await markUnfinished(runtime, id);
     const { paymentSession, ...begun } = await api.post<StartedDonation>('/donations', request);
     if (!paymentSession) return { gift: keepGift(queries, begun), wasDismissed: false };
 
     const ending = await device.paymentSheet
       ?.present({ ...paymentSession, amountCents, communityName, language: currentLanguage() })
       .catch(() => 'failed');
-    if (ending === 'submitted') markFinished(runtime, id);
+    if (ending === 'submitted') await markFinished(runtime, id);
     const verdict =
       ending === 'submitted'
         ? api.get<DonationDetail>(`/donations/${id}`)

@@ -8,55 +8,62 @@ import { MEMORY_ONLY } from '../readCache';
 import type { Runtime } from '../runtime';
 import { keepGift, rereadGiving } from './givingQueries';
 
-type Parts = Pick<Runtime, 'api' | 'queries' | 'prompts'>;
+type Parts = Pick<Runtime, 'api' | 'queries' | 'prompts' | 'database'>;
 
-/** Card gifts that this phone began and did not see through the sheet. They outlast a restart. */
-const UNFINISHED = ['unfinishedGifts'];
+/** Marks the card gifts that this phone began and has not seen through the sheet. */
+const KEY_PREFIX = 'unfinishedGift-';
 const RETRY_EVERY = 15 * SECOND;
 
 /** Those of them that this run of the app is still busy with. */
 export const underWay = new Set<string>();
 
-const unfinished = ({ queries }: Parts) => queries.getQueryData<string[]>(UNFINISHED) ?? [];
-const leftBehind = (parts: Parts) => unfinished(parts).filter((id) => !underWay.has(id));
+export const markUnfinished = ({ database }: Parts, id: string) =>
+  database.run((sql) => sql.runAsync('replace into cache values (?, ?)', [KEY_PREFIX + id, id]));
 
-export function markUnfinished(parts: Parts, id: string) {
-  parts.queries.setQueryData(UNFINISHED, [...unfinished(parts), id]);
-}
+export const markFinished = ({ database }: Parts, id: string) =>
+  database.run((sql) => sql.runAsync('delete from cache where key = ?', [KEY_PREFIX + id]));
 
-export function markFinished(parts: Parts, id: string) {
-  parts.queries.setQueryData(
-    UNFINISHED,
-    unfinished(parts).filter((other) => other !== id),
+async function leftBehind({ database }: Parts) {
+  const rows = await database.run((sql) =>
+    sql.getAllAsync<{ value: string }>('select value from cache where key glob ?', [
+      `${KEY_PREFIX}*`,
+    ]),
   );
+  return rows.map(({ value }) => value).filter((id) => !underWay.has(id));
 }
 
 /** Gives the gift as it then stands. One that was paid meanwhile stays paid. */
 export async function withdrawGift(parts: Parts, id: string) {
-  const gift = await parts.api.post<DonationDetail>(`/donations/${id}/cancel`);
-  markFinished(parts, id);
-  return keepGift(parts.queries, gift);
+  const gift = keepGift(
+    parts.queries,
+    await parts.api.post<DonationDetail>(`/donations/${id}/cancel`),
+  );
+  await markFinished(parts, id);
+  return gift;
 }
 
-/** Settles what a killed app or a lost reply left behind, and tells the donor how it ended. */
+/** Settles what a killed app or a lost reply left behind, and says whether any is still open. */
 export async function settleUnfinished(parts: Parts) {
-  for (const id of leftBehind(parts)) {
+  let isAnyOpen = false;
+  for (const id of await leftBehind(parts)) {
     try {
       const { status, amountCents } = await withdrawGift(parts, id);
       const amount = formatEuros(amountCents, currentLanguage());
       parts.prompts.tell({ message: i18n.t(`giving.unfinished.${status}`, { amount }) });
       void rereadGiving(parts.queries);
     } catch (error) {
-      if (isRefusal(error)) markFinished(parts, id);
+      if (isRefusal(error)) await markFinished(parts, id);
+      else isAnyOpen = true;
     }
   }
+  return isAnyOpen;
 }
 
-/** Holds no data. As a query, the settling runs at launch, at each refresh and until it is done. */
+/** As a query, the settling runs at launch, at each refresh and until it is done. */
 export const settlingQuery = (parts: Parts) =>
   queryOptions({
     ...MEMORY_ONLY,
     queryKey: ['settlingGifts'],
-    queryFn: () => settleUnfinished(parts).then(() => null),
-    refetchInterval: () => leftBehind(parts).length > 0 && RETRY_EVERY,
+    queryFn: () => settleUnfinished(parts),
+    refetchInterval: ({ state }) => !!state.data && RETRY_EVERY,
   });

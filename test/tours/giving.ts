@@ -1,5 +1,7 @@
 import { button, goOffline, openTab, sheet, text } from '../support/gestures';
 
+const toCentre = (element) => element.scrollIntoView({ block: 'center' });
+
 export async function tour({ server, phone, see, t }) {
   const page = await phone({ as: 'member@example.org' });
   const reach = async (words, screen) => {
@@ -13,10 +15,12 @@ export async function tour({ server, phone, see, t }) {
     await button(sheet(page), /^Pay/).click();
   };
 
-  await button(page, 'Aliyah').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await button(page, 'Aliyah').evaluate(toCentre);
   await see(page, 'home');
   await openTab(page, t('common.tabs.giving'));
   await reach('Ohel Sarah', 'tab');
+  await text(page, 'Ohel Sarah').evaluate(toCentre);
+  await see(page, 'tab-receipts');
 
   await button(page, 'Kiddush').click();
   await reach(t('giving.pledge.leftCents'), 'pledge');
@@ -45,6 +49,9 @@ export async function tour({ server, phone, see, t }) {
   await submit();
   await pay('paid');
   await reach(t('giving.gift.receipt.pending.title'), 'receipt-pending');
+
+  await page.goto('/give');
+  await reach(t('giving.give.nothing.box.title'), 'give-nothing');
 
   await page.goto('/giving');
   await button(page, t('giving.give.title.plain')).click();

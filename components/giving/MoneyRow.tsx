@@ -1,24 +1,27 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Row, type RowProps } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 
-const ROOM_FOR_ONE_LINE = 380;
+const ROOM_FOR_BADGE_BESIDE = 380;
+const ROOM_FOR_ICON = 340;
 
-interface RowAmountProps {
+interface MoneyRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'onPress'> {
   cents: number;
   badge?: ComponentProps<typeof Badge>;
   /** Money that does not count. */
   isVoid?: boolean;
 }
 
-export const RowAmount = ({ cents, badge, isVoid }: RowAmountProps) => {
+export const MoneyRow = ({ cents, badge, isVoid, icon, ...row }: MoneyRowProps) => {
   const { euros } = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const isTight = width / fontScale < ROOM_FOR_ONE_LINE || cents >= 1000_00;
-  return (
+  const room = width / fontScale;
+  const isTight = room < ROOM_FOR_BADGE_BESIDE || cents >= 1000_00;
+  const amount = (
     <View style={isTight ? styles.stacked : styles.inLine}>
       <Text variant="figure" colour={isVoid ? 'quiet' : 'text'} style={isVoid && styles.struck}>
         {euros(cents)}
@@ -26,6 +29,7 @@ export const RowAmount = ({ cents, badge, isVoid }: RowAmountProps) => {
       {badge && <Badge {...badge} />}
     </View>
   );
+  return <Row {...row} icon={room < ROOM_FOR_ICON ? undefined : icon} trailing={amount} />;
 };
 
 const styles = StyleSheet.create({
