@@ -1,10 +1,11 @@
 import { communityCreate } from './commands/communityCreate';
+import { membersExport, membersImport } from './commands/members';
 import { systemClock } from './context';
 import { openMigratedDatabase } from './migrate';
 import { Refusal } from './refusal';
 import { OperatorError, readDatabaseUrl } from './settings';
 
-const commands = [communityCreate];
+const commands = [communityCreate, membersImport, membersExport];
 
 async function runCommand([name, ...args]: string[]) {
   const command = commands.find((candidate) => candidate.name === name);

@@ -1,3 +1,6 @@
 import type { WebView } from '@/lib/device/webView';
 
-export const FrameWebView: WebView = {}; // SLOT
+/** A frame tells neither of its links nor of its failures. The browser downloads files itself. */
+export const FrameWebView: WebView = ({ url, title, onLoad }) => (
+  <iframe src={url} title={title} onLoad={onLoad} style={{ flex: 1, border: 0 }} />
+);

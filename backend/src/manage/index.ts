@@ -1,6 +1,7 @@
 import { managementEntry, managementLook } from '@asara/contract/schemas/communities';
 import { idParams } from '@asara/contract/schemas/fields';
 import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
 import type { Context } from '../context';
 import type { Feature, Routes } from '../http/feature';
 import { addAsset } from '../pages/assets';
@@ -12,6 +13,7 @@ import { identify } from './access/visitor';
 import { addSections } from './frame/addSections';
 import { frameScript } from './frame/script';
 import { showError } from './frame/showError';
+import { clearExpiredUploads } from './import/uploads';
 import { sections } from './sections';
 import { formStyles } from './styles/form';
 import { layoutStyles } from './styles/layout';
@@ -37,6 +39,7 @@ async function addArea(area: Routes, context: Context) {
   await area.register(cookie, {
     parseOptions: { path: '/manage', httpOnly: true, sameSite: 'lax', secure },
   });
+  await area.register(multipart);
   area.removeContentTypeParser(['application/json', 'text/plain']);
   area.decorateRequest('visitor');
   area.decorateRequest('visit');
@@ -54,7 +57,7 @@ async function addArea(area: Routes, context: Context) {
 }
 
 export const manage: Feature = {
-  jobs: [clearExpiredPasses],
+  jobs: [clearExpiredPasses, clearExpiredUploads],
 
   pages(routes, context) {
     addAssets(routes);

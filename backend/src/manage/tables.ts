@@ -1,8 +1,10 @@
 import type { Language } from '@asara/contract/rules/language';
 import type { Theme } from '@asara/contract/schemas/communities';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
-import { moment } from '../db/columns';
+import { communities } from '../communities/tables';
+import { moment, primaryId } from '../db/columns';
+import type { Sheet } from '../roster/import/sheet';
 
 /** What lets a browser in. Each hangs on a sign-in, and ends with it. */
 export const managementPasses = pgTable(
@@ -20,3 +22,14 @@ export const managementPasses = pgTable(
   },
   (table) => [index('management_passes_by_session').on(table.sessionId)],
 );
+
+/** A spreadsheet between its upload and its confirmation, which any of the servers may receive. */
+export const rosterUploads = pgTable('roster_uploads', {
+  id: primaryId(),
+  communityId: uuid()
+    .notNull()
+    .references(() => communities.id),
+  fileName: text().notNull(),
+  sheet: json().$type<Sheet>().notNull(),
+  expiresAt: moment().notNull(),
+});

@@ -76,14 +76,17 @@ export async function keepAnAdmin({ tx, communityId }: RosterChange, touched: Pe
   }
 }
 
-/** After these addresses begin to open a row, which may be their user's second. */
-export async function countOwnersOnce({ tx, now }: RosterChange, emails: (string | null)[]) {
-  if (!emails.some(Boolean)) return;
+export async function ownersOf(tx: Db, emails: (string | null)[]): Promise<string[]> {
   const owners = await tx
     .selectDistinct({ id: addresses.userId })
     .from(addresses)
     .where(sql`${addresses.email} = any(${sql.param(emails)})`);
-  for (const { id } of owners) await countUserOnce(tx, id, now);
+  return owners.map(({ id }) => id);
+}
+
+/** After these addresses begin to open a row, which may be their user's second. */
+export async function countOwnersOnce({ tx, now }: RosterChange, emails: (string | null)[]) {
+  for (const userId of await ownersOf(tx, emails)) await countUserOnce(tx, userId, now);
 }
 
 /** All that follows from rows that were just rewritten. */

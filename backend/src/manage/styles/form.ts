@@ -18,8 +18,9 @@ input[autocomplete='one-time-code'] { font: 500 1.5rem Sora, sans-serif; letter-
 ::file-selector-button { min-height: 44px; margin-inline-end: 12px; padding: 0 16px; border: 0; border-radius: 12px;
   background: var(--blueWash); color: var(--blue); font: inherit; font-weight: 600; cursor: pointer; }
 
-.choices { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 140px), 1fr)); gap: 8px; }
-.choices:has(small) { grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr)); }
+.choices { display: flex; flex-wrap: wrap; gap: 8px; }
+.choices > * { flex: 1 1 auto; }
+.choices:has(small) { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr)); }
 .tick { display: flex; align-items: center; gap: 12px; min-height: 52px; padding: 8px 14px; border: 1px solid var(--line); border-radius: 12px; cursor: pointer; }
 .tick:has(:checked) { border-color: var(--blue); background: var(--blueWash); }
 .tick input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: var(--blue); }

@@ -31,6 +31,9 @@ a.card:hover, a.card:active { border-color: var(--blue); }
 .note.problem { --tone: var(--danger); }
 .note.done, .note.problem { background: var(--card); box-shadow: inset 0 0 0 1.5px var(--tone); }
 
+summary { padding: 10px 0; color: var(--blue); font-weight: 600; cursor: pointer; }
+details > .form { margin-top: 16px; }
+
 .empty { display: grid; justify-items: center; gap: 8px; padding: 24px 8px; text-align: center; }
 .empty strong { font: 500 1.1875rem Sora, sans-serif; }
 .empty p { max-width: 30em; }
@@ -56,6 +59,7 @@ a.card:hover, a.card:active { border-color: var(--blue); }
 .chart li { display: flex; flex: 1; flex-direction: column-reverse; align-items: center; gap: 4px; min-width: 0; fill: var(--blue); white-space: nowrap; }
 .chart .secured { fill: var(--secured); }
 .chart .brass { fill: var(--brass); }
+.chart .brass svg { background: var(--brassWash); }
 .chart span { color: var(--quiet); }
 .chart b { font-weight: 600; }
 .chart svg { width: 100%; max-width: 40px; height: 104px; border-radius: 8px; background: var(--blueWash); transform: scaleY(-1); }

@@ -1,0 +1,60 @@
+import type { Role } from '@asara/contract/rules/roles';
+import { isEmail } from '@asara/contract/rules/signIn';
+import { fold, vocabulary } from './fold';
+
+const wordMeaning = vocabulary({
+  yes: 'yes, y, true, 1, x, oui, o, vrai',
+  no: 'no, n, false, 0, non, faux, 0000-00-00, alive, living, vivant, vivante',
+});
+
+export function readYesOrNo(cell: string): boolean | undefined {
+  const meaning = wordMeaning(cell);
+  return meaning && meaning === 'yes';
+}
+
+const PLACEHOLDER = /^([-–—_./?]+|#?n\/a|n\.?c\.|null|none|n[ée]ant|aucune?|inconnue?|unknown|#(ref|value|valeur)!|pas d.{1,4}mail|(sans|no) (e-?)?mail)$/i;
+
+/** What people write in a cell to say that they have nothing to write in it. */
+export const isPlaceholder = (cell: string) => PLACEHOLDER.test(cell);
+
+const KEEPS_CAPITALS = /^(I{2,3}|IV|SA|SAS|SARL|SCI|EURL|ASBL)$/;
+
+const capitalise = (word: string) =>
+  word.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (letter) => letter.toUpperCase());
+
+/** "noam arbel" and "Noam ARBEL" become "Noam Arbel". Case that someone chose is kept. */
+export function tidyName(name: string): string {
+  if (!/^\p{L}[\p{L} .,'’-]*$/u.test(name)) return name;
+  if (name === name.toLowerCase()) return capitalise(name);
+  return name.replace(/\S+/g, (word) => (word === word.toUpperCase() && !KEEPS_CAPITALS.test(word) ? capitalise(word) : word));
+}
+
+/** The same for "Noam Arbel" and "ARBEL, Noam". */
+export const wordsOfName = (name: string) => fold(name).split(' ').sort().join(' ');
+
+/** The addresses in a cell, such as "Noam <noam@example.org>". None if any part is not one. */
+export function readEmails(cell: string): string[] {
+  const typed = cell.toLowerCase().replaceAll('mailto:', '');
+  const parts = typed.match(/(?<=<)[^<>]*(?=>)/g) ?? typed.split(/ (?:\/|:::|ou|or) |[\s,;]+/).filter(Boolean);
+  return parts.every(isEmail) ? parts.map((part) => part.trim()) : [];
+}
+
+const roleOfWord = vocabulary<Role>({
+  donor: 'donor, donors, donateur, donateurs, donatrice',
+  member: 'member, members, membre, membres, adhérent, adhérente, fidèle',
+  official: 'official, responsable, gabbai, gabay',
+  admin: 'admin, administrator, administrateur, administratrice',
+});
+
+export function readRoles(cell: string) {
+  const words = cell.split(/[,;/|+&]| et | and /i).map((word) => word.trim()).filter(Boolean);
+  const roles: Role[] = [];
+  const unknown: string[] = [];
+  for (const word of words) {
+    // "member admin" is two roles, but "ancien admin" is none.
+    const named = word.split(' ').map(roleOfWord);
+    if (named.every((role) => role !== undefined)) roles.push(...named);
+    else unknown.push(word);
+  }
+  return { roles, unknown };
+}
