@@ -104,3 +104,16 @@ export async function browseAs(page, server, email, path, language = 'en') {
   await page.goto(server.url + path);
   return page;
 }
+
+export function fileForm(content, name = 'people.csv') {
+  const form = new FormData();
+  form.set('file', new Blob([content]), name);
+  return form;
+}
+
+/** What the "Confirm" button of an import's preview sends. */
+export function confirmationOf({ html }) {
+  const [, action, fingerprint] =
+    /action="([^"]*)"[^>]*><input[^>]*"fingerprint" value="(\w+)"/.exec(html);
+  return { path: action.replaceAll('&amp;', '&'), form: { fingerprint } };
+}

@@ -38,15 +38,25 @@ export const membersImport: Command = {
     const sheet = await readSheet(await readStartOf(path));
     const layout = recogniseLayout(sheet.rows);
     const fileName = basename(path);
-    const planned = await importRoster(store, OPERATOR, { communityId: community.id, fileName, sheet, layout });
+    const planned = await importRoster(store, OPERATOR, {
+      communityId: community.id,
+      fileName,
+      sheet,
+      layout,
+    });
 
     const text = importText.en;
-    const unread = titlesOf(sheet.rows, layout.titleRow).filter((title, index) => title && !layout.kinds[index]);
+    const unread = titlesOf(sheet.rows, layout.titleRow).filter(
+      (title, index) => title && !layout.kinds[index],
+    );
     const lines = [
       sheet.choice && text.oneSheet(sheet.choice.read, sheet.choice.unread.join(', ')),
       unread.length > 0 && `Columns left out: ${unread.join(', ')}`,
       ...planned.flatMap(({ number, after, outcome, remarks }) =>
-        remarks.map((remark) => `Row ${number} (${after.name}), ${outcome}: ${remark(text)}`),
+        remarks.map(
+          (remark) =>
+            `Row ${number}${after.name && ` (${after.name})`}, ${outcome}: ${remark(text)}`,
+        ),
       ),
       text.imported(fileName, countOutcomes(planned)),
     ];

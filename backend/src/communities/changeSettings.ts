@@ -12,7 +12,12 @@ import { settingLabels } from './text';
 type Setting = keyof (typeof settingLabels)['en'];
 const SETTINGS = Object.keys(settingLabels.en) as Setting[];
 
-export function changeSettings(store: Store, actor: Actor, communityId: string, after: Pick<CommunityRow, Setting>) {
+export function changeSettings(
+  store: Store,
+  actor: Actor,
+  communityId: string,
+  after: Pick<CommunityRow, Setting>,
+) {
   authorize(actor, communityId, 'administer');
   return store.transaction(async (tx) => {
     const before = await readCommunity(tx, communityId);
@@ -21,9 +26,16 @@ export function changeSettings(store: Store, actor: Actor, communityId: string, 
 
     function describe(language: Language) {
       const { change, yes, no } = rosterText[language];
-      const inWords = (value: CommunityRow[Setting]) => (typeof value === 'boolean' ? (value ? yes : no) : String(value ?? ''));
+      const inWords = (value: CommunityRow[Setting]) =>
+        typeof value === 'boolean' ? (value ? yes : no) : String(value ?? '');
       return changed
-        .map((setting) => change(settingLabels[language][setting], inWords(before[setting]), inWords(after[setting])))
+        .map((setting) =>
+          change(
+            settingLabels[language][setting],
+            inWords(before[setting]),
+            inWords(after[setting]),
+          ),
+        )
         .join(' · ');
     }
     await tx.update(communities).set(after).where(eq(communities.id, communityId));

@@ -9,4 +9,13 @@ import { receiptsSection } from './receipts/section';
 import { weekSection } from './week/section';
 
 /** In the order of the menu. */
-export const sections: Section[] = [overviewSection, peopleSection, importSection, weekSection, moneySection, receiptsSection, communitySection, logSection];
+export const sections: Section[] = [
+  overviewSection,
+  peopleSection,
+  importSection,
+  weekSection,
+  moneySection,
+  receiptsSection,
+  communitySection,
+  logSection,
+];

@@ -1,6 +1,13 @@
 import { issueCode } from '@asara/backend/accounts/codes';
-import { browserHeaders, pageRow } from '@/test/support/management';
+import {
+  browserHeaders,
+  confirmationOf,
+  fileForm,
+  manageAs,
+  pageRow,
+} from '@/test/support/management';
 import { ADMINS, ANYONE, OFFICIALS, SIGNED_IN } from '@/test/support/routeTable';
+import { PARIS_SETTINGS } from './managementTest';
 
 const accessRows = {
   'GET /assets/manage.css': { for: ANYONE },
@@ -50,8 +57,29 @@ const onPerson =
     form,
   });
 
+async function onUpload({ server, community }) {
+  const admin = await manageAs(
+    server,
+    community,
+    await server.addUser(community, { roles: ['admin'] }),
+  );
+  const { path, form } = confirmationOf(
+    await admin.post('/people/import', fileForm('Name\nNoam Arbel')),
+  );
+  return { path: path.replace(`/manage/${community.id}`, ''), form };
+}
+
 export const routeRows = {
   ...accessRows,
+  ...pageRow('GET', OFFICIALS),
+  ...pageRow('GET /week', OFFICIALS),
+  ...pageRow('GET /week/timetable.pdf', OFFICIALS),
+  ...pageRow('GET /community', ADMINS),
+  ...pageRow('POST /community', ADMINS, () => ({ form: PARIS_SETTINGS })),
+  ...pageRow('GET /people/import', ADMINS),
+  ...pageRow('POST /people/import', ADMINS, () => ({ form: fileForm('Name\nNoam Arbel') })),
+  ...pageRow('GET /people/import/:uploadId', ADMINS, onUpload),
+  ...pageRow('POST /people/import/:uploadId', ADMINS, onUpload),
   ...pageRow('GET /people', ADMINS),
   ...pageRow('GET /people.csv', ADMINS),
   ...pageRow('GET /people/new', ADMINS),

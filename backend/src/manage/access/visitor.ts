@@ -1,14 +1,15 @@
+import { fileTypeOf } from '@asara/contract/rules/files';
 import type { Language } from '@asara/contract/rules/language';
 import { SECOND } from '@asara/contract/rules/time';
 import type { Theme } from '@asara/contract/schemas/communities';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { seatsOfUser, type Caller } from '../../accounts/caller';
 import { authenticate } from '../../accounts/sessions';
+import { readUser } from '../../accounts/users';
 import type { Context } from '../../context';
 import { languageAskedBy } from '../../http/language';
 import { Refusal } from '../../refusal';
 import { findPass, PASS_LIFETIME } from './passes';
-import { fileTypeOf } from '@asara/contract/rules/files';
 
 const PASS_COOKIE = 'asara_pass';
 
@@ -45,7 +46,8 @@ export async function identify(
   // A web view can neither save nor print, so the app fetches files itself, with its own token.
   if (authorization && request.method === 'GET' && fileTypeOf(request.url)) {
     const caller = await authenticate(context, authorization);
-    return { caller, language: languageOf(request), theme: null, isInApp: true };
+    const { language } = await readUser(context.db, caller.userId);
+    return { caller, language, theme: null, isInApp: true };
   }
   const pass = passOf(request) && (await findPass(context, passOf(request)));
   if (!pass) return undefined;

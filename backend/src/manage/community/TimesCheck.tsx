@@ -21,7 +21,8 @@ export const TimesCheck = () => {
     [text.fridayCandles, calendarDayOf(community, friday).times?.candleLighting],
   ];
   const { sunrise, sunset } = sunTimesOf(community, today) ?? {};
-  const noon = sunrise && sunset && format.timeOf(new Date((sunrise.getTime() + sunset.getTime()) / 2));
+  const noon =
+    sunrise && sunset && format.timeOf(new Date((sunrise.getTime() + sunset.getTime()) / 2));
   return (
     <Card title={text.check} lead={text.checkHint}>
       <dl className="times">

@@ -49,7 +49,11 @@ const CommunityPage = ({ form }: { form: FormState }) => {
             {/* A phone's decimal keypad has no minus sign, so these keep the full one. */}
             <Field name="latitude" label={labels.latitude} hint={text.example('48.8566')} />
             <Field name="longitude" label={labels.longitude} hint={text.example('2.3522')} />
-            <Select name="timezone" label={labels.timezone} options={zones.map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }))} />
+            <Select
+              name="timezone"
+              label={labels.timezone}
+              options={zones.map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }))}
+            />
           </Columns>
           <Checkbox name="inIsrael" label={labels.inIsrael} hint={text.israelHint} />
         </Card>
@@ -60,16 +64,30 @@ const CommunityPage = ({ form }: { form: FormState }) => {
               type="radio"
               label={labels.tefillinDegrees}
               hint={text.tefillinHint}
-              options={TEFILLIN_DEGREES.toSorted().map((degrees) => ({ value: String(degrees), label: `${format.number(degrees)}°` }))}
+              options={TEFILLIN_DEGREES.toSorted().map((degrees) => ({
+                value: String(degrees),
+                label: `${format.number(degrees)}°`,
+              }))}
             />
-            <Field name="candleLightingMinutes" inputMode="numeric" label={labels.candleLightingMinutes} hint={text.candlesHint} />
+            <Field
+              name="candleLightingMinutes"
+              inputMode="numeric"
+              label={labels.candleLightingMinutes}
+              hint={text.candlesHint}
+            />
           </Card>
           <Card title={text.identity}>
             <Columns>
               <Field name="name" label={labels.name} />
               <Field name="city" label={labels.city} />
             </Columns>
-            <Choices name="language" type="radio" label={labels.language} hint={text.languageHint} options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))} />
+            <Choices
+              name="language"
+              type="radio"
+              label={labels.language}
+              hint={text.languageHint}
+              options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+            />
           </Card>
         </Columns>
         <Actions>
@@ -92,7 +110,14 @@ const saveSettings = (visit: Visit) =>
   });
 
 export const communitySection: Section = {
-  navigation: [{ path: '/community', needs: 'administer', icon: 'house', label: (language) => communityText[language].title }],
+  navigation: [
+    {
+      path: '/community',
+      needs: 'administer',
+      icon: 'house',
+      label: (language) => communityText[language].title,
+    },
+  ],
   stylesheet: `
 .times { display: grid; grid-template-columns: repeat(auto-fit, minmax(92px, 1fr)); align-items: end; gap: 12px; font-size: 0.9375rem; }
 .times dd { font: 300 clamp(1.5rem, 3vw, 2rem) Sora, sans-serif; letter-spacing: -0.03em; }`,
@@ -106,7 +131,9 @@ document.querySelector('[name=latitude]')?.addEventListener('paste', (event) => 
 });`,
 
   routes(pages) {
-    pages.get('/community', 'administer', ({ community }) => <CommunityPage form={filledWith(community)} />);
+    pages.get('/community', 'administer', ({ community }) => (
+      <CommunityPage form={filledWith(community)} />
+    ));
     pages.post('/community', 'administer', saveSettings);
   },
 };

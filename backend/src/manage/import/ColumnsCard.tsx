@@ -55,7 +55,11 @@ export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: Column
       <details open={isOpen}>
         <summary>{text.correct}</summary>
         <Form action={address} method="get" state={state} isLive>
-          <Select name="titleRow" label={text.titleRow} options={[{ value: '0', label: text.noTitles }, ...rowOptions]} />
+          <Select
+            name="titleRow"
+            label={text.titleRow}
+            options={[{ value: '0', label: text.noTitles }, ...rowOptions]}
+          />
           <noscript>
             <Submit look="soft" label={text.useRow} />
           </noscript>
@@ -64,7 +68,13 @@ export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: Column
           <Hidden name="titleRow" />
           <Columns>
             {columns.map(({ letter, title, example }) => (
-              <Select key={letter} name={letter} label={title} hint={example} options={[{ value: '', label: text.leaveOut }, ...kindOptions]} />
+              <Select
+                key={letter}
+                name={letter}
+                label={title}
+                hint={example}
+                options={[{ value: '', label: text.leaveOut }, ...kindOptions]}
+              />
             ))}
           </Columns>
           <Actions>

@@ -48,7 +48,11 @@ export const PlannedRows = ({ rows }: { rows: PlannedRow[] }) => {
           ),
         },
         { header: text.details, cell: (row) => <Details row={row} /> },
-        { header: text.outcome, place: 'end', cell: ({ outcome }) => <Badge label={text.outcomes[outcome]} tone={TONES[outcome]} /> },
+        {
+          header: text.outcome,
+          place: 'end',
+          cell: ({ outcome }) => <Badge label={text.outcomes[outcome]} tone={TONES[outcome]} />,
+        },
       ]}
     />
   );

@@ -13,11 +13,24 @@ export const UploadPage = ({ problem }: { problem?: string }) => {
   const { language, href, format } = useVisit();
   const text = importPagesText[language];
   return (
-    <Page title={text.title} lead={text.lead} back={{ path: '/people', label: peopleText[language].title }}>
+    <Page
+      title={text.title}
+      lead={text.lead}
+      back={{ path: '/people', label: peopleText[language].title }}
+    >
       <Columns>
         <Card>
-          <Form action={href('/people/import')} hasFile state={{ values: {}, errors: problem ? { file: problem } : {} }}>
-            <Field name="file" type="file" label={text.file} hint={text.fileHint(MAX_MEGABYTES, format.number(MAX_ROWS))} />
+          <Form
+            action={href('/people/import')}
+            hasFile
+            state={{ values: {}, errors: problem ? { file: problem } : {} }}
+          >
+            <Field
+              name="file"
+              type="file"
+              label={text.file}
+              hint={text.fileHint(MAX_MEGABYTES, format.number(MAX_ROWS))}
+            />
             <Submit label={text.showPreview} />
           </Form>
         </Card>

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { COLUMN_KINDS, columnLetter, recogniseLayout, type Layout } from '../../roster/import/columns';
+import {
+  COLUMN_KINDS,
+  columnLetter,
+  recogniseLayout,
+  type Layout,
+} from '../../roster/import/columns';
 import type { Sheet } from '../../roster/import/sheet';
 import type { Visit } from '../frame/visit';
 
@@ -7,7 +12,8 @@ const corrections = z
   .object({ titleRow: z.coerce.number().int().min(0).optional() })
   .catchall(z.string());
 
-export const widthOf = ({ rows }: Sheet) => rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
+export const widthOf = ({ rows }: Sheet) =>
+  rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
 
 /** Corrections travel in the address, as `titleRow=2&A=name&C=email`. */
 export function layoutAskedFor(visit: Visit, sheet: Sheet): Layout {

@@ -31,7 +31,11 @@ export async function previewPage(visit: Visit, file: RosterFile, problem?: stri
   const { choice } = file.sheet;
   const fault = faultOfLayout(file.layout)?.(words);
   const framed = (summary?: ReactNode, list?: ReactNode) => (
-    <Page title={text.previewTitle} lead={text.notSavedYet(file.fileName)} back={{ path: '/people/import', label: text.otherFile }}>
+    <Page
+      title={text.previewTitle}
+      lead={text.notSavedYet(file.fileName)}
+      back={{ path: '/people/import', label: text.otherFile }}
+    >
       {(fault ?? problem) && <Note tone="problem">{fault ?? problem}</Note>}
       {choice && <Note>{words.oneSheet(choice.read, choice.unread.join(', '))}</Note>}
       {summary}
@@ -46,7 +50,10 @@ export async function previewPage(visit: Visit, file: RosterFile, problem?: stri
   const { page, show } = visit.query(previewQuery);
   const hrefWith = (query = {}) => visit.href(path, { ...layoutAsQuery(file.layout), ...query });
   const rowsFor = (asked: typeof show) =>
-    planned.filter(({ outcome, remarks }) => asked === 'all' || asked === outcome || (asked === 'remarks' && remarks.length > 0));
+    planned.filter(
+      ({ outcome, remarks }) =>
+        asked === 'all' || asked === outcome || (asked === 'remarks' && remarks.length > 0),
+    );
   const shown = rowsFor(show);
   const remarked = rowsFor('remarks').length;
   const hasWork = counts.added + counts.changed > 0;
@@ -55,7 +62,11 @@ export async function previewPage(visit: Visit, file: RosterFile, problem?: stri
     <>
       <Figures>
         {OUTCOMES.map((outcome) => (
-          <Figure key={outcome} label={text.shows[outcome]} value={visit.format.number(counts[outcome])} />
+          <Figure
+            key={outcome}
+            label={text.shows[outcome]}
+            value={visit.format.number(counts[outcome])}
+          />
         ))}
       </Figures>
       {!hasWork && <Note>{text.nothingToDo}</Note>}
@@ -79,7 +90,11 @@ export async function previewPage(visit: Visit, file: RosterFile, problem?: stri
       <Card>
         <PlannedRows rows={shown.slice((page - 1) * ROWS_PER_PAGE, page * ROWS_PER_PAGE)} />
       </Card>
-      <Pager page={page} hasMore={shown.length > page * ROWS_PER_PAGE} hrefOf={(other) => `${hrefWith({ show, page: other })}#rows`} />
+      <Pager
+        page={page}
+        hasMore={shown.length > page * ROWS_PER_PAGE}
+        hrefOf={(other) => `${hrefWith({ show, page: other })}#rows`}
+      />
       {hasWork && (
         <div className="pinned">
           <Form action={hrefWith()}>

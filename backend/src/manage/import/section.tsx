@@ -15,7 +15,10 @@ import { dropUpload, findUpload, keepUpload } from './uploads';
 /** One byte past the limit is enough to refuse. An upload that breaks off counts as none. */
 async function sentFile({ request }: Visit) {
   try {
-    const part = await request.file({ limits: { files: 1, fields: 0, fileSize: MAX_BYTES + 1 }, throwFileSizeLimit: false });
+    const part = await request.file({
+      limits: { files: 1, fields: 0, fileSize: MAX_BYTES + 1 },
+      throwFileSizeLimit: false,
+    });
     return part?.filename ? { name: part.filename, bytes: await part.toBuffer() } : undefined;
   } catch {
     return undefined;
@@ -37,21 +40,29 @@ async function receiveFile(visit: Visit) {
   }
 }
 
-const withFile = (handle: (visit: Visit, file: RosterFile) => Promise<Outcome>) => async (visit: Visit) => {
+async function withFile(
+  visit: Visit,
+  handle: (visit: Visit, file: RosterFile) => Promise<Outcome>,
+) {
   const upload = await findUpload(visit);
   if (upload) return handle(visit, { ...upload, layout: layoutAskedFor(visit, upload.sheet) });
   visit.reply.code(404);
   return <UploadPage problem={importPagesText[visit.language].gone} />;
-};
+}
 
 const confirm = (visit: Visit, file: RosterFile) =>
   submit(visit, {
     schema: z.object({ fingerprint: z.string().max(100) }),
     problems: importPagesText[visit.language].problems,
     async save({ fingerprint }) {
-      const counts = countOutcomes(await importRoster(visit.context, visit.caller, file, fingerprint));
+      const counts = countOutcomes(
+        await importRoster(visit.context, visit.caller, file, fingerprint),
+      );
       await dropUpload(visit);
-      return visit.redirect('/people', `${importText[visit.language].imported(file.fileName, counts)}.`);
+      return visit.redirect(
+        '/people',
+        `${importText[visit.language].imported(file.fileName, counts)}.`,
+      );
     },
     redraw: ({ problem }) => previewPage(visit, file, problem),
   });
@@ -72,7 +83,7 @@ export const importSection: Section = {
   routes(pages) {
     pages.get('/people/import', 'administer', () => <UploadPage />);
     pages.post('/people/import', 'administer', receiveFile);
-    pages.get('/people/import/:uploadId', 'administer', withFile(previewPage));
-    pages.post('/people/import/:uploadId', 'administer', withFile(confirm));
+    pages.get('/people/import/:uploadId', 'administer', (visit) => withFile(visit, previewPage));
+    pages.post('/people/import/:uploadId', 'administer', (visit) => withFile(visit, confirm));
   },
 };

@@ -5,7 +5,8 @@ export const importPagesText = defineText({
     title: 'Import people',
     lead: 'Bring the list that you already have. You will see what it changes before anything is saved.',
     file: 'Your list',
-    fileHint: (megabytes: number, rows: string) => `Excel (.xlsx) or CSV, up to ${megabytes} MB and ${rows} rows.`,
+    fileHint: (megabytes: number, rows: string) =>
+      `Excel (.xlsx) or CSV, up to ${megabytes} MB and ${rows} rows.`,
     noFile: 'Choose a file.',
     showPreview: 'Show the preview',
     guideTitle: 'Good to know',
@@ -19,12 +20,20 @@ export const importPagesText = defineText({
 
     previewTitle: 'Check the import',
     notSavedYet: (file: string) => `${file} · Nothing is saved until you confirm.`,
-    shows: { all: 'All rows', remarks: 'To check', added: 'To add', changed: 'To change', unchanged: 'Unchanged', skipped: 'Skipped' },
+    shows: {
+      all: 'All rows',
+      remarks: 'To check',
+      added: 'To add',
+      changed: 'To change',
+      unchanged: 'Unchanged',
+      skipped: 'Skipped',
+    },
     outcomes: { added: 'New', changed: 'Changed', unchanged: 'Unchanged', skipped: 'Skipped' },
     confirm: 'Confirm the import',
     otherFile: 'Choose another file',
     nothingToDo: 'This file would change nothing.',
-    toCheck: (count: number): string => (count === 1 ? '1 row has a remark.' : `${count} rows have a remark.`),
+    toCheck: (count: number): string =>
+      count === 1 ? '1 row has a remark.' : `${count} rows have a remark.`,
     rows: 'Rows of the file',
     row: (number: number) => `Row ${number}`,
     details: 'Details',
@@ -39,13 +48,17 @@ export const importPagesText = defineText({
     noTitles: 'No row: the file has no titles',
     useRow: 'Use this row',
     update: 'Update the preview',
-    problems: { roster_changed: 'Someone changed the people meanwhile, so nothing was saved. Check this new preview.' },
+    problems: {
+      roster_changed:
+        'Someone changed the people meanwhile, so nothing was saved. Check this new preview.',
+    },
   },
   fr: {
     title: 'Importer des personnes',
     lead: 'Apportez la liste que vous avez déjà. Vous verrez ce qu’elle change avant tout enregistrement.',
     file: 'Votre liste',
-    fileHint: (megabytes, rows) => `Excel (.xlsx) ou CSV, jusqu’à ${megabytes} Mo et ${rows} lignes.`,
+    fileHint: (megabytes, rows) =>
+      `Excel (.xlsx) ou CSV, jusqu’à ${megabytes} Mo et ${rows} lignes.`,
     noFile: 'Choisissez un fichier.',
     showPreview: 'Voir l’aperçu',
     guideTitle: 'Bon à savoir',
@@ -59,12 +72,25 @@ export const importPagesText = defineText({
 
     previewTitle: 'Vérifier l’import',
     notSavedYet: (file) => `${file} · Rien n’est enregistré avant votre confirmation.`,
-    shows: { all: 'Toutes', remarks: 'À vérifier', added: 'À ajouter', changed: 'À modifier', unchanged: 'Inchangées', skipped: 'Ignorées' },
-    outcomes: { added: 'Nouvelle', changed: 'Modifiée', unchanged: 'Inchangée', skipped: 'Ignorée' },
+    shows: {
+      all: 'Toutes',
+      remarks: 'À vérifier',
+      added: 'À ajouter',
+      changed: 'À modifier',
+      unchanged: 'Inchangées',
+      skipped: 'Ignorées',
+    },
+    outcomes: {
+      added: 'Nouvelle',
+      changed: 'Modifiée',
+      unchanged: 'Inchangée',
+      skipped: 'Ignorée',
+    },
     confirm: 'Confirmer l’import',
     otherFile: 'Choisir un autre fichier',
     nothingToDo: 'Ce fichier ne changerait rien.',
-    toCheck: (count) => (count === 1 ? '1 ligne porte une remarque.' : `${count} lignes portent une remarque.`),
+    toCheck: (count) =>
+      count === 1 ? '1 ligne porte une remarque.' : `${count} lignes portent une remarque.`,
     rows: 'Lignes du fichier',
     row: (number) => `Ligne ${number}`,
     details: 'Détails',
@@ -79,6 +105,9 @@ export const importPagesText = defineText({
     noTitles: 'Aucune : le fichier n’a pas de titres',
     useRow: 'Utiliser cette ligne',
     update: 'Actualiser l’aperçu',
-    problems: { roster_changed: 'Quelqu’un a modifié les personnes entre-temps : rien n’a été enregistré. Vérifiez ce nouvel aperçu.' },
+    problems: {
+      roster_changed:
+        'Quelqu’un a modifié les personnes entre-temps : rien n’a été enregistré. Vérifiez ce nouvel aperçu.',
+    },
   },
 });

@@ -21,7 +21,11 @@ export async function keepUpload({ context, community }: Visit, name: string, by
 }
 
 const namedBy = ({ idParam, community, context }: Visit) =>
-  and(eq(uploads.id, idParam('uploadId')), eq(uploads.communityId, community.id), gt(uploads.expiresAt, context.clock.now()));
+  and(
+    eq(uploads.id, idParam('uploadId')),
+    eq(uploads.communityId, community.id),
+    gt(uploads.expiresAt, context.clock.now()),
+  );
 
 export const findUpload = async (visit: Visit) =>
   (await visit.context.db.select().from(uploads).where(namedBy(visit)))[0];

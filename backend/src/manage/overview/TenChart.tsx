@@ -19,19 +19,23 @@ export const TenChart = ({ held }: Pick<CommunityFigures, 'held'>) => {
     );
   }
 
-  const charts = SERVICE_TYPES.filter((type) => held.some((service) => service.type === type)).map((type) => ({
-    label: serviceName({ type }, language),
-    columns: Array.from({ length: 7 }, (_, weekday) => {
-      const ofDay = held.filter((service) => service.type === type && service.weekday === weekday);
-      const value = countReached(ofDay) / Math.max(1, ofDay.length);
-      return {
-        label: format.shortWeekday(shiftDate(today, weekday - weekdayOf(today))),
-        value,
-        figure: ofDay.length > 0 ? `${countReached(ofDay)}/${ofDay.length}` : '–',
-        tone: ofDay.length > 0 && value < 0.5 ? ('brass' as const) : undefined,
-      };
+  const charts = SERVICE_TYPES.filter((type) => held.some((service) => service.type === type)).map(
+    (type) => ({
+      label: serviceName({ type }, language),
+      columns: Array.from({ length: 7 }, (_, weekday) => {
+        const ofDay = held.filter(
+          (service) => service.type === type && service.weekday === weekday,
+        );
+        const value = countReached(ofDay) / Math.max(1, ofDay.length);
+        return {
+          label: format.shortWeekday(shiftDate(today, weekday - weekdayOf(today))),
+          value,
+          figure: ofDay.length > 0 ? `${countReached(ofDay)}/${ofDay.length}` : '–',
+          tone: ofDay.length > 0 && value < 0.5 ? ('brass' as const) : undefined,
+        };
+      }),
     }),
-  }));
+  );
   return (
     <Card title={text.chart} lead={text.chartLead(WEEKS_LOOKED_BACK)}>
       <div className="charts">

@@ -26,7 +26,11 @@ export async function readFigures({ context: { db, clock }, community }: Visit) 
       .from(people)
       .where(and(eq(people.communityId, community.id), isNull(people.removedAt))),
     db
-      .select({ type: services.type, startsAt: services.startsAt, confirmedCount: services.confirmedCount })
+      .select({
+        type: services.type,
+        startsAt: services.startsAt,
+        confirmedCount: services.confirmedCount,
+      })
       .from(services)
       .where(
         and(
@@ -51,4 +55,5 @@ export async function readFigures({ context: { db, clock }, community }: Visit) 
 
 export type CommunityFigures = Awaited<ReturnType<typeof readFigures>>;
 
-export const countReached = (held: CommunityFigures['held']) => held.filter(({ reachedTen }) => reachedTen).length;
+export const countReached = (held: CommunityFigures['held']) =>
+  held.filter(({ reachedTen }) => reachedTen).length;

@@ -34,7 +34,12 @@ async function overviewPage(visit: Visit) {
   return (
     <Page title={text.title} lead={`${community.name} · ${community.city}`}>
       <Figures>
-        <Figure label={text.members} value={format.number(members)} detail={text.reachable(format.number(reachable))} href={isAdmin ? href('/people') : undefined} />
+        <Figure
+          label={text.members}
+          value={format.number(members)}
+          detail={text.reachable(format.number(reachable))}
+          href={isAdmin ? href('/people') : undefined}
+        />
         <Figure
           label={text.reached}
           value={held.length > 0 ? format.percent(reached / held.length) : '–'}
@@ -52,7 +57,14 @@ async function overviewPage(visit: Visit) {
 }
 
 export const overviewSection: Section = {
-  navigation: [{ path: '', needs: 'runMinyan', icon: 'chart', label: (language) => overviewText[language].title }],
+  navigation: [
+    {
+      path: '',
+      needs: 'runMinyan',
+      icon: 'chart',
+      label: (language) => overviewText[language].title,
+    },
+  ],
   stylesheet: `
 .charts { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 250px), 1fr)); gap: 24px 36px; }
 .charts h3 { margin: 0 0 8px; }

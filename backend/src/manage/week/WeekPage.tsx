@@ -32,9 +32,14 @@ const ServiceLine = ({ service }: { service: Service }) => {
     <li>
       <time>{localTime}</time>
       <span className="breakable">
-        {serviceName(service, language)} <small>{[location, coming].filter(Boolean).join(' · ')}</small>
+        {serviceName(service, language)}{' '}
+        <small>{[location, coming].filter(Boolean).join(' · ')}</small>
       </span>
-      {status === 'cancelled' ? <Badge tone="danger" label={text.cancelled} /> : <Count service={service} />}
+      {status === 'cancelled' ? (
+        <Badge tone="danger" label={text.cancelled} />
+      ) : (
+        <Count service={service} />
+      )}
     </li>
   );
 };
@@ -45,7 +50,17 @@ export const WeekPage = ({ week }: { week: Week }) => {
   const shifted = (days: number) => href('/week', { date: shiftDate(week.from, days) });
   const isThisWeek = week.days.some(({ date }) => date === today);
   return (
-    <Page title={text.title} lead={week.span} actions={<LinkButton icon="print" href={href('/week/timetable.pdf', { date: week.from })} label={text.print} />}>
+    <Page
+      title={text.title}
+      lead={week.span}
+      actions={
+        <LinkButton
+          icon="print"
+          href={href('/week/timetable.pdf', { date: week.from })}
+          label={text.print}
+        />
+      }
+    >
       <Filters
         label={text.weeks}
         choices={[

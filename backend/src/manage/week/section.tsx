@@ -12,7 +12,14 @@ const weekQuery = z.object({ date: calendarDate.optional() });
 const weekAskedFor = (visit: Visit) => readWeek(visit, visit.query(weekQuery).date ?? visit.today);
 
 export const weekSection: Section = {
-  navigation: [{ path: '/week', needs: 'runMinyan', icon: 'calendar', label: (language) => weekText[language].menu }],
+  navigation: [
+    {
+      path: '/week',
+      needs: 'runMinyan',
+      icon: 'calendar',
+      label: (language) => weekText[language].menu,
+    },
+  ],
   stylesheet: `
 .card.day { gap: 8px 16px; padding-block: 14px 6px; }
 .day h2 .badge { font-family: system-ui, sans-serif; letter-spacing: 0; vertical-align: middle; }
@@ -37,7 +44,10 @@ export const weekSection: Section = {
     pages.get('/week', 'runMinyan', async (visit) => <WeekPage week={await weekAskedFor(visit)} />);
     pages.get('/week/timetable.pdf', 'runMinyan', async (visit) => {
       const week = await weekAskedFor(visit);
-      return visit.sendFile(`${weekText[visit.language].fileName}-${week.from}.pdf`, await drawTimetable(visit, week));
+      return visit.sendFile(
+        `${weekText[visit.language].fileName}-${week.from}.pdf`,
+        await drawTimetable(visit, week),
+      );
     });
   },
 };

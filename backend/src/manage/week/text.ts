@@ -21,7 +21,8 @@ export const weekText = defineText({
     noService: 'No service',
     more: (count: number) => `and ${count} more, in the app`,
     emptyTitle: 'No services this week',
-    empty: 'Services and the weekly schedule are set in the app: on the Admin tab, or under “Manage minyan”.',
+    empty:
+      'Services and the weekly schedule are set in the app: on the Admin tab, or under “Manage minyan”.',
     footnote: 'Say that you are coming in the Asara app, and help make ten.',
   },
   fr: {
@@ -44,7 +45,8 @@ export const weekText = defineText({
     noService: 'Pas d’office',
     more: (count) => `et ${count} de plus, dans l’application`,
     emptyTitle: 'Aucun office cette semaine',
-    empty: 'Les offices et le programme de la semaine se règlent dans l’application : onglet Admin, ou « Gérer le minyan ».',
+    empty:
+      'Les offices et le programme de la semaine se règlent dans l’application : onglet Admin, ou « Gérer le minyan ».',
     footnote: 'Annoncez votre venue dans l’application Asara, et aidez-nous à être dix.',
   },
 });

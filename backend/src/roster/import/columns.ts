@@ -12,14 +12,16 @@ const TITLES = {
   email: `email, emails, email address, email 1, email 1 value, primary email, mail, mél, courriel,
     adresse email, adresse mail, adresse courriel, adresse électronique, adresse de messagerie,
     email adhérent, אימייל, דוא"ל`,
-  spareEmail: 'work email, other email, email 2, email 2 value, email professionnel, email secondaire',
+  spareEmail:
+    'work email, other email, email 2, email 2 value, email professionnel, email secondaire',
   phone: `phone, phone number, phone 1, phone 1 value, cell, cell phone, home phone, mobile,
     mobile phone, mobile number, téléphone, tél, numéro de téléphone, n° de téléphone, portable,
     tél portable, téléphone portable, téléphone mobile, tél fixe, téléphone fixe, gsm, telefoon, טלפון`,
   street: `address, address 1, address 2, address line 1, address line 2, address 1 street, street,
     street address, postal address, adresse, adresse 1, adresse 2, adresse postale,
     complément d'adresse, rue, adres, straat, כתובת`,
-  postalCode: 'postal code, postcode, zip, zip code, address 1 postal code, code postal, cp, npa, מיקוד',
+  postalCode:
+    'postal code, postcode, zip, zip code, address 1 postal code, code postal, cp, npa, מיקוד',
   city: 'city, town, address 1 city, ville, commune, localité, gemeente, עיר',
   country: 'country, address 1 country, pays',
   roles: 'roles, role',
@@ -46,7 +48,12 @@ export interface Layout {
 }
 
 const kindOfTitle = vocabulary(TITLES);
-const kindOf = (title: Cell) => kindOfTitle(String(title).slice(0, 100).replace(/\(.*\)$/, ''));
+const kindOf = (title: Cell) =>
+  kindOfTitle(
+    String(title)
+      .slice(0, 100)
+      .replace(/\(.*\)$/, ''),
+  );
 
 const countKinds = (cells: Cell[]) => new Set(cells.map(kindOf).filter(Boolean)).size;
 
@@ -55,7 +62,8 @@ export const bestOf = <Option>(options: Option[], score: (option: Option) => num
   options.map((option) => ({ option, score: score(option) })).sort((a, b) => b.score - a.score)[0];
 
 /** How much some rows look like the top of a list of people. */
-export const titleScore = (rows: Cell[][]) => bestOf(rows.slice(0, TOP_ROWS), countKinds)?.score ?? 0;
+export const titleScore = (rows: Cell[][]) =>
+  bestOf(rows.slice(0, TOP_ROWS), countKinds)?.score ?? 0;
 
 function findTitleRow(rows: SheetRow[]): number {
   const top = rows.slice(0, TOP_ROWS);
@@ -74,13 +82,20 @@ export const recogniseLayout = (rows: SheetRow[], titleRow = findTitleRow(rows))
 });
 
 export const columnLetter = (index: number): string =>
-  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) +
+  String.fromCharCode(65 + (index % 26));
 
 export const columnsOf = ({ kinds }: Layout, kind: ColumnKind) =>
   [...kinds.keys()].filter((index) => kinds[index] === kind);
 
 export function faultOfLayout(layout: Layout): Remark | undefined {
   if (!NAMING.some((kind) => layout.kinds.includes(kind))) return (text) => text.noNameColumn;
-  const twice = COLUMN_KINDS.find((kind) => !REPEATABLE.includes(kind) && columnsOf(layout, kind).length > 1);
-  return twice && ((text) => text.twoColumns(columnsOf(layout, twice).map(columnLetter).join(', '), text.kinds[twice]));
+  const twice = COLUMN_KINDS.find(
+    (kind) => !REPEATABLE.includes(kind) && columnsOf(layout, kind).length > 1,
+  );
+  return (
+    twice &&
+    ((text) =>
+      text.twoColumns(columnsOf(layout, twice).map(columnLetter).join(', '), text.kinds[twice]))
+  );
 }

@@ -8,7 +8,14 @@ import type { Store } from '../../context';
 import type { Db } from '../../db/database';
 import { announceRefetch } from '../../live/announce';
 import { Refusal } from '../../refusal';
-import { arrivalEntry, openRoster, ownersOf, record, settleEdits, type RosterChange } from '../rosterChange';
+import {
+  arrivalEntry,
+  openRoster,
+  ownersOf,
+  record,
+  settleEdits,
+  type RosterChange,
+} from '../rosterChange';
 import { faultOfLayout, type Layout } from './columns';
 import { countOutcomes, planImport, type PlannedRow } from './plan';
 import { readRows } from './readRows';
@@ -22,7 +29,11 @@ export interface RosterFile {
   layout: Layout;
 }
 
-export async function previewImport(db: Db, actor: Actor, { communityId, sheet, layout }: RosterFile): Promise<PlannedRow[]> {
+export async function previewImport(
+  db: Db,
+  actor: Actor,
+  { communityId, sheet, layout }: RosterFile,
+): Promise<PlannedRow[]> {
   authorize(actor, communityId, 'administer');
   const fault = faultOfLayout(layout);
   if (fault) throw new FileProblem(fault);
@@ -35,7 +46,12 @@ const writesOf = (planned: PlannedRow[]) =>
   planned.filter(({ outcome }) => outcome === 'added' || outcome === 'changed');
 
 export const fingerprintOf = (planned: PlannedRow[]) =>
-  hash('sha256', JSON.stringify(writesOf(planned).map(({ before, after, signsIn }) => [before?.id, after, signsIn])));
+  hash(
+    'sha256',
+    JSON.stringify(
+      writesOf(planned).map(({ before, after, signsIn }) => [before?.id, after, signsIn]),
+    ),
+  );
 
 type Written = PlannedRow['after'] & { id: string; signsIn: boolean };
 
@@ -65,20 +81,37 @@ export function importRoster(store: Store, actor: Actor, file: RosterFile, finge
 
     const edits = writes.flatMap(({ before, after }) => (before ? [{ before, after }] : []));
     // Two people may trade addresses, and each row's claim is checked as soon as it is written.
-    const movingIds = edits.filter(({ before, after }) => before.email !== after.email).map(({ before }) => before.id);
-    await tx.update(people).set({ signsIn: false }).where(sql`${people.id} = any(${sql.param(movingIds)})`);
-    const written = writes.map(({ before, after, signsIn }) => ({ ...after, signsIn, id: before?.id ?? randomUUID() }));
+    const movingIds = edits
+      .filter(({ before, after }) => before.email !== after.email)
+      .map(({ before }) => before.id);
+    await tx
+      .update(people)
+      .set({ signsIn: false })
+      .where(sql`${people.id} = any(${sql.param(movingIds)})`);
+    const written = writes.map(({ before, after, signsIn }) => ({
+      ...after,
+      signsIn,
+      id: before?.id ?? randomUUID(),
+    }));
     await writePeople(change, written);
     await settleEdits(change, edits);
 
-    const newOfficials = written.filter(({ roles }, index) => !writes[index]?.before && can(roles, 'runMinyan'));
+    const newOfficials = written.filter(
+      ({ roles }, index) => !writes[index]?.before && can(roles, 'runMinyan'),
+    );
     const counts = countOutcomes(planned);
     await record(change, [
       ...newOfficials.map(arrivalEntry),
-      { topic: 'people', describe: (language) => importText[language].imported(file.fileName, counts) },
+      {
+        topic: 'people',
+        describe: (language) => importText[language].imported(file.fileName, counts),
+      },
     ]);
     await announceRefetch(tx, { communityId: file.communityId });
-    for (const userId of await ownersOf(tx, written.map(({ email }) => email))) {
+    for (const userId of await ownersOf(
+      tx,
+      written.map(({ email }) => email),
+    )) {
       await announceRefetch(tx, { userIds: [userId] });
     }
     return planned;

@@ -22,8 +22,13 @@ const asDigits = (text: string) => fold(text).replace(/^[0 ]+| /g, '');
 
 /** Takes what the row adds or corrects. It never blanks a field or lowers a role. */
 function merge(known: PersonFields, listed: Listed): PersonFields {
-  const newer = (field: 'name' | 'phone' | 'street' | 'postalCode' | 'city' | 'country', essence = asWords) =>
-    listed[field] && essence(listed[field]) !== essence(known[field]) ? listed[field] : known[field];
+  const newer = (
+    field: 'name' | 'phone' | 'street' | 'postalCode' | 'city' | 'country',
+    essence = asWords,
+  ) =>
+    listed[field] && essence(listed[field]) !== essence(known[field])
+      ? listed[field]
+      : known[field];
   return {
     name: newer('name'),
     email: listed.email ?? known.email,
@@ -52,7 +57,10 @@ function groupBy<Item>(items: Item[], keyOf: (item: Item) => string) {
 
 function matchRows(rows: ReadRow[], roster: PersonRow[]): PlannedRow[] {
   const byId = new Map(roster.map((person) => [person.id, person]));
-  const rowsById = groupBy(rows.filter((row) => !row.fault), (row) => row.listed.id);
+  const rowsById = groupBy(
+    rows.filter((row) => !row.fault),
+    (row) => row.listed.id,
+  );
   // By who they will be afterwards, so that the same file matches in the same way a second time.
   const byIdentity = groupBy(roster, (person) => {
     const own = !person.removedAt && rowsById.get(person.id)?.[0];
@@ -61,8 +69,17 @@ function matchRows(rows: ReadRow[], roster: PersonRow[]): PlannedRow[] {
   const firstRows = new Map<string, number>();
 
   return rows.map(({ number, listed, remarks, fault }) => {
-    const stranger = merge({ ...NEW_MEMBER, roles: listed.roles.length > 0 ? [] : NEW_MEMBER.roles }, listed);
-    const skip = (why: Remark): PlannedRow => ({ number, outcome: 'skipped', after: stranger, signsIn: false, remarks: [why] });
+    const stranger = merge(
+      { ...NEW_MEMBER, roles: listed.roles.length > 0 ? [] : NEW_MEMBER.roles },
+      listed,
+    );
+    const skip = (why: Remark): PlannedRow => ({
+      number,
+      outcome: 'skipped',
+      after: stranger,
+      signsIn: false,
+      remarks: [why],
+    });
     if (fault) return skip(fault);
 
     const identity = identityOf(listed);
@@ -89,14 +106,18 @@ function matchRows(rows: ReadRow[], roster: PersonRow[]): PlannedRow[] {
 
 /** An address signs in as the first person to have it. */
 function settleSignIns(planned: PlannedRow[], roster: PersonRow[]) {
-  const readdressed = planned.filter(({ outcome, before, after }) => outcome !== 'skipped' && after.email && after.email !== before?.email);
+  const readdressed = planned.filter(
+    ({ outcome, before, after }) =>
+      outcome !== 'skipped' && after.email && after.email !== before?.email,
+  );
   const leaving = new Set(readdressed.map(({ before }) => before));
   const holders = new Map<string | null, Remark>();
   for (const person of roster) {
     const { email, name, signsIn, removedAt } = person;
     if (leaving.has(person)) continue;
     if (signsIn && !removedAt) holders.set(email, (text) => text.sharesEmail(name));
-    else if (signsIn || (!removedAt && !holders.has(email))) holders.set(email, (text) => text.closedEmail);
+    else if (signsIn || (!removedAt && !holders.has(email)))
+      holders.set(email, (text) => text.closedEmail);
   }
   for (const row of readdressed) {
     const taken = holders.get(row.after.email);

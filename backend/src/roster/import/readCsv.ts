@@ -13,23 +13,32 @@ function decode(bytes: Buffer) {
   // The decoder is slow to judge, so it sees a sample from the first accent on and not all the rest.
   const consumeSize = bytes.findIndex((byte) => byte > 0x7f) + SAMPLE_BYTES;
   const parts = [bytes.subarray(0, consumeSize), bytes.subarray(consumeSize)];
-  return readText(Readable.from(parts).pipe(new Decoder({ defaultEncoding: '1252', minConfidence: 0.98, consumeSize })));
+  return readText(
+    Readable.from(parts).pipe(
+      new Decoder({ defaultEncoding: '1252', minConfidence: 0.98, consumeSize }),
+    ),
+  );
 }
 
 /** The one that reveals column titles. A title above them would mislead the parser's own guess. */
 function separatorOf(csv: string) {
   const sample = csv.slice(0, SAMPLE_BYTES);
   const best = bestOf(SEPARATORS, (delimiter) =>
-    titleScore(Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy', preview: 4 * TOP_ROWS }).data),
+    titleScore(
+      Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy', preview: 4 * TOP_ROWS })
+        .data,
+    ),
   );
   return best?.score
     ? best.option
-    : Papa.parse(sample, { skipEmptyLines: 'greedy', delimitersToGuess: SEPARATORS }).meta.delimiter;
+    : Papa.parse(sample, { skipEmptyLines: 'greedy', delimitersToGuess: SEPARATORS }).meta
+        .delimiter;
 }
 
 export async function readCsv(bytes: Buffer): Promise<Sheet> {
   const csv = (await decode(bytes)).replace(/\r\n?/g, '\n');
-  if (csv.includes('\0') || /^\s*(%PDF|<)/.test(csv)) throw new FileProblem((text) => text.otherFormat);
+  if (csv.includes('\0') || /^\s*(%PDF|<)/.test(csv))
+    throw new FileProblem((text) => text.otherFormat);
 
   const rows: SheetRow[] = [];
   let number = 0;

@@ -7,7 +7,8 @@ import type { Remark } from './text';
 import { isPlaceholder, readEmails, readRoles, readYesOrNo, tidyName, wordsOfName } from './values';
 
 const LONGEST_QUOTE = 60;
-const quote = (cell: string) => [...cell.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
+const quote = (cell: string) =>
+  [...cell.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
 
 /** What one row says of a person. Whatever it leaves unsaid is blank. */
 export interface Listed extends Omit<PersonFields, 'countsTowardMinyan'> {
@@ -31,7 +32,9 @@ interface Reading {
 }
 
 function nameOf({ text }: Reading): string {
-  const [whole = '', first = '', last = ''] = (['name', 'firstName', 'lastName'] as const).map((kind) => tidyName(text(kind)));
+  const [whole = '', first = '', last = ''] = (['name', 'firstName', 'lastName'] as const).map(
+    (kind) => tidyName(text(kind)),
+  );
   if (first && last) return `${first} ${last}`;
   // Beside a first name, "Name" or "Nom" is the last name, unless it holds the first name as well.
   const holdsFirst = fold(whole) !== fold(first) && ` ${fold(whole)} `.includes(` ${fold(first)} `);
@@ -51,19 +54,30 @@ function emailCellOf({ text, remarks }: Reading, name: string): string {
 const SHORT_OF_A_ZERO_IN_FRANCE = { phone: /^[1-9]\d{8}$/, postalCode: /^[1-9]\d{3}$/ };
 
 /** Spreadsheets take phones and postal codes for numbers, and damage them. */
-function digitsOf({ cells, text, remarks }: Reading, kind: 'phone' | 'postalCode', isInFrance: boolean) {
-  const value = text(kind).replace(/^'|^="(.*)"$/, '$1').replace(/^(\d+)[.,]0$/, '$1');
+function digitsOf(
+  { cells, text, remarks }: Reading,
+  kind: 'phone' | 'postalCode',
+  isInFrance: boolean,
+) {
+  const value = text(kind)
+    .replace(/^'|^="(.*)"$/, '$1')
+    .replace(/^(\d+)[.,]0$/, '$1');
   if (/^\d([.,]\d+)?e\+\d+$/i.test(value)) {
     remarks.push((words) => words.rounded(words.kinds[kind], quote(value)));
     return '';
   }
   if (!isInFrance || !SHORT_OF_A_ZERO_IN_FRANCE[kind].test(value)) return value;
   const wasNumber = typeof cells(kind)[0] === 'number';
-  remarks.push((words) => words[wasNumber ? 'zeroRestored' : 'zeroMissing'](words.kinds[kind], value));
+  remarks.push((words) =>
+    words[wasNumber ? 'zeroRestored' : 'zeroMissing'](words.kinds[kind], value),
+  );
   return wasNumber ? `0${value}` : value;
 }
 
-function readPerson(reading: Reading, { timezone }: CommunityRow): Pick<ReadRow, 'listed' | 'fault'> {
+function readPerson(
+  reading: Reading,
+  { timezone }: CommunityRow,
+): Pick<ReadRow, 'listed' | 'fault'> {
   const { cells, text, remarks } = reading;
   const name = nameOf(reading);
   const emailCell = emailCellOf(reading, name);
@@ -73,7 +87,8 @@ function readPerson(reading: Reading, { timezone }: CommunityRow): Pick<ReadRow,
   if (unknown.length > 0) remarks.push((words) => words.unknownRole(quote(unknown.join(', '))));
   const counts = text('countsTowardMinyan');
   const countsTowardMinyan = readYesOrNo(counts);
-  if (counts && countsTowardMinyan === undefined) remarks.push((words) => words.notYesOrNo(quote(counts)));
+  if (counts && countsTowardMinyan === undefined)
+    remarks.push((words) => words.notYesOrNo(quote(counts)));
 
   const country = text('country');
   const isInFrance = country ? /^(fr|fra|france)$/i.test(country) : timezone === 'Europe/Paris';
@@ -90,15 +105,22 @@ function readPerson(reading: Reading, { timezone }: CommunityRow): Pick<ReadRow,
     countsTowardMinyan,
   };
 
-  const overlong = (Object.keys(TEXT_LIMITS) as (keyof typeof TEXT_LIMITS)[]).find((field) => listed[field].length > TEXT_LIMITS[field]);
+  const overlong = (Object.keys(TEXT_LIMITS) as (keyof typeof TEXT_LIMITS)[]).find(
+    (field) => listed[field].length > TEXT_LIMITS[field],
+  );
   const faults: (Remark | false | undefined)[] = [
-    (/^[\d .,]*$/.test(name) || (!email && /^(sous.)?tota(l|ux)\b/i.test(name))) && ((words) => words.noName),
-    cells('deceased').some((cell) => readYesOrNo(String(cell)) !== false) && ((words) => words.deceased),
+    (/^[\d .,]*$/.test(name) || (!email && /^(sous.)?tota(l|ux)\b/i.test(name))) &&
+      ((words) => words.noName),
+    cells('deceased').some((cell) => readYesOrNo(String(cell)) !== false) &&
+      ((words) => words.deceased),
     /\uFFFD|Ã[\u00a0-\u00bf]/.test(Object.values(listed).join()) && ((words) => words.garbled),
     emailCell !== '' && !email && ((words) => words.notAnEmail(quote(emailCell))),
     overlong && ((words) => words.tooLong(words.kinds[overlong], TEXT_LIMITS[overlong])),
   ];
-  return { listed: overlong ? { ...listed, name: quote(name) } : listed, fault: faults.find((fault) => !!fault) };
+  return {
+    listed: overlong ? { ...listed, name: quote(name) } : listed,
+    fault: faults.find((fault) => !!fault),
+  };
 }
 
 export function readRows(rows: SheetRow[], layout: Layout, community: CommunityRow): ReadRow[] {
@@ -110,12 +132,20 @@ export function readRows(rows: SheetRow[], layout: Layout, community: CommunityR
     .filter((row) => row.number > layout.titleRow && !repeatsTitles(row))
     .map((row) => {
       const cells = (kind: ColumnKind) =>
-        (columns.get(kind) ?? []).map((index) => row.cells[index] ?? '').filter((cell) => cell !== '' && !isPlaceholder(String(cell)));
+        (columns.get(kind) ?? [])
+          .map((index) => row.cells[index] ?? '')
+          .filter((cell) => cell !== '' && !isPlaceholder(String(cell)));
       // Google Contacts puts several values in one cell, with " ::: " between them.
       const text = (kind: ColumnKind) => String(cells(kind)[0] ?? '').replace(/ ::: .*/, '');
       const remarks: Remark[] = [];
       const { listed, fault } = readPerson({ cells, text, remarks }, community);
-      const isShifted = titles.length > 0 && row.cells.slice(titles.length).some((cell) => cell !== '');
-      return { number: row.number, listed, remarks, fault: isShifted ? (words) => words.shifted : fault };
+      const isShifted =
+        titles.length > 0 && row.cells.slice(titles.length).some((cell) => cell !== '');
+      return {
+        number: row.number,
+        listed,
+        remarks,
+        fault: isShifted ? (words) => words.shifted : fault,
+      };
     });
 }

@@ -2,7 +2,16 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { Unzip, UnzipInflate } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { bestOf, titleScore } from './columns';
-import { collectRow, FileProblem, MAX_BYTES, MAX_ROWS, tooManyRows, TOP_ROWS, type Sheet, type SheetRow } from './sheet';
+import {
+  collectRow,
+  FileProblem,
+  MAX_BYTES,
+  MAX_ROWS,
+  tooManyRows,
+  TOP_ROWS,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 const MAX_UNPACKED_BYTES = 8 * MAX_BYTES;
 /** The reader fills in every cell up to the last row and column that hold anything. */
@@ -10,7 +19,8 @@ const MAX_CELLS = 5_000_000;
 const EXCEL_ROWS = 1_048_576;
 const SLICE_BYTES = 8 * 1024;
 
-const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>|<(?:\w+:)?row [^<>]*?\br=["'](\d+)/g;
+const FILLED_CELL =
+  /<(?:\w+:)?c [^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>|<(?:\w+:)?row [^<>]*?\br=["'](\d+)/g;
 
 const unpacksTooFar = () => new FileProblem((text) => text.unpacksTooFar);
 
@@ -28,7 +38,9 @@ async function refuseHugeWorkbook(bytes: Buffer) {
       if (error) return void (refusal ??= error);
       unpacked += chunk.length;
       cells -= extent.lastRow * extent.lastColumn;
-      for (const [, column, row, emptyRow] of Buffer.from(chunk).toString('latin1').matchAll(FILLED_CELL)) {
+      for (const [, column, row, emptyRow] of Buffer.from(chunk)
+        .toString('latin1')
+        .matchAll(FILLED_CELL)) {
         if (Number(emptyRow) > EXCEL_ROWS) refusal ??= unpacksTooFar();
         if (!column) continue;
         if (Number(row) > extent.lastRow) extent.filledRows++;
@@ -65,7 +77,9 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet> {
     .filter(({ rows }) => rows.length > 0);
 
   // Two known titles make a list of people, and the first such sheet is usually the main one.
-  const chosen = bestOf(sheets, ({ rows }) => Math.min(2, titleScore(rows.map(({ cells }) => cells))))?.option;
+  const chosen = bestOf(sheets, ({ rows }) =>
+    Math.min(2, titleScore(rows.map(({ cells }) => cells))),
+  )?.option;
   if (!chosen) return { rows: [] };
   const unread = sheets.filter((sheet) => sheet !== chosen).map(({ name }) => name);
   return { rows: chosen.rows, ...(unread.length > 0 && { choice: { read: chosen.name, unread } }) };

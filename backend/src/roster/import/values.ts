@@ -12,7 +12,8 @@ export function readYesOrNo(cell: string): boolean | undefined {
   return meaning && meaning === 'yes';
 }
 
-const PLACEHOLDER = /^([-–—_./?]+|#?n\/a|n\.?c\.|null|none|n[ée]ant|aucune?|inconnue?|unknown|#(ref|value|valeur)!|pas d.{1,4}mail|(sans|no) (e-?)?mail)$/i;
+const PLACEHOLDER =
+  /^([-–—_./?]+|#?n\/a|n\.?c\.|null|none|n[ée]ant|aucune?|inconnue?|unknown|#(ref|value|valeur)!|pas d.{1,4}mail|(sans|no) (e-?)?mail)$/i;
 
 /** What people write in a cell to say that they have nothing to write in it. */
 export const isPlaceholder = (cell: string) => PLACEHOLDER.test(cell);
@@ -26,7 +27,9 @@ const capitalise = (word: string) =>
 export function tidyName(name: string): string {
   if (!/^\p{L}[\p{L} .,'’-]*$/u.test(name)) return name;
   if (name === name.toLowerCase()) return capitalise(name);
-  return name.replace(/\S+/g, (word) => (word === word.toUpperCase() && !KEEPS_CAPITALS.test(word) ? capitalise(word) : word));
+  return name.replace(/\S+/g, (word) =>
+    word === word.toUpperCase() && !KEEPS_CAPITALS.test(word) ? capitalise(word) : word,
+  );
 }
 
 /** The same for "Noam Arbel" and "ARBEL, Noam". */
@@ -35,7 +38,8 @@ export const wordsOfName = (name: string) => fold(name).split(' ').sort().join('
 /** The addresses in a cell, such as "Noam <noam@example.org>". None if any part is not one. */
 export function readEmails(cell: string): string[] {
   const typed = cell.toLowerCase().replaceAll('mailto:', '');
-  const parts = typed.match(/(?<=<)[^<>]*(?=>)/g) ?? typed.split(/ (?:\/|:::|ou|or) |[\s,;]+/).filter(Boolean);
+  const parts =
+    typed.match(/(?<=<)[^<>]*(?=>)/g) ?? typed.split(/ (?:\/|:::|ou|or) |[\s,;]+/).filter(Boolean);
   return parts.every(isEmail) ? parts.map((part) => part.trim()) : [];
 }
 
@@ -47,7 +51,10 @@ const roleOfWord = vocabulary<Role>({
 });
 
 export function readRoles(cell: string) {
-  const words = cell.split(/[,;/|+&]| et | and /i).map((word) => word.trim()).filter(Boolean);
+  const words = cell
+    .split(/[,;/|+&]| et | and /i)
+    .map((word) => word.trim())
+    .filter(Boolean);
   const roles: Role[] = [];
   const unknown: string[] = [];
   for (const word of words) {
