@@ -1,6 +1,8 @@
 import { MINUTE } from '@asara/contract/rules/time';
+import { boxHolds, coin } from '../support/boxScreen';
 import { expect, test as base } from '../support/browserTest';
-import { button, passTime, sheet, text } from '../support/gestures';
+import { coinsUpTo, fillBox } from '../support/coins';
+import { button, enterByCode, openTab, passTime, sheet, text } from '../support/gestures';
 import {
   leaveApp,
   lockSwitch,
@@ -112,6 +114,26 @@ for (const [when, lockUp] of Object.entries({
 
     await passPrompt(page);
     await expect(page.getByRole('tab', { name: 'Minyan', selected: true })).toBeVisible();
+  });
+
+  test(`with no passcode left ${when}, email lets the owner in with the box kept`, async ({ server, page }) => {
+    await fillBox(await server.signIn(EMAIL), coinsUpTo('2027-01-11', 2));
+    await page.route('**/box/entries', (route) => route.abort());
+    await openTab(page, 'Box');
+    await coin(page).click();
+    await expect(text(page, "Today's coin is in the box")).toBeVisible();
+    await setUpOnPhone(server, 'none');
+    await lockUp(server, page);
+
+    await page.evaluate(watchForWords, ['Beth Shalom', '€', EMAIL]);
+    await button(page, 'Sign in by email').click();
+    await expect(button(page, 'Send me a code')).toBeVisible();
+    expect(await wordsSeen(page)).toEqual([]);
+
+    await page.unroute('**/box/entries');
+    await enterByCode(page, server, EMAIL);
+    await openTab(page, 'Box');
+    await boxHolds(page, '€2.20', 3);
   });
 }
 

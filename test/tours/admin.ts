@@ -10,6 +10,9 @@ export async function tour({ phone, see, t }) {
   await text(admin, t('admin.callOut.answered', { count: 2 })).waitFor();
   await see(admin, 'panel');
 
+  await button(admin, t('manage.title')).evaluate((row) => row.scrollIntoView());
+  await see(admin, 'panel-foot');
+
   await button(admin, t('admin.callOut.action')).first().click();
   await button(sheet(admin), /\d/).waitFor();
   await see(admin, 'call-out');

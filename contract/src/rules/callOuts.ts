@@ -26,5 +26,6 @@ export function callOutObstacle(
   const untilNext = service.lastCallOutAt
     ? Date.parse(service.lastCallOutAt) + CALL_OUT_PAUSE - now
     : 0;
-  return untilNext > 0 ? { reason: 'tooSoon', wait: untilNext } : null;
+  // The loser of a race may have read the clock before the winner did.
+  return untilNext > 0 ? { reason: 'tooSoon', wait: Math.min(untilNext, CALL_OUT_PAUSE) } : null;
 }
