@@ -22,4 +22,6 @@ module.exports = {
   globalTeardown: './test/native/support/stopDemo.cjs',
   // The first test compiles the whole app.
   testTimeout: 300_000,
+  // The app's runtime has no shutdown, and its query cache holds five-minute timers.
+  forceExit: true,
 };

@@ -116,7 +116,10 @@ for (const [when, lockUp] of Object.entries({
     await expect(page.getByRole('tab', { name: 'Minyan', selected: true })).toBeVisible();
   });
 
-  test(`with no passcode left ${when}, email lets the owner in with the box kept`, async ({ server, page }) => {
+  test(`with no passcode left ${when}, email lets the owner in with the box kept`, async ({
+    server,
+    page,
+  }) => {
     await fillBox(await server.signIn(EMAIL), coinsUpTo('2027-01-11', 2));
     await page.route('**/box/entries', (route) => route.abort());
     await openTab(page, 'Box');

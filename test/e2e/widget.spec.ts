@@ -17,10 +17,18 @@ const test = base.extend({
 
 const widget = (panel) => panel.getByRole('region', { name: 'Widget' }).getByRole('img').first();
 const marks = (panel) =>
-  widget(panel).locator('img').evaluateAll((images) => images.map(({ alt }) => alt).join(' '));
+  widget(panel)
+    .locator('img')
+    .evaluateAll((images) => images.map(({ alt }) => alt).join(' '));
 
-test('the widget follows a coin, and the days that pass with the app closed', async ({ server, page, panel }) => {
-  await expect(widget(panel)).toHaveAccessibleName('Charity box: 2 days in a row. No coin yet today.');
+test('the widget follows a coin, and the days that pass with the app closed', async ({
+  server,
+  page,
+  panel,
+}) => {
+  await expect(widget(panel)).toHaveAccessibleName(
+    'Charity box: 2 days in a row. No coin yet today.',
+  );
 
   await coin(page).click();
   await expect(widget(panel)).toHaveAccessibleName(/3 days in a row. Today's coin is set aside/);
@@ -30,7 +38,9 @@ test('the widget follows a coin, and the days that pass with the app closed', as
   for (const streak of [3, 0]) {
     server.clock.advance(DAY);
     await panel.reload();
-    await expect(widget(panel)).toHaveAccessibleName(`Charity box: ${streak} days in a row. No coin yet today.`);
+    await expect(widget(panel)).toHaveAccessibleName(
+      `Charity box: ${streak} days in a row. No coin yet today.`,
+    );
   }
 });
 
@@ -44,7 +54,11 @@ test('with rest days on, the widget keeps the streak over Shabbat', async ({ pag
   await expect(widget(panel)).toHaveAccessibleName(/3 days in a row. No coin yet today/);
 });
 
-test('the widget takes the app’s language, and clears at sign-out', async ({ server, page, panel }) => {
+test('the widget takes the app’s language, and clears at sign-out', async ({
+  server,
+  page,
+  panel,
+}) => {
   await openTab(page, 'Settings');
   await button(page, 'Language').click();
   await sheet(page).getByRole('radio', { name: 'Français' }).click();

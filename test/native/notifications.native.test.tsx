@@ -45,7 +45,8 @@ test('a call-out shows at once with its buttons, which open the app only on an i
   });
   await notifier.show(noticeOf({ id: 'service' }));
 
-  const [category, buttons] = native.ExpoNotificationCategoriesModule.setNotificationCategoryAsync.mock.lastCall;
+  const [category, buttons] =
+    native.ExpoNotificationCategoriesModule.setNotificationCategoryAsync.mock.lastCall;
   const options = { opensAppToForeground: !isAndroid };
   expect(buttons).toEqual([
     { identifier: 'confirmed', buttonTitle: 'Je serai là', options },
@@ -57,7 +58,8 @@ test('a call-out shows at once with its buttons, which open the app only on an i
 });
 
 test('the tap that launched the app is forgotten only once it is stored', async () => {
-  const { getLastNotificationResponse, clearLastNotificationResponse } = native.ExpoNotificationsEmitter;
+  const { getLastNotificationResponse, clearLastNotificationResponse } =
+    native.ExpoNotificationsEmitter;
   const notice = noticeOf({ id: 'service' });
   getLastNotificationResponse.mockReturnValueOnce(responseTo(notice, 'onTheWay'));
   let markStored;
@@ -71,34 +73,47 @@ test('the tap that launched the app is forgotten only once it is stored', async 
 });
 
 if (isAndroid) {
-  test('with the app closed, a button answers once, and a refusal is shown', async () => {
-    const { secureStore } = jest.requireActual('@/device/secureStore');
-    const { createRuntime } = jest.requireActual('@/lib/runtime');
-    const runtime = createRuntime({ apiUrl: demo.url, secureStore, notifier });
-    const { api, account, ready } = runtime;
-    await ready;
-    await account.enter({ user: demo.user, ...demo.tokens });
-    jest.requireActual('@/device/backgroundAnswers').registerBackgroundAnswers(runtime);
-    const [, runTask] = jest.requireMock('expo-task-manager').defineTask.mock.lastCall;
+  describe('the background task of a notification button', () => {
+    let api, runTask, service;
 
-    const [{ community }] = await api.get('/me/memberships');
-    const service = await api.post('/services', {
-      communityId: community.id,
-      type: 'other',
-      name: 'Selichot',
-      startsAt: new Date(Date.now() + 60 * DAY).toISOString(),
-      location: 'Main hall',
-    });
-    const data = responseTo(noticeOf(service), 'onTheWay');
-    await runTask({ data });
-    await runTask({ data });
-    expect(await api.get(`/services/${service.id}`)).toMatchObject({
-      myState: 'onTheWay',
-      revision: service.revision + 1,
+    beforeAll(async () => {
+      const { phone } = jest.requireActual('@/device/phone');
+      const { createRuntime } = jest.requireActual('@/lib/runtime');
+      const runtime = createRuntime({ ...phone, apiUrl: demo.url });
+      await runtime.ready;
+      await runtime.account.enter({ user: demo.user, ...demo.tokens });
+      jest.requireActual('@/device/backgroundAnswers').registerBackgroundAnswers(runtime);
+      api = runtime.api;
+      runTask = jest.requireMock('expo-task-manager').defineTask.mock.lastCall[1];
     });
 
-    await api.post(`/services/${service.id}/cancel`);
-    await runTask({ data: responseTo(noticeOf(service), 'confirmed') });
-    expect(scheduleNotificationAsync.mock.lastCall[1].body).toContain('was cancelled');
+    beforeEach(async () => {
+      const [{ community }] = await api.get('/me/memberships');
+      service = await api.post('/services', {
+        communityId: community.id,
+        type: 'other',
+        name: randomUUID(),
+        startsAt: new Date(Date.now() + 60 * DAY).toISOString(),
+        location: 'Main hall',
+      });
+    });
+
+    test('sends one answer for a tap that is delivered twice', async () => {
+      const data = responseTo(noticeOf(service), 'onTheWay');
+      await runTask({ data });
+      await runTask({ data });
+
+      expect(await api.get(`/services/${service.id}`)).toMatchObject({
+        myState: 'onTheWay',
+        revision: service.revision + 1,
+      });
+    });
+
+    test('shows a notification when the server rejects the answer', async () => {
+      await api.post(`/services/${service.id}/cancel`);
+      await runTask({ data: responseTo(noticeOf(service), 'confirmed') });
+
+      expect(scheduleNotificationAsync.mock.lastCall[1].body).toContain('was cancelled');
+    });
   });
 }

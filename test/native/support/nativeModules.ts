@@ -19,7 +19,10 @@ export const native = {
   ExpoIntentLauncher: { startActivity: jest.fn() },
   ExpoNetwork: new globalThis.expo.NativeModule(),
   ExpoNotificationsEmitter: Object.assign(new globalThis.expo.NativeModule(), {
- __expo_module_name__: 'ExpoNotificationsEmitter', getLastNotificationResponse: jest.fn(() => null), clearLastNotificationResponse: jest.fn() }),
+    __expo_module_name__: 'ExpoNotificationsEmitter',
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  }),
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationPermissionsModule: {

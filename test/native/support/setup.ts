@@ -15,7 +15,18 @@ for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
 }
 globalThis.expo.modules.ExtensionStorage = native.ExtensionStorage;
 NativeModules.AndroidWidget = native.AndroidWidget;
-for (const name of ['WebViewModule', 'DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+for (const name of [
+  'WebViewModule',
+  'DatePicker',
+  'TimePicker',
+  'MaterialDatePicker',
+  'MaterialTimePicker',
+])
   NativeModules[`RNC${name}`] = {};
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Responses from the real server update state at any time, so they cannot be wrapped in `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
