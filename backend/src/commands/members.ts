@@ -9,7 +9,7 @@ import { exportRoster } from '../roster/exportRoster';
 import { recogniseLayout, titlesOf } from '../roster/import/columns';
 import { importRoster } from '../roster/import/importRoster';
 import { countOutcomes } from '../roster/import/plan';
-import { readSheet } from '../roster/import/readSheet';
+import { readSheets } from '../roster/import/readSheets';
 import { MAX_BYTES } from '../roster/import/sheet';
 import { importText } from '../roster/import/text';
 import { OperatorError } from '../settings';
@@ -31,11 +31,14 @@ const readStartOf = (path: string) =>
 
 export const membersImport: Command = {
   name: 'members:import',
-  usage: 'ID FILE',
-  async run(store, [idArgument, path]) {
+  usage: 'ID FILE [SHEET]',
+  async run(store, [idArgument, path, sheetName]) {
     const community = await communityNamedBy(store, idArgument);
     if (!path) throw new OperatorError('FILE is missing. Name a CSV or .xlsx file.');
-    const sheet = await readSheet(await readStartOf(path));
+    const sheets = await readSheets(await readStartOf(path));
+    const sheetNames = sheets.map(({ name }) => `"${name}"`).join(', ');
+    const sheet = sheetName ? sheets.find(({ name }) => name === sheetName) : sheets[0];
+    if (!sheet) throw new OperatorError(`SHEET "${sheetName}" is not one of: ${sheetNames}.`);
     const layout = recogniseLayout(sheet.rows);
     const fileName = basename(path);
     const planned = await importRoster(store, OPERATOR, {
@@ -46,12 +49,13 @@ export const membersImport: Command = {
     });
 
     const text = importText.en;
-    const unread = titlesOf(sheet.rows, layout.titleRow).filter(
+    const ignoredTitles = titlesOf(sheet.rows, layout.titleRow).filter(
       (title, index) => title && !layout.kinds[index],
     );
     const lines = [
-      sheet.choice && text.oneSheet(sheet.choice.read, sheet.choice.unread.join(', ')),
-      unread.length > 0 && `Columns left out: ${unread.join(', ')}`,
+      sheets.length > 1 &&
+        `Read only the sheet "${sheet.name}". SHEET selects one of: ${sheetNames}.`,
+      ignoredTitles.length > 0 && `Columns left out: ${ignoredTitles.join(', ')}`,
       ...planned.flatMap(({ number, after, outcome, remarks }) =>
         remarks.map(
           (remark) =>

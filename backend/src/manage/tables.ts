@@ -30,6 +30,6 @@ export const rosterUploads = pgTable('roster_uploads', {
     .notNull()
     .references(() => communities.id),
   fileName: text().notNull(),
-  sheet: json().$type<Sheet>().notNull(),
+  sheets: json().$type<Sheet[]>().notNull(),
   expiresAt: moment().notNull(),
 });

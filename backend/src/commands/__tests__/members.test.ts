@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished } from 'vitest';
 import { ROOT } from '@/test/support/expo';
 import { test } from '@/test/support/serverTest';
+import { createWorkbook } from '../../roster/__tests__/workbook';
 import { membersExport, membersImport } from '../members';
 
 async function saved(content) {
@@ -46,4 +47,20 @@ test('a mistake in either command names its cause', async ({ server, community }
   await run(membersImport, community.id, await saved('Who\nNoam')).toThrow(
     'No column was recognised as the name',
   );
+});
+
+const TWO_SHEETS = createWorkbook({
+  Membres: [['Nom'], ['Noam Arbel']],
+  Donateurs: [['Nom'], ['Dov Katz']],
+});
+
+test('SHEET selects the sheet to import', async ({ server, community }) => {
+  await membersImport.run(server.context, [community.id, await saved(TWO_SHEETS), 'Donateurs']);
+  expect(await server.rows('select name from people')).toEqual([{ name: 'Dov Katz' }]);
+});
+
+test('an unknown SHEET is rejected with the valid names', async ({ server, community }) => {
+  await expect(
+    membersImport.run(server.context, [community.id, await saved(TWO_SHEETS), 'Amis']),
+  ).rejects.toThrow('SHEET "Amis" is not one of: "Membres", "Donateurs".');
 });

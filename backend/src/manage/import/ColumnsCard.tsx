@@ -1,5 +1,4 @@
 import { COLUMN_KINDS, columnLetter, titlesOf } from '../../roster/import/columns';
-import type { RosterFile } from '../../roster/import/importRoster';
 import { TOP_ROWS } from '../../roster/import/sheet';
 import { importText } from '../../roster/import/text';
 import { filledWith } from '../frame/form';
@@ -8,18 +7,20 @@ import { Actions, Submit } from '../ui/buttons';
 import { Card, Columns } from '../ui/Card';
 import { Hidden, Select } from '../ui/fields';
 import { Form } from '../ui/Form';
-import { layoutAsQuery, widthOf } from './layoutQuery';
+import { getFileQuery, widthOf } from './layoutQuery';
 import { importPagesText } from './text';
+import type { UploadedFile } from './uploads';
 
 const brief = (text: string) => (text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 interface ColumnsCardProps {
-  file: RosterFile;
+  file: UploadedFile;
   address: string;
   isOpen: boolean;
 }
 
-export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: ColumnsCardProps) => {
+export const ColumnsCard = ({ file, address, isOpen }: ColumnsCardProps) => {
+  const { sheet, layout } = file;
   const text = useText(importPagesText);
   const { kinds } = useText(importText);
   const titles = titlesOf(sheet.rows, layout.titleRow);
@@ -31,7 +32,7 @@ export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: Column
     example: brief(String(listed.find(({ cells }) => cells[index])?.cells[index] ?? '')),
   })).filter(({ kind, example }) => kind || example);
   const leftOut = columns.filter(({ kind }) => !kind).map(({ title }) => title);
-  const state = filledWith(layoutAsQuery(layout));
+  const state = filledWith(getFileQuery(file));
   const rowOptions = sheet.rows.slice(0, TOP_ROWS).map(({ number, cells }) => ({
     value: String(number),
     label: `${text.row(number)} · ${brief(cells.filter(Boolean).join(', '))}`,
@@ -55,6 +56,7 @@ export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: Column
       <details open={isOpen}>
         <summary>{text.correct}</summary>
         <Form action={address} method="get" state={state} isLive>
+          <Hidden name="sheet" />
           <Select
             name="titleRow"
             label={text.titleRow}
@@ -65,6 +67,7 @@ export const ColumnsCard = ({ file: { sheet, layout }, address, isOpen }: Column
           </noscript>
         </Form>
         <Form action={address} method="get" state={state}>
+          <Hidden name="sheet" />
           <Hidden name="titleRow" />
           <Columns>
             {columns.map(({ letter, title, example }) => (

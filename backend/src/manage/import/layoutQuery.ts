@@ -6,7 +6,11 @@ import {
   type Layout,
 } from '../../roster/import/columns';
 import type { Sheet } from '../../roster/import/sheet';
+import { notFound } from '../../refusal';
 import type { Visit } from '../frame/visit';
+import type { UploadedFile } from './uploads';
+
+const sheetQuery = z.object({ sheet: z.coerce.number().int().default(0) });
 
 const corrections = z
   .object({ titleRow: z.coerce.number().int().min(0).optional() })
@@ -24,7 +28,15 @@ export function layoutAskedFor(visit: Visit, sheet: Sheet): Layout {
   return { ...recognised, kinds: chosen.map((name) => COLUMN_KINDS.find((kind) => kind === name)) };
 }
 
-export const layoutAsQuery = ({ titleRow, kinds }: Layout) => ({
-  titleRow,
-  ...Object.fromEntries(kinds.map((kind, index) => [columnLetter(index), kind])),
+export function getRequestedSheet(visit: Visit, sheets: Sheet[]): Sheet {
+  const sheet = sheets[visit.query(sheetQuery).sheet];
+  if (!sheet) throw notFound('sheet');
+  return sheet;
+}
+
+/** Returns the query parameters that select the file's current sheet and layout. */
+export const getFileQuery = ({ sheets, sheet, layout }: UploadedFile) => ({
+  sheet: sheets.indexOf(sheet),
+  titleRow: layout.titleRow,
+  ...Object.fromEntries(layout.kinds.map((kind, index) => [columnLetter(index), kind])),
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { faultOfLayout } from '../../roster/import/columns';
-import { fingerprintOf, previewImport, type RosterFile } from '../../roster/import/importRoster';
+import { fingerprintOf, previewImport } from '../../roster/import/importRoster';
 import { countOutcomes, OUTCOMES } from '../../roster/import/plan';
 import { importText } from '../../roster/import/text';
 import { typed } from '../frame/typed';
@@ -15,40 +15,51 @@ import { Note } from '../ui/Note';
 import { Page } from '../ui/Page';
 import { Pager } from '../ui/Pager';
 import { ColumnsCard } from './ColumnsCard';
-import { layoutAsQuery } from './layoutQuery';
+import { getFileQuery } from './layoutQuery';
 import { PlannedRows } from './PlannedRows';
 import { importPagesText } from './text';
+import type { UploadedFile } from './uploads';
 
 const ROWS_PER_PAGE = 100;
 const SHOWS = ['all', 'remarks', ...OUTCOMES] as const;
 
 const previewQuery = z.object({ page: typed.pageNumber, show: z.enum(SHOWS).default('all') });
 
-export async function previewPage(visit: Visit, file: RosterFile, problem?: string) {
+export async function renderPreviewPage(visit: Visit, file: UploadedFile, problem?: string) {
   const text = importPagesText[visit.language];
   const words = importText[visit.language];
   const path = `/people/import/${visit.idParam('uploadId')}`;
-  const { choice } = file.sheet;
-  const fault = faultOfLayout(file.layout)?.(words);
-  const framed = (summary?: ReactNode, list?: ReactNode) => (
+  const layoutError = faultOfLayout(file.layout)?.(words);
+  const renderPage = (summary?: ReactNode, list?: ReactNode) => (
     <Page
       title={text.previewTitle}
       lead={text.notSavedYet(file.fileName)}
       back={{ path: '/people/import', label: text.otherFile }}
     >
-      {(fault ?? problem) && <Note tone="problem">{fault ?? problem}</Note>}
-      {choice && <Note>{words.oneSheet(choice.read, choice.unread.join(', '))}</Note>}
+      {(layoutError ?? problem) && <Note tone="problem">{layoutError ?? problem}</Note>}
+      {file.sheets.length > 1 && (
+        <Card title={text.sheets} lead={text.sheetsHint}>
+          <Filters
+            label={text.sheets}
+            choices={file.sheets.map((sheet, index) => ({
+              label: sheet.name,
+              href: visit.href(path, { sheet: index }),
+              isCurrent: sheet === file.sheet,
+            }))}
+          />
+        </Card>
+      )}
       {summary}
-      <ColumnsCard file={file} address={visit.href(path)} isOpen={fault !== undefined} />
+      <ColumnsCard file={file} address={visit.href(path)} isOpen={layoutError !== undefined} />
       {list}
     </Page>
   );
-  if (fault) return framed();
+  if (layoutError) return renderPage();
 
   const planned = await previewImport(visit.context.db, visit.caller, file);
   const counts = countOutcomes(planned);
   const { page, show } = visit.query(previewQuery);
-  const hrefWith = (query = {}) => visit.href(path, { ...layoutAsQuery(file.layout), ...query });
+  const hrefWith = (query = {}) => visit.href(path, { ...getFileQuery(file), ...query });
   const rowsFor = (asked: typeof show) =>
     planned.filter(
       ({ outcome, remarks }) =>
@@ -58,7 +69,7 @@ export async function previewPage(visit: Visit, file: RosterFile, problem?: stri
   const remarked = rowsFor('remarks').length;
   const hasWork = counts.added + counts.changed > 0;
 
-  return framed(
+  return renderPage(
     <>
       <Figures>
         {OUTCOMES.map((outcome) => (

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { importRoster, type RosterFile } from '../../roster/import/importRoster';
+import { importRoster } from '../../roster/import/importRoster';
 import { countOutcomes } from '../../roster/import/plan';
 import { FileProblem, MAX_BYTES } from '../../roster/import/sheet';
 import { importText } from '../../roster/import/text';
 import { submit } from '../frame/form';
 import type { Outcome, Section } from '../frame/section';
 import type { Visit } from '../frame/visit';
-import { layoutAskedFor } from './layoutQuery';
-import { previewPage } from './previewPage';
+import { getRequestedSheet, layoutAskedFor } from './layoutQuery';
+import { renderPreviewPage } from './previewPage';
 import { importPagesText } from './text';
 import { UploadPage } from './UploadPage';
-import { dropUpload, findUpload, keepUpload } from './uploads';
+import { dropUpload, findUpload, keepUpload, type UploadedFile } from './uploads';
 
 /** One byte past the limit is enough to refuse. An upload that breaks off counts as none. */
 async function sentFile({ request }: Visit) {
@@ -40,17 +40,20 @@ async function receiveFile(visit: Visit) {
   }
 }
 
-async function withFile(
+async function handleUploadRequest(
   visit: Visit,
-  handle: (visit: Visit, file: RosterFile) => Promise<Outcome>,
+  handler: (visit: Visit, file: UploadedFile) => Promise<Outcome>,
 ) {
   const upload = await findUpload(visit);
-  if (upload) return handle(visit, { ...upload, layout: layoutAskedFor(visit, upload.sheet) });
-  visit.reply.code(404);
-  return <UploadPage problem={importPagesText[visit.language].gone} />;
+  if (!upload) {
+    visit.reply.code(404);
+    return <UploadPage problem={importPagesText[visit.language].gone} />;
+  }
+  const sheet = getRequestedSheet(visit, upload.sheets);
+  return handler(visit, { ...upload, sheet, layout: layoutAskedFor(visit, sheet) });
 }
 
-const confirm = (visit: Visit, file: RosterFile) =>
+const confirmImport = (visit: Visit, file: UploadedFile) =>
   submit(visit, {
     schema: z.object({ fingerprint: z.string().max(100) }),
     problems: importPagesText[visit.language].problems,
@@ -64,7 +67,7 @@ const confirm = (visit: Visit, file: RosterFile) =>
         `${importText[visit.language].imported(file.fileName, counts)}.`,
       );
     },
-    redraw: ({ problem }) => previewPage(visit, file, problem),
+    redraw: ({ problem }) => renderPreviewPage(visit, file, problem),
   });
 
 export const importSection: Section = {
@@ -83,7 +86,11 @@ export const importSection: Section = {
   routes(pages) {
     pages.get('/people/import', 'administer', () => <UploadPage />);
     pages.post('/people/import', 'administer', receiveFile);
-    pages.get('/people/import/:uploadId', 'administer', (visit) => withFile(visit, previewPage));
-    pages.post('/people/import/:uploadId', 'administer', (visit) => withFile(visit, confirm));
+    pages.get('/people/import/:uploadId', 'administer', (visit) =>
+      handleUploadRequest(visit, renderPreviewPage),
+    );
+    pages.post('/people/import/:uploadId', 'administer', (visit) =>
+      handleUploadRequest(visit, confirmImport),
+    );
   },
 };

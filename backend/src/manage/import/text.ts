@@ -39,6 +39,8 @@ export const importPagesText = defineText({
     details: 'Details',
     outcome: 'Outcome',
 
+    sheets: 'Sheet to import',
+    sheetsHint: 'One sheet is imported at a time. For another, send the file again afterwards.',
     columns: 'Columns',
     leftOut: (titles: string) => `Left out: ${titles}`,
     correct: 'Correct the columns',
@@ -96,6 +98,9 @@ export const importPagesText = defineText({
     details: 'Détails',
     outcome: 'Résultat',
 
+    sheets: 'Feuille à importer',
+    sheetsHint:
+      'Une seule feuille est importée à la fois. Pour une autre, renvoyez ensuite le fichier.',
     columns: 'Colonnes',
     leftOut: (titles) => `Non reprises : ${titles}`,
     correct: 'Corriger les colonnes',

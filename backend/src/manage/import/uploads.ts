@@ -3,9 +3,16 @@ import { line } from '@asara/contract/schemas/fields';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { onlyRow } from '../../db/database';
 import type { Job } from '../../jobs/job';
-import { readSheet } from '../../roster/import/readSheet';
+import type { RosterFile } from '../../roster/import/importRoster';
+import { readSheets } from '../../roster/import/readSheets';
+import type { Sheet } from '../../roster/import/sheet';
 import type { Visit } from '../frame/visit';
 import { rosterUploads as uploads } from '../tables';
+
+/** An upload with the sheet and layout that the request's query selects. */
+export interface UploadedFile extends RosterFile {
+  sheets: Sheet[];
+}
 
 const fileName = line(150).catch('…');
 
@@ -14,7 +21,7 @@ export async function keepUpload({ context, community }: Visit, name: string, by
   const upload = {
     communityId: community.id,
     fileName: fileName.parse(name),
-    sheet: await readSheet(bytes),
+    sheets: await readSheets(bytes),
     expiresAt: new Date(context.clock.now().getTime() + DAY),
   };
   return onlyRow(await context.db.insert(uploads).values(upload).returning({ id: uploads.id })).id;

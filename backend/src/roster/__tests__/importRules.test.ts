@@ -6,7 +6,7 @@ import { writeCsv } from '../../pages/csv';
 import { exportRoster } from '../exportRoster';
 import { recogniseLayout } from '../import/columns';
 import { importRoster } from '../import/importRoster';
-import { readSheet } from '../import/readSheet';
+import { readSheets } from '../import/readSheets';
 
 const listed = fc.record({
   name: fc.constantFrom('Noam Arbel', 'ARBEL Noam', 'Léa Bénard', 'Lea Benard', '=Elie', ''),
@@ -30,7 +30,7 @@ test('whatever is imported, nobody loses anything, and neither a repeat nor the 
         communityId,
       ]);
     async function bring(csv) {
-      const sheet = await readSheet(Buffer.from(csv));
+      const [sheet] = await readSheets(Buffer.from(csv));
       await importRoster(server.context, OPERATOR, {
         communityId,
         fileName: 'list.csv',

@@ -1,23 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { faultOfLayout, recogniseLayout } from '../import/columns';
-import { planImport } from '../import/plan';
-import { readRows } from '../import/readRows';
-import { readSheet } from '../import/readSheet';
-import { importText } from '../import/text';
+import { readSheets } from '../import/readSheets';
 import { NEW_MEMBER } from '../person';
-import { workbook } from './workbook';
-
-async function read(content, timezone = 'Europe/Paris') {
-  const { rows } = await readSheet(Buffer.from(content));
-  const layout = recogniseLayout(rows);
-  if (faultOfLayout(layout)) throw new Error(faultOfLayout(layout)(importText.en));
-  return planImport(readRows(rows, layout, { timezone }), []).map((row) => ({
-    ...row,
-    said: row.remarks.map((remark) => remark(importText.en)).join(' '),
-  }));
-}
-const peopleIn = async (...file) =>
-  (await read(...file)).filter(({ outcome }) => outcome === 'added').map(({ after }) => after);
+import { planFile, readAddedPeople } from './planFile';
+import { createWorkbook } from './workbook';
 
 const CLEAN = 'Nom;Prénom;Email;CP\nBénard;Léa;lea@example.org;06000\nTamir;Elie;;\n';
 const CLEAN_ROWS = CLEAN.split('\n').map((line) => line.split(';'));
@@ -43,13 +28,13 @@ test.each(
     'quoted cells': CLEAN.replace(/[^;\n]+/g, '"$&"'),
     'dashes for blanks': CLEAN.replace(';;', ';-;N/A'),
     'a repeated header and a total': `${CLEAN}Nom;Prénom;Email;CP\nTotal : 2`,
-    'a workbook': workbook({ Notes: [['Read me']], Membres: [['2027'], [], ...CLEAN_ROWS] }),
-    'a workbook that dropped a zero': workbook({
+    'a workbook': createWorkbook({ Notes: [['Read me']], Membres: [['2027'], [], ...CLEAN_ROWS] }),
+    'a workbook that dropped a zero': createWorkbook({
       Membres: CLEAN_ROWS.with(1, CLEAN_ROWS[1].with(3, 6000)),
     }),
   }),
 )('%s gives the same people', async (_kind, content) => {
-  expect(await peopleIn(content)).toEqual([
+  expect(await readAddedPeople(content)).toEqual([
     { ...NEW_MEMBER, name: 'Léa Bénard', email: 'lea@example.org', postalCode: '06000' },
     { ...NEW_MEMBER, name: 'Elie Tamir' },
   ]);
@@ -58,7 +43,7 @@ test.each(
 test('a first accent far down the file is still read right', async () => {
   const list = `Name\n${'Noam Arbel\n'.repeat(10_000)}Léa Bénard`;
   for (const encoding of ['utf8', 'latin1']) {
-    expect((await peopleIn(Buffer.from(list, encoding))).at(-1).name).toBe('Léa Bénard');
+    expect((await readAddedPeople(Buffer.from(list, encoding))).at(-1).name).toBe('Léa Bénard');
   }
 });
 
@@ -109,16 +94,16 @@ describe('the lists that communities bring', () => {
       { phone: home.phone, street: home.street },
     ],
   ])('%s', async (_source, header, rows, more) => {
-    expect(await peopleIn(`${header}\n${rows}`)).toEqual([{ ...noam, ...more }]);
+    expect(await readAddedPeople(`${header}\n${rows}`)).toEqual([{ ...noam, ...more }]);
   });
 
   test("a payer's email is not given to the member whom they paid for", async () => {
-    const [row] = await read(
+    const [row] = await planFile(
       'Nom adhérent;Prénom adhérent;Nom payeur;Prénom payeur;Email payeur\nArbel;Léa;Arbel;Noam;noam@example.org',
     );
     expect(row).toMatchObject({
       after: { name: 'Léa Arbel', email: null },
-      said: expect.stringContaining('payer is someone else'),
+      remarkText: expect.stringContaining('payer is someone else'),
     });
   });
 });
@@ -133,31 +118,40 @@ test.each([
   ['Noam,a@example.org / b@example.org,', 'added', 'The first is used'],
   ['Noam,,former admin', 'added', '“former admin” is not member'],
 ])('the row %s is %s, with its number and the cause', async (line, outcome, cause) => {
-  expect(await read(`Name,Email,Roles\n\n${line}`)).toMatchObject([
-    { number: 3, outcome, said: expect.stringContaining(cause), after: { roles: ['member'] } },
+  expect(await planFile(`Name,Email,Roles\n\n${line}`)).toMatchObject([
+    {
+      number: 3,
+      outcome,
+      remarkText: expect.stringContaining(cause),
+      after: { roles: ['member'] },
+    },
   ]);
 });
 
 test('a postal code of four digits is left alone outside France', async () => {
-  const file = workbook({
+  const file = createWorkbook({
     Leden: [
       ['Name', 'Postcode'],
       ['Noam', 2018],
     ],
   });
-  expect(await peopleIn(file, 'Europe/Brussels')).toMatchObject([{ postalCode: '2018' }]);
+  expect(await readAddedPeople(file, 'Europe/Brussels')).toMatchObject([{ postalCode: '2018' }]);
 });
 
 test('50,000 rows are read', async () => {
-  expect((await readSheet(Buffer.from(`Name\n${'Noam\n'.repeat(50_000)}`))).rows).toHaveLength(
+  expect((await readSheets(Buffer.from(`Name\n${'Noam\n'.repeat(50_000)}`)))[0].rows).toHaveLength(
     50_001,
   );
 });
 
 const farCell = () =>
-  workbook({ List: Object.assign([['Name']], { 999_999: Object.assign([], { 16_000: 'x' }) }) });
+  createWorkbook({
+    List: Object.assign([['Name']], { 999_999: Object.assign([], { 16_000: 'x' }) }),
+  });
 
 test.each([
+  ['has Mac Roman titles', () => Buffer.from('Nom;Pr\x8enom\rKatz;Dov', 'latin1'), '“PrŽnom”'],
+  ['has DOS titles', () => Buffer.from('Nom;Pr\x82nom\nKatz;Dov', 'latin1'), 'CSV UTF-8'],
   ['is empty', () => '', 'lists nobody'],
   ['has only titles', () => 'Nom;Prénom\n', 'lists nobody'],
   [
@@ -180,20 +174,20 @@ test.each([
     () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
     'save it as .xlsx or CSV',
   ],
-  ['is a cut workbook', () => workbook({ List: CLEAN_ROWS }).subarray(0, 300), 'damaged'],
+  ['is a cut workbook', () => createWorkbook({ List: CLEAN_ROWS }).subarray(0, 300), 'damaged'],
   ['is over 10 MB', () => Buffer.alloc(10 * 1024 * 1024 + 1, 'a'), 'larger than 10 MB'],
   ['has 50,001 rows', () => `Name\n${'Noam\n'.repeat(50_001)}`, 'more than 50,000 rows'],
   [
     'is a workbook of too many rows',
-    () => workbook({ List: Array(51_000).fill([1]) }),
+    () => createWorkbook({ List: Array(51_000).fill([1]) }),
     'more than 50,000 rows',
   ],
   [
     'unpacks to 90 MB',
-    () => workbook({ List: [[' '.repeat(90 * 1024 * 1024)]] }),
+    () => createWorkbook({ List: [[' '.repeat(90 * 1024 * 1024)]] }),
     'far too large once unpacked',
   ],
   ['has one cell very far out', farCell, 'far too large once unpacked'],
 ])('a file that %s is refused with the cause', async (_kind, content, cause) => {
-  await expect(read(content())).rejects.toThrow(cause);
+  await expect(planFile(content())).rejects.toThrow(cause);
 });

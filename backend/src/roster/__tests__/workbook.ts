@@ -17,17 +17,20 @@ const sheetXml = (rows) =>
     )
     .join('')}</sheetData></worksheet>`;
 
-/** A small .xlsx file from `{ 'Sheet name': rows }`. */
-export function workbook(sheets) {
+/** A small .xlsx file from `{ 'Sheet name': rows }`. The options list sheet names. */
+export function createWorkbook(sheets, { hiddenSheets = [], chartSheets = [] } = {}) {
   const names = Object.keys(sheets);
   const parts = {
     'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${RELATION}"><sheets>${names
-      .map((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index}"/>`)
+      .map(
+        (name, index) =>
+          `<sheet name="${name}" state="${hiddenSheets.includes(name) ? 'hidden' : 'visible'}" sheetId="${index + 1}" r:id="rId${index}"/>`,
+      )
       .join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${names
       .map(
-        (_, index) =>
-          `<Relationship Id="rId${index}" Type="${RELATION}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+        (name, index) =>
+          `<Relationship Id="rId${index}" Type="${RELATION}/${chartSheets.includes(name) ? 'chartsheet' : 'worksheet'}" Target="worksheets/sheet${index}.xml"/>`,
       )
       .join('')}</Relationships>`,
     ...Object.fromEntries(

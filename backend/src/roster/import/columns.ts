@@ -11,15 +11,18 @@ const TITLES = {
     nom participant, nom du membre, achternaam, שם משפחה`,
   email: `email, emails, email address, email 1, email 1 value, primary email, mail, mél, courriel,
     adresse email, adresse mail, adresse courriel, adresse électronique, adresse de messagerie,
-    email adhérent, אימייל, דוא"ל`,
+    email adhérent, email perso, email personnel, email principal, home email, personal email,
+    אימייל, דוא"ל`,
   spareEmail:
     'work email, other email, email 2, email 2 value, email professionnel, email secondaire',
   phone: `phone, phone number, phone 1, phone 1 value, cell, cell phone, home phone, mobile,
     mobile phone, mobile number, téléphone, tél, numéro de téléphone, n° de téléphone, portable,
-    tél portable, téléphone portable, téléphone mobile, tél fixe, téléphone fixe, gsm, telefoon, טלפון`,
+    tél portable, téléphone portable, téléphone mobile, tél fixe, téléphone fixe, gsm, telefoon, טלפון,
+    phone 2, phone 2 value, work phone, n° tél, n° de tél, tél 1, tél 2, téléphone 1, téléphone 2, fixe,
+    tél domicile, téléphone domicile, tél mobile, n° de portable, numéro de portable`,
   street: `address, address 1, address 2, address line 1, address line 2, address 1 street, street,
     street address, postal address, adresse, adresse 1, adresse 2, adresse postale,
-    complément d'adresse, rue, adres, straat, כתובת`,
+    address 1 extended address, adresse complète, complément d'adresse, rue, adres, straat, כתובת`,
   postalCode:
     'postal code, postcode, zip, zip code, address 1 postal code, code postal, cp, npa, מיקוד',
   city: 'city, town, address 1 city, ville, commune, localité, gemeente, עיר',
@@ -27,6 +30,7 @@ const TITLES = {
   roles: 'roles, role',
   countsTowardMinyan: 'counts toward the minyan, compte pour le minyan, minyan, minian',
   deceased: 'deceased, date of death, décédé, décédée, décès, date de décès',
+  status: 'status, member status, statut, situation',
   payerFirstName: 'payer first name, prénom payeur',
   payerLastName: 'payer last name, nom payeur',
   payerEmail: 'payer email, email payeur',
@@ -37,7 +41,7 @@ export type ColumnKind = keyof typeof TITLES;
 export const COLUMN_KINDS = Object.keys(TITLES) as ColumnKind[];
 
 /** The first phone or spare email that is filled in is taken, and the lines of a street are joined. */
-const REPEATABLE: ColumnKind[] = ['phone', 'spareEmail', 'street', 'deceased'];
+const REPEATABLE: ColumnKind[] = ['phone', 'spareEmail', 'street', 'deceased', 'status'];
 const NAMING: ColumnKind[] = ['name', 'firstName', 'lastName'];
 
 export interface Layout {

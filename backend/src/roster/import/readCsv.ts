@@ -54,5 +54,5 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
       collectRow(rows, number, data.map(unguardCell));
     },
   });
-  return { rows };
+  return { name: '', rows };
 }

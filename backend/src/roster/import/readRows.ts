@@ -4,8 +4,19 @@ import { COLUMN_KINDS, columnsOf, titlesOf, type ColumnKind, type Layout } from 
 import { fold } from './fold';
 import type { Cell, SheetRow } from './sheet';
 import type { Remark } from './text';
-import { isPlaceholder, readEmails, readRoles, readYesOrNo, tidyName, wordsOfName } from './values';
+import {
+  hasDeceasedMarker,
+  isDeceasedStatus,
+  isMisdecoded,
+  isPlaceholder,
+  normalizeNameCase,
+  readEmails,
+  readRoles,
+  readYesOrNo,
+  wordsOfName,
+} from './values';
 
+const NAME_SAMPLE_SIZE = 100;
 const LONGEST_QUOTE = 60;
 const quote = (cell: string) =>
   [...cell.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
@@ -31,16 +42,43 @@ interface Reading {
   remarks: Remark[];
 }
 
-function nameOf({ text }: Reading): string {
-  const [whole = '', first = '', last = ''] = (['name', 'firstName', 'lastName'] as const).map(
-    (kind) => tidyName(text(kind)),
+const splitNameWords = (name: string) => name.split(/[ ,]+/).map(fold);
+
+function containsFirstName(name: string, firstName: string) {
+  const words = splitNameWords(name);
+  const firstWords = splitNameWords(firstName);
+  const otherWords = words.filter((word) => !firstWords.includes(word));
+  return (
+    firstWords.every((word) => words.includes(word)) &&
+    otherWords.some((word) => !/^(ben|bar|bat|abou)$/.test(word))
   );
-  if (first && last) return `${first} ${last}`;
-  // Beside a first name, "Name" or "Nom" is the last name, unless it holds the first name as well.
-  const holdsFirst = fold(whole) !== fold(first) && ` ${fold(whole)} `.includes(` ${fold(first)} `);
-  const isPatronym = /^(ben|bar|bat|abou) /.test(fold(whole));
-  return holdsFirst && !isPatronym ? whole : `${first} ${whole || last}`.trim();
 }
+
+/**
+ * Beside a first-name column, "Name" or "Nom" is the last name unless most rows repeat the first
+ * name in it. One row cannot decide this: Daniel Ait Daniel has his first name in his last name.
+ */
+function hasFullNameColumn(readings: Reading[]) {
+  const pairs = readings
+    .slice(0, NAME_SAMPLE_SIZE)
+    .map(({ text }) => [text('name'), text('firstName')] as const)
+    .filter((pair) => pair.every(Boolean));
+  return pairs.filter((pair) => containsFirstName(...pair)).length > pairs.length / 2;
+}
+
+function readName({ text }: Reading, isFullNameColumn: boolean): string {
+  const [name = '', firstName = '', lastName = ''] = (
+    ['name', 'firstName', 'lastName'] as const
+  ).map((kind) => normalizeNameCase(text(kind)));
+  if (firstName && lastName) return `${firstName} ${lastName}`;
+  if (isFullNameColumn && containsFirstName(name, firstName)) return name;
+  return `${firstName} ${name || lastName}`.trim();
+}
+
+const isDeceased = ({ cells }: Reading, name: string) =>
+  cells('deceased').some((cell) => readYesOrNo(String(cell)) !== false) ||
+  [...cells('status'), ...cells('roles')].some((cell) => isDeceasedStatus(String(cell))) ||
+  hasDeceasedMarker(name);
 
 function emailCellOf({ text, remarks }: Reading, name: string): string {
   const own = text('email') || text('spareEmail');
@@ -76,10 +114,10 @@ function digitsOf(
 
 function readPerson(
   reading: Reading,
+  name: string,
   { timezone }: CommunityRow,
 ): Pick<ReadRow, 'listed' | 'fault'> {
   const { cells, text, remarks } = reading;
-  const name = nameOf(reading);
   const emailCell = emailCellOf(reading, name);
   const [email = null, ...moreEmails] = readEmails(emailCell);
   if (moreEmails.length > 0) remarks.push((words) => words.severalEmails);
@@ -108,18 +146,17 @@ function readPerson(
   const overlong = (Object.keys(TEXT_LIMITS) as (keyof typeof TEXT_LIMITS)[]).find(
     (field) => listed[field].length > TEXT_LIMITS[field],
   );
-  const faults: (Remark | false | undefined)[] = [
-    (/^[\d .,]*$/.test(name) || (!email && /^(sous.)?tota(l|ux)\b/i.test(name))) &&
+  const errors: (Remark | false | undefined)[] = [
+    (!/\p{L}/u.test(name) || (!email && /^(sous.)?tota(l|ux)\b/i.test(name))) &&
       ((words) => words.noName),
-    cells('deceased').some((cell) => readYesOrNo(String(cell)) !== false) &&
-      ((words) => words.deceased),
-    /\uFFFD|Ã[\u00a0-\u00bf]/.test(Object.values(listed).join()) && ((words) => words.garbled),
+    isDeceased(reading, name) && ((words) => words.deceased),
+    isMisdecoded(Object.values(listed).join()) && ((words) => words.garbled),
     emailCell !== '' && !email && ((words) => words.notAnEmail(quote(emailCell))),
     overlong && ((words) => words.tooLong(words.kinds[overlong], TEXT_LIMITS[overlong])),
   ];
   return {
     listed: overlong ? { ...listed, name: quote(name) } : listed,
-    fault: faults.find((fault) => !!fault),
+    fault: errors.find((error) => !!error),
   };
 }
 
@@ -128,7 +165,7 @@ export function readRows(rows: SheetRow[], layout: Layout, community: CommunityR
   const columns = new Map(COLUMN_KINDS.map((kind) => [kind, columnsOf(layout, kind)]));
   const repeatsTitles = (row: SheetRow) => row.cells.every((cell, index) => cell === titles[index]);
 
-  return rows
+  const readings = rows
     .filter((row) => row.number > layout.titleRow && !repeatsTitles(row))
     .map((row) => {
       const cells = (kind: ColumnKind) =>
@@ -138,14 +175,20 @@ export function readRows(rows: SheetRow[], layout: Layout, community: CommunityR
       // Google Contacts puts several values in one cell, with " ::: " between them.
       const text = (kind: ColumnKind) => String(cells(kind)[0] ?? '').replace(/ ::: .*/, '');
       const remarks: Remark[] = [];
-      const { listed, fault } = readPerson({ cells, text, remarks }, community);
-      const isShifted =
-        titles.length > 0 && row.cells.slice(titles.length).some((cell) => cell !== '');
-      return {
-        number: row.number,
-        listed,
-        remarks,
-        fault: isShifted ? (words) => words.shifted : fault,
-      };
+      return { row, cells, text, remarks };
     });
+  const isFullNameColumn = hasFullNameColumn(readings);
+
+  return readings.map((reading) => {
+    const { row, remarks } = reading;
+    const { listed, fault } = readPerson(reading, readName(reading, isFullNameColumn), community);
+    const isShifted =
+      titles.length > 0 && row.cells.slice(titles.length).some((cell) => cell !== '');
+    return {
+      number: row.number,
+      listed,
+      remarks,
+      fault: isShifted ? (words) => words.shifted : fault,
+    };
+  });
 }

@@ -1,7 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { Unzip, UnzipInflate } from 'fflate';
+import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
-import { bestOf, titleScore } from './columns';
+import { titleScore } from './columns';
 import {
   collectRow,
   FileProblem,
@@ -62,25 +62,41 @@ async function refuseHugeWorkbook(bytes: Buffer) {
   if (refusal) throw refusal;
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<Sheet> {
-  const workbook = await refuseHugeWorkbook(bytes)
-    .then(() => readXlsxFile(bytes))
-    .catch((error: unknown) => {
-      throw error instanceof FileProblem ? error : new FileProblem((text) => text.otherFormat);
-    });
-  const sheets = workbook
-    .map(({ sheet: name, data }) => {
-      const rows: SheetRow[] = [];
-      data.forEach((values, index) => collectRow(rows, index + 1, values));
-      return { name, rows };
-    })
-    .filter(({ rows }) => rows.length > 0);
+/** One flag for each sheet, in workbook order. read-excel-file does not expose the `state` attribute. */
+function readHiddenFlags(bytes: Buffer): boolean[] {
+  const [manifest = new Uint8Array()] = Object.values(
+    unzipSync(bytes, {
+      filter: ({ name, originalSize }) => name === 'xl/workbook.xml' && originalSize <= MAX_BYTES,
+    }),
+  );
+  const sheetTags = strFromU8(manifest).match(/<(?:\w+:)?sheet [^<]*/g) ?? [];
+  return sheetTags.map((tag) => /\bstate=["'](hidden|veryHidden)/.test(tag));
+}
 
-  // Two known titles make a list of people, and the first such sheet is usually the main one.
-  const chosen = bestOf(sheets, ({ rows }) =>
-    Math.min(2, titleScore(rows.map(({ cells }) => cells))),
-  )?.option;
-  if (!chosen) return { rows: [] };
-  const unread = sheets.filter((sheet) => sheet !== chosen).map(({ name }) => name);
-  return { rows: chosen.rows, ...(unread.length > 0 && { choice: { read: chosen.name, unread } }) };
+async function readVisibleSheets(bytes: Buffer): Promise<Sheet[]> {
+  await refuseHugeWorkbook(bytes);
+  const hiddenFlags = readHiddenFlags(bytes);
+  return (
+    (await readXlsxFile(bytes))
+      .filter((_sheet, index) => !hiddenFlags[index])
+      // `data` is undefined for a chart sheet.
+      .map(({ sheet: name, data = [] }) => {
+        const rows: SheetRow[] = [];
+        data.forEach((values, index) => collectRow(rows, index + 1, values));
+        return { name, rows };
+      })
+  );
+}
+
+/** Two recognised titles identify a member list; a higher count does not rank a sheet higher. */
+const getSheetScore = ({ rows }: Sheet) => Math.min(2, titleScore(rows.map(({ cells }) => cells)));
+
+/** Returns the visible, non-empty sheets: member lists first, otherwise in workbook order. */
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await readVisibleSheets(bytes).catch((error: unknown) => {
+    throw error instanceof FileProblem ? error : new FileProblem((text) => text.otherFormat);
+  });
+  return sheets
+    .filter(({ rows }) => rows.length > 0)
+    .sort((a, b) => getSheetScore(b) - getSheetScore(a));
 }

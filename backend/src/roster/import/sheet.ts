@@ -18,10 +18,10 @@ export interface SheetRow {
 }
 
 export interface Sheet {
-  /** Without the empty ones. */
+  /** Empty for a CSV file. */
+  name: string;
+  /** Excludes empty rows. */
   rows: SheetRow[];
-  /** For a workbook with several sheets. */
-  choice?: { read: string; unread: string[] };
 }
 
 /** Why a whole file cannot be imported. */

@@ -11,14 +11,13 @@ export const importText = defineText({
       lastName: 'Last name',
       spareEmail: 'Email, if the first is blank',
       deceased: 'Deceased',
+      status: 'Status (only “deceased” is read)',
       payerFirstName: "Payer's first name",
       payerLastName: "Payer's last name",
       payerEmail: "Payer's email",
     },
     imported: (file: string, { added, changed, unchanged, skipped }: Counts) =>
       `Imported ${file}: ${added} added, ${changed} changed, ${unchanged} unchanged, ${skipped} skipped`,
-    oneSheet: (read: string, unread: string) =>
-      `Only the sheet “${read}” was read. To import another (${unread}), save it as a file of its own.`,
 
     tooLarge: (megabytes: number) =>
       `The file is larger than ${megabytes} MB. Split it in several.`,
@@ -29,6 +28,8 @@ export const importText = defineText({
     otherFormat:
       'This is not a CSV or .xlsx file, or it is damaged or has a password. Open it and save it as .xlsx or CSV.',
     nobody: 'The file lists nobody: it has no rows under its column titles.',
+    misdecodedTitle: (title: string) =>
+      `The file's accents are unreadable (“${title}”). Open it, check them, and save it as .xlsx or “CSV UTF-8”.`,
     openQuote: (row: number) =>
       `Row ${row} has a quotation mark (") that is not closed where its cell ends.`,
     noNameColumn:
@@ -70,14 +71,13 @@ export const importText = defineText({
       lastName: 'Nom de famille',
       spareEmail: 'E-mail, à défaut du premier',
       deceased: 'Décès',
+      status: 'Statut (seul « décédé » est lu)',
       payerFirstName: 'Prénom du payeur',
       payerLastName: 'Nom du payeur',
       payerEmail: 'E-mail du payeur',
     },
     imported: (file, { added, changed, unchanged, skipped }) =>
       `Import de ${file} (ajouts : ${added}, modifications : ${changed}, sans changement : ${unchanged}, lignes ignorées : ${skipped})`,
-    oneSheet: (read, unread) =>
-      `Seule la feuille « ${read} » a été lue. Pour en importer une autre (${unread}), enregistrez-la dans un fichier à part.`,
 
     tooLarge: (megabytes) => `Le fichier dépasse ${megabytes} Mo. Divisez-le en plusieurs.`,
     tooManyRows: (rows) =>
@@ -87,6 +87,8 @@ export const importText = defineText({
     otherFormat:
       'Ce n’est pas un fichier CSV ou .xlsx, ou bien il est abîmé ou protégé par un mot de passe. Ouvrez-le et enregistrez-le en .xlsx ou en CSV.',
     nobody: 'Le fichier ne contient personne : il n’a aucune ligne sous ses titres de colonnes.',
+    misdecodedTitle: (title) =>
+      `Les accents du fichier sont illisibles (« ${title} »). Ouvrez-le, vérifiez-les et enregistrez-le en .xlsx ou en « CSV UTF-8 ».`,
     openQuote: (row) => `À la ligne ${row}, un guillemet (") n’est pas refermé en fin de cellule.`,
     noNameColumn:
       'Aucune colonne n’a été reconnue comme le nom. Elle peut s’intituler Nom, avec ou sans colonne Prénom.',

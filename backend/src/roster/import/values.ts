@@ -18,14 +18,27 @@ const PLACEHOLDER =
 /** What people write in a cell to say that they have nothing to write in it. */
 export const isPlaceholder = (cell: string) => PLACEHOLDER.test(cell);
 
+/** U+FFFD, UTF-8 decoded as Windows-1252, or Mac Roman and DOS accents decoded as Windows-1252. */
+const MISDECODED_TEXT = /\uFFFD|Ã[\u00a0-\u00bf‰]|\p{L}[‚ƒ„‡ˆ‰Š‹Ž™]\p{Ll}|(?<!\p{L})ƒ\p{L}/u;
+
+export const isMisdecoded = (text: string) => MISDECODED_TEXT.test(text);
+
+const DECEASED_STATUS = /^(decedee?( e)?|deceased|dcd)( (le|en|on|in))?[ \d]*$/;
+/** z"l and a"h follow the name of someone who has died. */
+const DECEASED_NAME =
+  /(?<!\p{L})(zt?s?(["”“״]|['’]{1,2})l|a["”“]h|זצ?["״]ל|ע["״]ה|d[ée]c[ée]d[ée]e?|deceased)(?!\p{L})|†/iu;
+
+export const isDeceasedStatus = (cell: string) => DECEASED_STATUS.test(fold(cell));
+export const hasDeceasedMarker = (name: string) => DECEASED_NAME.test(name);
+
 const KEEPS_CAPITALS = /^(I{2,3}|IV|SA|SAS|SARL|SCI|EURL|ASBL)$/;
 
 const capitalise = (word: string) =>
   word.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (letter) => letter.toUpperCase());
 
-/** "noam arbel" and "Noam ARBEL" become "Noam Arbel". Case that someone chose is kept. */
-export function tidyName(name: string): string {
-  if (!/^\p{L}[\p{L} .,'’-]*$/u.test(name)) return name;
+/** "noam arbel" and "Noam ARBEL" become "Noam Arbel". Mixed-case words are not changed. */
+export function normalizeNameCase(name: string): string {
+  if (!/^\p{L}[\p{L} .,'’&/()-]*$/u.test(name)) return name;
   if (name === name.toLowerCase()) return capitalise(name);
   return name.replace(/\S+/g, (word) =>
     word === word.toUpperCase() && !KEEPS_CAPITALS.test(word) ? capitalise(word) : word,
