@@ -2,6 +2,18 @@ import { authenticate } from '@asara/backend/accounts/sessions';
 import { managementPasses } from '@asara/backend/manage/tables';
 import { plainHash, randomSecret } from '@asara/backend/secrets';
 
+/** A valid body for POST /community. */
+export const PARIS_SETTINGS = {
+  name: 'Beth Shalom',
+  city: 'Paris',
+  language: 'en',
+  timezone: 'Europe/Paris',
+  latitude: '48.8566',
+  longitude: '2.3522',
+  tefillinDegrees: '11',
+  candleLightingMinutes: '18',
+};
+
 /** The secret of a browser's pass for a signed-in user of any role, without the mail. */
 async function passFor({ context }, user, language) {
   const { sessionId } = await authenticate(context, `Bearer ${user.token}`);

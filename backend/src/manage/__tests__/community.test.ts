@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { PARIS_SETTINGS, test } from './managementTest';
+import { manageAs, PARIS_SETTINGS } from '@/test/support/management';
+import { test } from './managementTest';
 
 const pageCount = ({ bytes }) => bytes.toString('latin1').match(/\/Type \/Page\b/g).length;
 
@@ -116,4 +117,52 @@ test('swapped coordinates are pointed out, and wrong settings are kept for corre
   const { text, html } = await save({ latitude: '91', city: 'Nice' });
   expect(text).toContain('This can be at most 90.');
   expect(html).toContain('value="Nice"');
+});
+
+test('Shabbat is labelled with its portion', async ({ server, community, pages }) => {
+  await server.addService(community);
+  expect((await pages.get('/week')).text).toContain('Shabbat 16 January · Parashat Bo');
+});
+
+test('a festival is labelled with its name', async ({ server, community, pages }) => {
+  await server.addService(community, { startsAt: new Date('2027-04-20T17:00Z') });
+  expect((await pages.get('/week?date=2027-04-22')).text).toContain('Thursday 22 April · Pesach');
+});
+
+test("a festival's second night shows candle lighting as an earliest time", async ({
+  server,
+  community,
+  pages,
+}) => {
+  await server.addService(community, { startsAt: new Date('2027-04-20T17:00Z') });
+  const { text } = await pages.get('/week?date=2027-04-22');
+  expect(text.match(/Candle lighting|Candles after|Ends/g)).toEqual([
+    'Candle lighting',
+    'Candles after',
+    'Candle lighting',
+    'Ends',
+  ]);
+});
+
+test.for([
+  [[3, 3, 3, 3, 3, 6, 6]],
+  [[1, 1, 1, 1, 1, 1, 9]],
+  [[1, 1, 1, 1, 1, 8, 16]],
+  [[18, 18, 18, 18, 18, 20, 20]],
+])(
+  "a festival week's timetable is one page with %j services a day",
+  async ([serviceCounts], { server, community, pages }) => {
+    for (const [weekday, serviceCount] of serviceCounts.entries()) {
+      for (let hour = 0; hour < serviceCount; hour++) {
+        const startsAt = new Date(Date.UTC(2027, 9, 17 + weekday, hour));
+        await server.addService(community, { startsAt });
+      }
+    }
+    expect(pageCount(await pages.get('/week/timetable.pdf?date=2027-10-17'))).toBe(1);
+  },
+);
+
+test('the first of a month is an ordinal in French', async ({ server, community, admin }) => {
+  const pages = await manageAs(server, community, admin, 'fr');
+  expect((await pages.get('/week?date=2028-01-01')).text).toContain('au 1er janvier 2028');
 });

@@ -1,17 +1,6 @@
 import { confirmationOf, fileForm, manageAs } from '@/test/support/management';
 import { test as base } from '@/test/support/serverTest';
 
-export const PARIS_SETTINGS = {
-  name: 'Beth Shalom',
-  city: 'Paris',
-  language: 'en',
-  timezone: 'Europe/Paris',
-  latitude: '48.8566',
-  longitude: '2.3522',
-  tefillinDegrees: '11',
-  candleLightingMinutes: '18',
-};
-
 /** Adds the community's only `admin`, their browser as `pages`, and the others on the `roster()`. */
 export const test = base.extend({
   serverOptions: { jobs: false },

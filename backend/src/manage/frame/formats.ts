@@ -7,13 +7,16 @@ function formatsIn(language: Language) {
     const format = new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' });
     return (date: string) => format.format(new Date(date));
   };
+  const formatDayAndMonth = dates({ day: 'numeric', month: 'long' });
   return {
     number: new Intl.NumberFormat(LOCALES[language]).format,
     percent: new Intl.NumberFormat(LOCALES[language], { style: 'percent' }).format,
     euros: (cents: number) => formatEuros(cents, language),
     /** These take YYYY-MM-DD. */
     date: dates({ day: 'numeric', month: 'short', year: 'numeric' }),
-    dayAndMonth: dates({ day: 'numeric', month: 'long' }),
+    // Intl has no ordinal day, which French requires for the first of a month.
+    dayAndMonth: (date: string) =>
+      language === 'fr' ? formatDayAndMonth(date).replace(/^1\b/, '1er') : formatDayAndMonth(date),
     weekday: dates({ weekday: 'long' }),
     shortWeekday: dates({ weekday: 'short' }),
     month: dates({ month: 'long', year: 'numeric' }),

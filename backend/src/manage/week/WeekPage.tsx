@@ -74,13 +74,14 @@ export const WeekPage = ({ week }: { week: Week }) => {
           <Empty icon="calendar" title={text.emptyTitle} message={text.empty} />
         </Card>
       ) : (
-        week.days.map(({ date, name, remark, services }) => (
+        week.days.map(({ date, name, occasion, remark, services }) => (
           <section key={date} className="card day">
             <div>
               <h2>
                 {name} {date === today && <Badge tone="brass" label={text.today} />}
               </h2>
-              <small>{[format.dayAndMonth(date), remark].filter(Boolean).join(' · ')}</small>
+              <small>{[format.dayAndMonth(date), occasion].filter(Boolean).join(' · ')}</small>
+              {remark && <small className="evening">{remark}</small>}
             </div>
             <ul>
               {services.map((service) => (

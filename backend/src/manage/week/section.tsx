@@ -23,6 +23,7 @@ export const weekSection: Section = {
   stylesheet: `
 .card.day { gap: 8px 16px; padding-block: 14px 6px; }
 .day h2 .badge { font-family: system-ui, sans-serif; letter-spacing: 0; vertical-align: middle; }
+.day .evening { color: var(--brassText); font-weight: 600; }
 .day li { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 6px 0; border-top: 1px solid var(--line); line-height: 1.3; }
 .day time { flex: none; width: 3.1em; font: 500 1.0625rem Sora, sans-serif; }
 .day .breakable { flex: 1; }

@@ -8,11 +8,33 @@ import { weekText } from './text';
 
 const colours = palettes.light;
 
-/** From the largest type to the smallest. The first that holds the week on one page is taken. */
-const ROOMY = { perLine: 3, lines: 9, scale: 1 };
-const TIGHT = { perLine: 6, lines: 21, scale: 0.52 };
-const DENSITIES = [ROOMY, { perLine: 4, lines: 14, scale: 0.75 }, TIGHT];
-const MOST_IN_A_DAY = (TIGHT.lines / 7) * TIGHT.perLine;
+/** Heights in points. A4 is 842, less the margins, the header and the footer. */
+const BODY_HEIGHT = 650;
+const SERVICE_HEIGHT = 59;
+const DAY_LABEL_HEIGHT = 42;
+const DAY_NOTE_HEIGHT = 14;
+const MAX_SERVICES_PER_DAY = 18;
+const MAX_ONE_LINE_NAME_LENGTH = 12;
+
+const DENSEST_GRID = { columnCount: 6, scale: 0.52 };
+const GRIDS = [
+  { columnCount: 3, scale: 1.25 },
+  { columnCount: 3, scale: 1 },
+  { columnCount: 4, scale: 0.75 },
+  DENSEST_GRID,
+];
+
+/** Returns the grid with the largest type that fits `days` on one page. */
+function chooseGrid(days: Week['days']) {
+  const getHeight = ({ columnCount, scale }: typeof DENSEST_GRID) =>
+    days.reduce((height, { services, occasion, remark }) => {
+      const noteLineCount = (occasion ? 2 : 0) + (remark ? 1 : 0);
+      const labelHeight = DAY_LABEL_HEIGHT + noteLineCount * DAY_NOTE_HEIGHT;
+      const gridHeight = Math.ceil(services.length / columnCount) * SERVICE_HEIGHT * scale;
+      return height + Math.max(labelHeight, gridHeight);
+    }, 0);
+  return GRIDS.find((grid) => getHeight(grid) <= BODY_HEIGHT) ?? DENSEST_GRID;
+}
 
 /** One A4 page for the door. It is a PDF because a web view cannot print. */
 export async function drawTimetable({ community, language, format }: Visit, week: Week) {
@@ -22,11 +44,13 @@ export async function drawTimetable({ community, language, format }: Visit, week
     ...day,
     services: day.services.filter(({ status }) => status !== 'cancelled'),
   }));
-  const linesAt = (perLine: number) =>
-    days.reduce((lines, day) => lines + Math.max(1, Math.ceil(day.services.length / perLine)), 0);
-  const { perLine, scale } =
-    DENSITIES.find((density) => linesAt(density.perLine) <= density.lines) ?? TIGHT;
+  const { columnCount, scale } = chooseGrid(days);
   const oneLine = { maxLines: 1, textOverflow: 'ellipsis' } as const;
+  const getNameStyle = (name: string) =>
+    name.length > MAX_ONE_LINE_NAME_LENGTH && scale > DENSEST_GRID.scale
+      ? { ...oneLine, maxLines: 2, fontSize: 9 * scale, lineHeight: 1.1 }
+      : { ...oneLine, fontSize: 13 * scale, lineHeight: 1.25 };
+  const dayNote = { fontSize: 11, lineHeight: 1.25 };
   const display = { fontFamily: 'Sora', fontWeight: 500 };
 
   return renderToBuffer(
@@ -59,7 +83,7 @@ export async function drawTimetable({ community, language, format }: Visit, week
             <Text style={{ fontSize: 14 }}>{`${text.timetable} · ${week.span}`}</Text>
           </View>
         </View>
-        {days.map(({ date, name, remark, services }, index) => (
+        {days.map(({ date, name, occasion, isRestDay, remark, services }) => (
           <View
             key={date}
             style={{
@@ -68,27 +92,32 @@ export async function drawTimetable({ community, language, format }: Visit, week
               alignItems: 'center',
               paddingHorizontal: 10,
               borderTop: `1 solid ${colours.line}`,
-              backgroundColor: index === days.length - 1 ? colours.brassWash : colours.card,
+              backgroundColor: isRestDay ? colours.brassWash : colours.card,
             }}
           >
-            <View style={{ width: 140 }}>
+            <View style={{ width: 150, paddingRight: 8 }}>
               <Text style={{ ...display, fontSize: 16 }}>{name}</Text>
-              <Text style={{ fontSize: 11, color: colours.quiet }}>{format.dayAndMonth(date)}</Text>
+              <Text style={{ ...dayNote, color: colours.quiet }}>{format.dayAndMonth(date)}</Text>
+              {!!occasion && (
+                <Text style={{ ...dayNote, ...oneLine, maxLines: 2 }}>{occasion}</Text>
+              )}
               {remark && (
-                <Text style={{ fontSize: 11, fontWeight: 700, color: colours.brassText }}>
+                <Text style={{ ...dayNote, fontWeight: 700, color: colours.brassText }}>
                   {remark}
                 </Text>
               )}
-              {services.length > MOST_IN_A_DAY && (
-                <Text style={{ fontSize: 8 }}>{text.more(services.length - MOST_IN_A_DAY)}</Text>
+              {services.length > MAX_SERVICES_PER_DAY && (
+                <Text style={{ fontSize: 8 }}>
+                  {text.more(services.length - MAX_SERVICES_PER_DAY)}
+                </Text>
               )}
             </View>
             <View style={{ flex: 1, flexDirection: 'row', flexWrap: 'wrap' }}>
-              {services.slice(0, MOST_IN_A_DAY).map((service) => (
+              {services.slice(0, MAX_SERVICES_PER_DAY).map((service) => (
                 <View
                   key={service.id}
                   style={{
-                    width: `${Math.floor(100 / perLine)}%`,
+                    width: `${Math.floor(100 / columnCount)}%`,
                     paddingRight: 6,
                     paddingVertical: 2 * scale,
                   }}
@@ -103,7 +132,7 @@ export async function drawTimetable({ community, language, format }: Visit, week
                   >
                     {service.localTime}
                   </Text>
-                  <Text style={{ ...oneLine, fontSize: 13 * scale, lineHeight: 1.25 }}>
+                  <Text style={getNameStyle(serviceName(service, language))}>
                     {serviceName(service, language)}
                   </Text>
                   <Text
