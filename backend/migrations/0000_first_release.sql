@@ -161,7 +161,7 @@ CREATE TABLE "roster_uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,
 	"file_name" text NOT NULL,
-	"sheet" json NOT NULL,
+	"sheets" json NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -75,6 +75,10 @@ async function inABrowser({ server, phone, see }) {
   await visit('/people?search=nobody', 'people-none');
   await visit('/log', 'log');
   await visit('/people/12', 'not-found');
+  await visit('/nowhere', 'unknown-route');
+  await server.rows('alter table audit_log rename to renamed_log');
+  await visit('/log', 'server-error');
+  await server.rows('alter table renamed_log rename to audit_log');
 }
 
 export async function tour(guide) {

@@ -61,6 +61,9 @@ export const manage: Feature = {
 
   pages(routes, context) {
     addAssets(routes);
+    routes.get('/', { schema: { hide: true } }, (_request, reply) =>
+      reply.redirect('/manage', 303),
+    );
     routes.register((area: Routes) => addArea(area, context), { prefix: '/manage' });
   },
 

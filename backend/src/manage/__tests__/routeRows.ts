@@ -5,9 +5,9 @@ import {
   fileForm,
   manageAs,
   pageRow,
+  PARIS_SETTINGS,
 } from '@/test/support/management';
 import { ADMINS, ANYONE, OFFICIALS, SIGNED_IN } from '@/test/support/routeTable';
-import { PARIS_SETTINGS } from './managementTest';
 
 const accessRows = {
   'GET /assets/manage.css': { for: ANYONE },
@@ -16,6 +16,7 @@ const accessRows = {
     for: OFFICIALS,
     request: ({ community }) => ({ path: `/communities/${community.id}/management-ticket` }),
   },
+  'GET /': { for: ANYONE },
   'GET /manage/': { for: ANYONE },
   'POST /manage/code': {
     for: ANYONE,
@@ -57,14 +58,14 @@ const onPerson =
     form,
   });
 
-async function onUpload({ server, community }) {
+async function createUploadRequest({ server, community }) {
   const admin = await manageAs(
     server,
     community,
     await server.addUser(community, { roles: ['admin'] }),
   );
   const { path, form } = confirmationOf(
-    await admin.post('/people/import', fileForm('Name\nNoam Arbel')),
+    await admin.post('/people/import', fileForm(`Name\nNoam ${crypto.randomUUID()}`)),
   );
   return { path: path.replace(`/manage/${community.id}`, ''), form };
 }
@@ -78,8 +79,8 @@ export const routeRows = {
   ...pageRow('POST /community', ADMINS, () => ({ form: PARIS_SETTINGS })),
   ...pageRow('GET /people/import', ADMINS),
   ...pageRow('POST /people/import', ADMINS, () => ({ form: fileForm('Name\nNoam Arbel') })),
-  ...pageRow('GET /people/import/:uploadId', ADMINS, onUpload),
-  ...pageRow('POST /people/import/:uploadId', ADMINS, onUpload),
+  ...pageRow('GET /people/import/:uploadId', ADMINS, createUploadRequest),
+  ...pageRow('POST /people/import/:uploadId', ADMINS, createUploadRequest),
   ...pageRow('GET /people', ADMINS),
   ...pageRow('GET /people.csv', ADMINS),
   ...pageRow('GET /people/new', ADMINS),

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import type { Language } from '@asara/contract/rules/language';
-import type { FastifyReply } from 'fastify';
+import type { FastifyError, FastifyReply } from 'fastify';
 import type { z } from 'zod';
-import { isOutage } from '../../faults';
-import { Refusal } from '../../refusal';
+import { toRefusal } from '../../http/errors';
+import type { Refusal } from '../../refusal';
 import type { Outcome } from './section';
 import { frameText } from './text';
 import type { Visit } from './visit';
@@ -63,8 +63,7 @@ export async function tryForm<Schema extends z.ZodType>(
   try {
     return await save(parsed.data);
   } catch (error) {
-    const refusal = isOutage(error) ? new Refusal(503, 'unavailable', 'No database.') : error;
-    if (!(refusal instanceof Refusal)) throw error;
+    const refusal = toRefusal(error as FastifyError, reply.request);
     if (!words[refusal.code] && [401, 403, 404].includes(refusal.status)) throw error;
     const problem =
       words[refusal.code] ?? (refusal.details.field ? common.invalid : common.refused);

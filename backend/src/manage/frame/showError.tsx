@@ -30,16 +30,21 @@ export function showError(
     known[code === 'not_a_member' ? 'forbidden' : code] ??
     text.errors[status < 500 ? 'invalid_request' : 'server_error'];
   const { visit, visitor } = request;
-  const wayBack = <LinkButton href={visit?.href('') ?? '/manage'} label={text.backToStart} />;
+  const action =
+    status >= 500 && request.method === 'GET' ? (
+      <LinkButton href={request.url} label={text.retry} />
+    ) : (
+      <LinkButton href={visit?.href('') ?? '/manage'} label={text.backToStart} />
+    );
   return showPage(
     reply,
     visit ? (
       <Page title={title}>
-        <Empty icon="alert" message={message} action={wayBack} />
+        <Empty icon="alert" message={message} action={action} />
       </Page>
     ) : (
       <Entrance title={title} lead={message}>
-        {wayBack}
+        {action}
         {visitor && <AccountLinks />}
       </Entrance>
     ),

@@ -15,6 +15,7 @@ export const frameText = defineText({
     previous: 'Previous',
     next: 'Next',
     page: (number: number) => `Page ${number}`,
+    retry: 'Try again',
     backToStart: 'Back to the start',
     notSaved: 'Nothing was saved. Check what is marked below.',
     problems: {
@@ -27,6 +28,8 @@ export const frameText = defineText({
       refused: 'This could not be done. Reload the page to see how things stand.',
       unavailable:
         'Asara is briefly unavailable. What you typed is still here: try again in a moment.',
+      server_error:
+        'Something went wrong on our side. What you typed is still here: please try again.',
     },
     tooLong: (limit: number) => `Use at most ${limit} characters.`,
     atMost: (limit: number) => `This can be at most ${limit}.`,
@@ -75,6 +78,7 @@ export const frameText = defineText({
     previous: 'Précédente',
     next: 'Suivante',
     page: (number) => `Page ${number}`,
+    retry: 'Réessayer',
     backToStart: 'Revenir à l’accueil',
     notSaved: 'Rien n’a été enregistré. Vérifiez ce qui est signalé ci-dessous.',
     problems: {
@@ -87,6 +91,8 @@ export const frameText = defineText({
       refused: 'Cela n’a pas pu être fait. Rechargez la page pour voir où en sont les choses.',
       unavailable:
         'Asara est momentanément indisponible. Votre saisie est conservée : réessayez dans un instant.',
+      server_error:
+        'Une erreur est survenue de notre côté. Votre saisie est conservée : veuillez réessayer.',
     },
     tooLong: (limit) => `${limit} caractères au maximum.`,
     atMost: (limit) => `Le maximum est ${limit}.`,

@@ -14,6 +14,12 @@ import { Page } from '../ui/Page';
 import { RoleBadges } from './RoleBadges';
 import { peopleText } from './text';
 
+/** `phone` is free text. Only a value that holds exactly one number is dialled. */
+const PhoneLink = ({ phone }: { phone: string }) => {
+  const number = phone.replace(/\(0\)|[\s.()-]/g, '');
+  return /^\+?\d{6,15}$/.test(number) ? <a href={`tel:${number}`}>{phone}</a> : phone;
+};
+
 /** What keeps this person out of the app, and the step that lets them in. */
 async function obstacleOf(
   { context, community, language, format }: Visit,
@@ -65,8 +71,17 @@ export async function personPage(visit: Visit, person: PersonRow, form?: FormSta
         <Card title={text.contact}>
           <Facts
             facts={[
-              [fields.email, person.email ?? '—'],
-              [fields.phone, person.phone || '—'],
+              [
+                fields.email,
+                person.email ? (
+                  <a href={`mailto:${encodeURIComponent(person.email).replace('%40', '@')}`}>
+                    {person.email}
+                  </a>
+                ) : (
+                  '—'
+                ),
+              ],
+              [fields.phone, person.phone ? <PhoneLink phone={person.phone} /> : '—'],
               [
                 fields.street,
                 [person.street, town, person.country].filter(Boolean).join(', ') || '—',
