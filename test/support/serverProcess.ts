@@ -15,11 +15,15 @@ export const runNpm = (args, env = {}) =>
   });
 
 /** Runs a server as an operator would, from settings alone. Resolves once it listens. */
-export async function startServerProcess(settings, { script = BUILT_SERVER, cwd = ROOT } = {}) {
+export async function startServerProcess(
+  settings,
+  { script = BUILT_SERVER, command = [process.execPath, script] } = {},
+) {
   const port = settings.PORT ?? (await testPort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [script], {
-    cwd,
+  const [executable, ...args] = command;
+  const child = spawn(executable, args, {
+    cwd: ROOT,
     env: {
       ...process.env,
       MAIL_FROM: 'Asara <asara@example.org>',

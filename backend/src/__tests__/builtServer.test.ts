@@ -6,7 +6,7 @@ import { createClient } from '@/test/support/client';
 import { createThrowawayDatabase } from '@/test/support/database';
 import { BUILT_SERVER, runNpm, startServerProcess } from '@/test/support/serverProcess';
 
-async function emptyInstallation() {
+async function createEmptyInstallation() {
   const database = await createThrowawayDatabase();
   const mail = await startMailCatcher();
   onTestFinished(() => Promise.all([database.drop(), mail.stop()]));
@@ -30,7 +30,7 @@ test('the built server holds nothing from dev/', () => {
 });
 
 test("a new community's admin signs in to the built server, which stops cleanly", async () => {
-  const { mail, settings } = await emptyInstallation();
+  const { mail, settings } = await createEmptyInstallation();
   const email = 'rav@example.org';
   const { stdout } = await createCommunity(
     settings,
@@ -52,8 +52,16 @@ test("a new community's admin signs in to the built server, which stops cleanly"
   expect(await server.stop()).toBe(0);
 });
 
+test('SIGTERM sent to `npm start` stops the server', async () => {
+  const { settings } = await createEmptyInstallation();
+  const server = await startServerProcess(settings, { command: ['npm', 'start'] });
+
+  expect(await server.stop()).toBe(0);
+  await expect(fetch(`${server.url}/health`)).rejects.toThrow('fetch failed');
+});
+
 test('a faulty flag or setting is named', async () => {
-  const { settings } = await emptyInstallation();
+  const { settings } = await createEmptyInstallation();
   await expect(
     createCommunity(settings, '--name A --timezone Paris --admin-email a@example.org'),
   ).rejects.toThrow(/--city: Required\n--timezone: Not a time zone/);
