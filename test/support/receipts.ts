@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { OPERATOR } from '@asara/backend/accounts/caller';
-import { donations } from '@asara/backend/giving/tables';
-import { markReversed } from '@asara/backend/receipts/giftChanges';
+import { reverseGift } from '@asara/backend/giving/correctGift';
+import { recordPayment } from '@asara/backend/giving/recordPayment';
 import { issueReceipts } from '@asara/backend/receipts/issueReceipts';
 import { listReceipts } from '@asara/backend/receipts/readReceipts';
 import { issuers } from '@asara/backend/receipts/tables';
@@ -16,25 +17,21 @@ export async function openBooks(server, community, identity = {}) {
     .insert(issuers)
     .values({ ...PARIS_ISSUER, ...identity, communityId, createdAt: clock.now() });
 
-  async function addGift(person, amountCents, fields = {}) {
-    const [gift] = await context.db
-      .insert(donations)
-      .values({
-        communityId,
-        personId: person.id,
-        amountCents,
-        method: 'other',
-        means: 'cheque',
-        status: 'paid',
-        receivedOn: '2026-09-21',
-        createdAt: clock.now(),
-        ...fields,
-      })
-      .returning();
-    return gift;
-  }
+  /** Records a cheque, and returns its gifts: one per pledge in `pledgeIds`, then any surplus. */
+  const addPayment = (person, amountCents, fields = {}) =>
+    recordPayment(context, OPERATOR, communityId, {
+      id: randomUUID(),
+      personId: person.id,
+      amountCents,
+      means: 'cheque',
+      receivedOn: '2026-09-21',
+      eligible: true,
+      pledgeIds: [],
+      ...fields,
+    });
   return {
-    addGift,
+    addPayment,
+    addGift: async (person, amountCents, fields?) => (await addPayment(person, amountCents, fields))[0],
     /** So many new people, each with an address, an email and gifts of €18. */
     addDonors: (count, giftsEach = 1) =>
       server.rows(
@@ -48,10 +45,7 @@ export async function openBooks(server, community, identity = {}) {
         [communityId, count, giftsEach, clock.now()],
       ),
     issue: (scope = {}) => issueReceipts(context, OPERATOR, { communityId, year: 2026, ...scope }),
-    reverse: (gift) =>
-      context.transaction((tx) =>
-        markReversed(tx, OPERATOR, gift, { reason: 'Cheque bounced', now: clock.now() }),
-      ),
+    reverse: (gift) => reverseGift(context, OPERATOR, gift.id, 'Cheque bounced'),
     /** In the order of their numbers. */
     receipts: async (year = 2026) =>
       (await listReceipts(context, OPERATOR, communityId, { year })).rows.reverse(),

@@ -1,8 +1,11 @@
-import { defineText } from '@asara/contract/rules/language';
+import { defineText, LOCALES, type Language } from '@asara/contract/rules/language';
 import { formatEuros } from '@asara/contract/rules/money';
 import type { Actor } from '../accounts/caller';
 import { audit } from '../audit/audit';
 import type { Db } from '../db/database';
+
+const formatDate = (date: string, language: Language) =>
+  new Date(date).toLocaleDateString(LOCALES[language], { dateStyle: 'medium', timeZone: 'UTC' });
 
 const text = defineText({
   en: {
@@ -11,6 +14,17 @@ const text = defineText({
     pledgeReminded: (amount: string) => `Sent a reminder for a pledge of ${amount}`,
     transferReceived: (amount: string) => `Marked a transfer of ${amount} as received`,
     transferDropped: (amount: string) => `Marked a transfer of ${amount} as never received`,
+    paymentRecorded: {
+      cash: (amount: string) => `Recorded ${amount} in cash`,
+      cheque: (amount: string) => `Recorded a cheque of ${amount}`,
+      transfer: (amount: string) => `Recorded a transfer of ${amount}`,
+    },
+    giftReversed: (amount: string, reason: string) => `Reversed a gift of ${amount}: ${reason}`,
+    dateChanged: (amount: string, from: string, to: string) =>
+      `Changed the date of a gift of ${amount} from ${formatDate(from, 'en')} to ${formatDate(to, 'en')}`,
+    madeEligible: (amount: string) => `Marked a gift of ${amount} as earning a receipt`,
+    madeIneligible: (amount: string) => `Marked a gift of ${amount} as earning no receipt`,
+    noteChanged: (amount: string) => `Changed the note on a gift of ${amount}`,
     accountSet: (ending: string) => `Set the bank account ending in ${ending}`,
     accountRemoved: 'Removed the bank account',
   },
@@ -20,6 +34,17 @@ const text = defineText({
     pledgeReminded: (amount) => `Rappel envoyé pour une promesse de don de ${amount}`,
     transferReceived: (amount) => `Virement de ${amount} marqué comme reçu`,
     transferDropped: (amount) => `Virement de ${amount} marqué comme jamais reçu`,
+    paymentRecorded: {
+      cash: (amount) => `Règlement de ${amount} en espèces enregistré`,
+      cheque: (amount) => `Chèque de ${amount} enregistré`,
+      transfer: (amount) => `Virement de ${amount} enregistré`,
+    },
+    giftReversed: (amount, reason) => `Don de ${amount} annulé\u00a0: ${reason}`,
+    dateChanged: (amount, from, to) =>
+      `Date d’un don de ${amount} déplacée du ${formatDate(from, 'fr')} au ${formatDate(to, 'fr')}`,
+    madeEligible: (amount) => `Don de ${amount} marqué comme donnant droit à un reçu`,
+    madeIneligible: (amount) => `Don de ${amount} marqué comme ne donnant pas droit à un reçu`,
+    noteChanged: (amount) => `Note d’un don de ${amount} modifiée`,
     accountSet: (ending) => `Compte bancaire se terminant par ${ending} enregistré`,
     accountRemoved: 'Compte bancaire retiré',
   },

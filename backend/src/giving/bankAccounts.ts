@@ -4,19 +4,24 @@ import { eq, sql } from 'drizzle-orm';
 import { isValidBIC, isValidIBAN } from 'ibantools';
 import { authorize, type Actor } from '../accounts/caller';
 import type { Context, Store } from '../context';
-import { prepared } from '../db/database';
+import { prepared, type Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
 import { invalidField } from '../refusal';
 import { auditMoney } from './auditMoney';
 import { bankAccounts } from './tables';
 
-export const accountsOfCommunities = prepared((db) =>
+const accountsOfCommunities = prepared((db) =>
   db
     .select()
     .from(bankAccounts)
     .where(sql`${bankAccounts.communityId} = any(${sql.placeholder('communityIds')})`)
     .prepare('bank_accounts_of_communities'),
 );
+
+export async function findBankAccount(db: Db, communityId: string) {
+  const [account] = await accountsOfCommunities(db).execute({ communityIds: [communityId] });
+  return account;
+}
 
 export async function listAcceptedMeans(
   { db, payments }: Pick<Context, 'db' | 'payments'>,

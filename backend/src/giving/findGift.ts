@@ -17,6 +17,10 @@ export const selectGifts = (db: Db) =>
     .from(donations)
     .innerJoin(communities, eq(communities.id, donations.communityId));
 
+/** Matches the gift and the other parts of its payment. */
+export const isInPaymentOf = ({ id, paymentId }: DonationRow) =>
+  paymentId ? eq(donations.paymentId, paymentId) : eq(donations.id, id);
+
 const giftById = prepared((db) =>
   selectGifts(db)
     .where(eq(donations.id, sql.placeholder('id')))

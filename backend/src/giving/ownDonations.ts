@@ -10,7 +10,7 @@ import { requireGift, selectGifts, type Gift } from './findGift';
 import { isCallers, isOnPage, newestFirst, pageValues, personIdsOf } from './paging';
 import { markFailed } from './settle';
 import { donations } from './tables';
-import { transferDetails } from './transferDetails';
+import { getTransferDetails } from './transferDetails';
 
 const toDonation = (gift: Gift, { userId }: Caller): Donation => ({
   id: gift.id,
@@ -32,7 +32,7 @@ const toDonation = (gift: Gift, { userId }: Caller): Donation => ({
 });
 
 export async function toDetail(db: Db, gift: Gift, caller: Caller): Promise<DonationDetail> {
-  return { ...toDonation(gift, caller), transfer: await transferDetails(db, gift) };
+  return { ...toDonation(gift, caller), transfer: await getTransferDetails(db, gift) };
 }
 
 // Someone who has left a community must still be able to withdraw a gift that holds their coins.

@@ -38,6 +38,7 @@ export async function requirePledge(db: Db, id: string) {
   if (!row) throw notFound('pledge');
   return withBalance(row);
 }
+export type PledgeBalance = Awaited<ReturnType<typeof requirePledge>>;
 
 /** Whatever pays or changes a pledge locks it first. */
 export async function lockPledge(tx: Db, id: string) {

@@ -51,6 +51,8 @@ export const donations = pgTable(
     /** Who gave in the app. Null for what an admin recorded. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     pledgeId: uuid().references(() => pledges.id),
+    /** Set on what an admin recorded. The gifts that one payment is split into share it. */
+    paymentId: uuid(),
     method: text().$type<DonationMethod>().notNull(),
     means: text().$type<PaymentMeans>().notNull(),
     /** A reversed gift is failed too, so `paid` alone says what money there is. */
@@ -76,6 +78,9 @@ export const donations = pgTable(
     index('donations_by_pledge')
       .on(table.pledgeId)
       .where(sql`pledge_id is not null`),
+    index('donations_by_payment')
+      .on(table.paymentId)
+      .where(sql`payment_id is not null`),
     index('donations_pending')
       .on(table.means, table.createdAt)
       .where(sql`status = 'pending'`),

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { BankAccount, Transfer } from '@asara/contract/schemas/giving';
 import type { Db } from '../db/database';
-import { accountsOfCommunities } from './bankAccounts';
+import { findBankAccount } from './bankAccounts';
 import type { DonationRow } from './tables';
 
 /** "RF00" as ISO 11649 counts it, with A as 10. */
@@ -22,9 +22,9 @@ export function epcPayload(
   return ['BCD', '002', '1', 'SCT', bic, holder, iban, amount, '', paymentRef].join('\n');
 }
 
-export async function transferDetails(db: Db, gift: DonationRow): Promise<Transfer | null> {
+export async function getTransferDetails(db: Db, gift: DonationRow): Promise<Transfer | null> {
   if (gift.means !== 'transfer' || gift.status !== 'pending') return null;
-  const [account] = await accountsOfCommunities(db).execute({ communityIds: [gift.communityId] });
+  const account = await findBankAccount(db, gift.communityId);
   if (!account) return null;
 
   const { default: qrcode } = await import('qrcode');

@@ -2,9 +2,10 @@ import type { Arrival } from '@asara/contract/schemas/giving';
 import { authorize, type Actor } from '../accounts/caller';
 import { wallClockIn } from '../communities/zones';
 import type { Store } from '../context';
-import { invalidField, notFound, Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { auditMoney } from './auditMoney';
 import { requireGift } from './findGift';
+import { validateReceivedOn } from './receivedOn';
 import { markFailed, markPaid } from './settle';
 
 async function requireTransfer(store: Store, actor: Actor, id: string) {
@@ -19,9 +20,8 @@ export async function receiveTransfer(store: Store, actor: Actor, id: string, ar
   const gift = await requireTransfer(store, actor, id);
   if (gift.failure === 'reversed') throw new Refusal(409, 'reversed', 'This gift was reversed.');
   const now = store.clock.now();
-  const today = wallClockIn(gift.timezone, now).date;
-  const { receivedOn = today } = arrival;
-  if (receivedOn > today) throw invalidField('receivedOn', 'This is after today', 'date_in_future');
+  const { receivedOn = wallClockIn(gift.timezone, now).date } = arrival;
+  validateReceivedOn(receivedOn, gift.timezone, now);
 
   await store.transaction(async (tx) => {
     if (await markPaid(tx, gift, { receivedOn, now }))

@@ -16,6 +16,9 @@ export type Failure = (typeof FAILURES)[number];
 export const APP_MEANS = ['card', 'transfer'] as const;
 export type AppMeans = (typeof APP_MEANS)[number];
 
+/** The means of a payment that an admin records. */
+export const RECORDED_MEANS = ['cheque', 'cash', 'transfer'] as const;
+
 export const PLEDGE_STATUSES = ['open', 'paid', 'cancelled'] as const;
 
 export const GIFT_CENTS = { min: 1_00, max: 10_000_00 };

@@ -7,11 +7,13 @@ import {
   GIFT_CENTS,
   PAYMENT_MEANS,
   PLEDGE_STATUSES,
+  RECORDED_MEANS,
 } from '../rules/giving';
 import { calendarDate, id, instant, line, pageLimit } from './fields';
 
 /** What an admin may record at once. */
-export const recordedCents = z.int().min(1).max(1_000_000_00);
+export const MAX_RECORDED_CENTS = 1_000_000_00;
+const recordedCents = z.int().min(1).max(MAX_RECORDED_CENTS);
 
 export const givingPage = z.object({
   before: z
@@ -133,3 +135,23 @@ export const newPledge = z.object({
   eligible: z.boolean().optional(),
 });
 export type NewPledge = z.infer<typeof newPledge>;
+
+export const giftEdit = z.object({
+  receivedOn: calendarDate,
+  eligible: z.boolean(),
+  note: line(200).default(''),
+});
+export type GiftEdit = z.infer<typeof giftEdit>;
+
+/** Money received outside the app. `id` is the idempotency key. */
+export const newPayment = giftEdit.extend({
+  id,
+  personId: id,
+  amountCents: recordedCents,
+  means: z.enum(RECORDED_MEANS),
+  paymentRef: line(60).default(''),
+  pledgeIds: z.array(id).max(500),
+});
+export type NewPayment = z.infer<typeof newPayment>;
+
+export const reversal = z.object({ reason: line(200).min(1) });

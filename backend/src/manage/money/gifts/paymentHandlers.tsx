@@ -1,0 +1,78 @@
+import { id } from '@asara/contract/schemas/fields';
+import { newPayment } from '@asara/contract/schemas/giving';
+import { z } from 'zod';
+import { queryTransfers } from '../../../giving/ledger/gifts';
+import { queryPledges } from '../../../giving/ledger/pledges';
+import { withBalance } from '../../../giving/pledgeBalance';
+import { recordPayment } from '../../../giving/recordPayment';
+import { sumCents } from '../../../giving/sumCents';
+import type { DonationRow } from '../../../giving/tables';
+import { readPerson } from '../../../roster/readPeople';
+import { filledWith, idOfSubmission, submit } from '../../frame/form';
+import { typed } from '../../frame/typed';
+import type { Visit } from '../../frame/visit';
+import { amountField } from '../schemas';
+import { moneyText } from '../text';
+import { PaymentPage } from './PaymentPage';
+import { giftText } from './text';
+
+const paymentQuery = z.object({ pledgeId: id.optional() });
+
+const paymentForm = newPayment.omit({ id: true, personId: true, amountCents: true }).extend({
+  formId: id,
+  amount: amountField,
+  pledgeIds: typed.list(newPayment.shape.pledgeIds),
+  eligible: typed.checkbox,
+  recordsAnother: typed.checkbox,
+});
+
+async function readPayer({ context, caller, community, today, idParam }: Visit) {
+  const scope = { communityId: community.id, personId: idParam('personId') };
+  const [person, pledgeRows, pendingTransfers] = await Promise.all([
+    readPerson(context.db, community.id, scope.personId),
+    queryPledges(context, caller, { ...scope, today, view: 'open' }),
+    queryTransfers(context, caller, { ...scope, view: 'pending' }),
+  ]);
+  return { person, openPledges: pledgeRows.map(withBalance).reverse(), pendingTransfers };
+}
+
+export async function showPaymentForm(visit: Visit) {
+  const { pledgeId } = visit.query(paymentQuery);
+  const payer = await readPayer(visit);
+  const pledge = payer.openPledges.find((candidate) => candidate.id === pledgeId);
+  const form = filledWith({
+    receivedOn: visit.today,
+    eligible: true,
+    means: 'cheque',
+    amount: pledge && visit.format.euros(pledge.leftCents),
+    pledgeIds: pledge?.id,
+  });
+  return <PaymentPage {...payer} form={form} />;
+}
+
+function describePayment({ language, format }: Visit, name: string, gifts: DonationRow[]) {
+  const text = giftText[language].payment;
+  const summary = text.recorded(format.euros(sumCents(gifts)), name);
+  const surplus = gifts.length > 1 && gifts.find(({ pledgeId }) => !pledgeId);
+  return surplus ? `${summary} ${text.surplus(format.euros(surplus.amountCents))}` : summary;
+}
+
+export async function savePayment(visit: Visit) {
+  const { context, caller, community, language } = visit;
+  const payer = await readPayer(visit);
+  const { id: personId, name } = payer.person;
+  return submit(visit, {
+    schema: paymentForm,
+    problems: moneyText[language].problems,
+    async save({ formId, recordsAnother, amount, ...fields }) {
+      const content = { ...fields, personId, amountCents: amount };
+      // A redrawn form omits the pledges that this payment closed, so `pledgeIds` is not in the id.
+      const paymentId = idOfSubmission(formId, { ...content, pledgeIds: undefined });
+      const payment = { ...content, id: paymentId };
+      const gifts = await recordPayment(context, caller, community.id, payment);
+      const nextPath = recordsAnother ? '/money/payment' : `/money/people/${personId}`;
+      return visit.redirect(nextPath, describePayment(visit, name, gifts));
+    },
+    redraw: (form) => <PaymentPage {...payer} form={form} />,
+  });
+}

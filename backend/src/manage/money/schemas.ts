@@ -1,0 +1,14 @@
+import { line } from '@asara/contract/schemas/fields';
+import { MAX_RECORDED_CENTS } from '@asara/contract/schemas/giving';
+import { z } from 'zod';
+import { typed } from '../frame/typed';
+
+export const MAX_SEARCH_LENGTH = 120;
+
+export const listQuery = z.object({
+  page: typed.pageNumber,
+  search: line(MAX_SEARCH_LENGTH).optional(),
+});
+
+/** Parses typed euros to cents. */
+export const amountField = typed.euros.pipe(z.int().max(MAX_RECORDED_CENTS, 'amount_too_large'));
