@@ -119,6 +119,7 @@ CREATE TABLE "donations" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"user_id" uuid,
 	"pledge_id" uuid,
+	"payment_id" uuid,
 	"method" text NOT NULL,
 	"means" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
@@ -335,6 +336,7 @@ CREATE INDEX "donations_by_person" ON "donations" USING btree ("person_id","crea
 CREATE INDEX "donations_by_community" ON "donations" USING btree ("community_id","received_on");--> statement-breakpoint
 CREATE INDEX "donations_by_user" ON "donations" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "donations_by_pledge" ON "donations" USING btree ("pledge_id") WHERE pledge_id is not null;--> statement-breakpoint
+CREATE INDEX "donations_by_payment" ON "donations" USING btree ("payment_id") WHERE payment_id is not null;--> statement-breakpoint
 CREATE INDEX "donations_pending" ON "donations" USING btree ("means","created_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "pledges_by_person" ON "pledges" USING btree ("person_id","created_at");--> statement-breakpoint
 CREATE INDEX "pledges_by_community" ON "pledges" USING btree ("community_id","pledged_on");--> statement-breakpoint

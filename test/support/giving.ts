@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { bankAccounts, pledges } from '@asara/backend/giving/tables';
 import { coinsUpTo, fillBox } from './coins';
 
 export const ACCOUNT = { holder: 'Association Beth Shalom', iban: 'FR7630006000011234567890189' };
 
 export const addBankAccount = (server, community) =>
-  server.context.db.insert(bankAccounts).values({ communityId: community.id, ...ACCOUNT });
+  server.context.db
+    .insert(bankAccounts)
+    .values({ communityId: community.id, ...ACCOUNT })
+    .onConflictDoNothing();
 
 export async function addPledge(server, person, fields = {}) {
   const [pledge] = await server.context.db
@@ -39,3 +43,35 @@ export async function addDonor(server, community, fields?) {
     },
   };
 }
+
+/** The body of the management form that records one pledge per item of `rows`. */
+export const createPledgeForm = (rows, fields = {}) => ({
+  formId: randomUUID(),
+  pledgedOn: '2027-01-09',
+  dueDate: '',
+  ...Object.fromEntries(
+    rows.flatMap((row, index) =>
+      Object.entries({
+        amount: '52',
+        occasion: '',
+        selection: '',
+        email: '',
+        eligible: 'on',
+        ...row,
+      }).map(([name, value]) => [`rows.${index}.${name}`, value]),
+    ),
+  ),
+  ...fields,
+});
+
+/** The body of the management form that records a payment, by default a cheque of €52. */
+export const createPaymentForm = (fields = {}) => ({
+  formId: randomUUID(),
+  amount: '52',
+  means: 'cheque',
+  receivedOn: '2027-01-11',
+  paymentRef: '',
+  note: '',
+  eligible: 'on',
+  ...fields,
+});

@@ -31,7 +31,8 @@ export async function openBooks(server, community, identity = {}) {
     });
   return {
     addPayment,
-    addGift: async (person, amountCents, fields?) => (await addPayment(person, amountCents, fields))[0],
+    addGift: async (person, amountCents, fields?) =>
+      (await addPayment(person, amountCents, fields))[0],
     /** So many new people, each with an address, an email and gifts of €18. */
     addDonors: (count, giftsEach = 1) =>
       server.rows(

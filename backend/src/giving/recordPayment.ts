@@ -17,7 +17,8 @@ import { donations } from './tables';
 /** Locks in id order, which prevents deadlocks, and returns the pledges oldest first. */
 async function lockPledges(tx: Db, pledgeIds: string[]) {
   const locked: PledgeBalance[] = [];
-  for (const pledgeId of [...new Set(pledgeIds)].sort()) locked.push(await lockPledge(tx, pledgeId));
+  for (const pledgeId of [...new Set(pledgeIds)].sort())
+    locked.push(await lockPledge(tx, pledgeId));
   return locked.sort((a, b) => a.pledgedOn.localeCompare(b.pledgedOn));
 }
 

@@ -47,7 +47,12 @@ export function queryPledges({ db }: Store, actor: Actor, filter: PledgeFilter) 
     .orderBy(desc(pledges.pledgedOn), people.foldedName, pledges.id);
 }
 
-export async function readLedgerPledge(store: Store, actor: Actor, communityId: string, id: string) {
+export async function readLedgerPledge(
+  store: Store,
+  actor: Actor,
+  communityId: string,
+  id: string,
+) {
   authorize(actor, communityId, 'administer');
   const [row] = await selectLedgerPledges(store.db).where(
     and(eq(pledges.id, id), eq(pledges.communityId, communityId)),

@@ -119,7 +119,11 @@ export async function renderPersonPanel(visit: Visit, person: PersonRow) {
       title={text.title}
       action={
         <Actions>
-          <LinkButton look="soft" href={href(`/money/people/${person.id}`)} label={text.statement} />
+          <LinkButton
+            look="soft"
+            href={href(`/money/people/${person.id}`)}
+            label={text.statement}
+          />
           <PaymentLink personId={person.id} />
         </Actions>
       }

@@ -106,7 +106,8 @@ export const moneyText = defineText({
         'Un règlement de cette promesse est déjà en route. Confirmez d’abord ce virement, ou marquez-le comme jamais reçu.',
       payment_on_its_way: 'Le solde de cette promesse est déjà en route.',
       reminded_recently: 'Un rappel est parti il y a moins d’un jour.',
-      no_email: 'Cette personne n’a pas d’adresse e-mail\u00a0: aucun rappel ne peut lui être envoyé.',
+      no_email:
+        'Cette personne n’a pas d’adresse e-mail\u00a0: aucun rappel ne peut lui être envoyé.',
       on_receipt: 'Ce règlement figure sur un reçu. Annulez d’abord le reçu.',
       not_paid: 'Ce don ne compte pas comme réglé et ne peut donc pas être modifié.',
       already_paid: 'Ce virement a été marqué comme reçu entre-temps.',

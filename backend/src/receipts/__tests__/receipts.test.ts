@@ -99,14 +99,19 @@ test('only paid and eligible gifts are covered', async ({ community, books, dono
   await books.addGift(donor.person, 18_00);
   await books.addGift(donor.person, 500_00, { eligible: false });
   await books.reverse(await books.addGift(donor.person, 500_00));
-  await donor.post('/donations', { communityId: community.id, amountCents: 500_00, method: 'card' });
+  await donor.post('/donations', {
+    communityId: community.id,
+    amountCents: 500_00,
+    method: 'card',
+  });
   await books.issue();
   expect(brief(await books.receipts())).toEqual([[1, 18_00, 'live']]);
 });
 
 test('a gift is frozen while it is on a live receipt', async ({ server, books, donor }) => {
   const gift = await books.addGift(donor.person, 18_00);
-  const changeDate = () => editGift(server.context, OPERATOR, gift.id, { ...gift, receivedOn: '2026-09-22' });
+  const changeDate = () =>
+    editGift(server.context, OPERATOR, gift.id, { ...gift, receivedOn: '2026-09-22' });
   await books.issue();
   await expect(changeDate()).rejects.toMatchObject({ status: 409, code: 'on_receipt' });
 

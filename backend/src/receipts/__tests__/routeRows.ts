@@ -5,9 +5,10 @@ import { ADMINS, SIGNED_IN } from '@/test/support/routeTable';
 
 async function addReceipt({ server, community }) {
   const books = await openBooks(server, community);
-  await books.addGift(await server.addPerson(community, ADDRESS), 18_00);
-  await books.issue();
-  const [{ id }] = await books.receipts();
+  const person = await server.addPerson(community, ADDRESS);
+  await books.addGift(person, 18_00);
+  await books.issue({ personId: person.id });
+  const [{ id }] = await server.rows('select id from receipts where person_id = $1', [person.id]);
   await server.rows(`update receipts set dispatched_at = '2027-01-02' where id = $1`, [id]);
   return id;
 }

@@ -88,7 +88,11 @@ export async function removeBankAccount({ context, caller, community, language, 
   return redirect('/money', bankText[language].removed);
 }
 
-export async function listSetupSteps({ context, community, language }: Visit): Promise<SetupStep[]> {
+export async function listSetupSteps({
+  context,
+  community,
+  language,
+}: Visit): Promise<SetupStep[]> {
   const text = bankText[language];
   const account = await findBankAccount(context.db, community.id);
   return [

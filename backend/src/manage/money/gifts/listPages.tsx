@@ -43,7 +43,12 @@ export async function showGifts(visit: Visit) {
         </>
       }
     >
-      <SearchForm action={href(path)} label={text.searchLabel} search={search} preserved={{ year }} />
+      <SearchForm
+        action={href(path)}
+        label={text.searchLabel}
+        search={search}
+        preserved={{ year }}
+      />
       <YearFilters years={years} current={year} getHref={(year) => href(path, { year, search })} />
       <Card>
         {rows.length > 0 ? (

@@ -33,7 +33,8 @@ export const giftText = defineText({
       noReceipt: 'no receipt',
       reference: 'Cheque number or reference',
       eligibleHint: 'Untick for dues, seats and gifts from a company.',
-      announced: 'This person has announced a transfer. If this is the same money, confirm it instead:',
+      announced:
+        'This person has announced a transfer. If this is the same money, confirm it instead:',
       saveAndNext: 'Save and record another',
       recorded: (amount: string, name: string) => `${amount} from ${name} recorded.`,
       surplus: (amount: string) => `${amount} of it is beyond the pledges, and is a plain gift.`,

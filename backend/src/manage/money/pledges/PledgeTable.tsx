@@ -61,7 +61,9 @@ export const PledgeTable = ({ rows, isForOnePerson }: PledgeTableProps) => {
           cell: ({ amountCents, paidCents, leftCents }) => (
             <>
               {format.euros(amountCents)}
-              {paidCents > 0 && leftCents > 0 && <small>{text.left(format.euros(leftCents))}</small>}
+              {paidCents > 0 && leftCents > 0 && (
+                <small>{text.left(format.euros(leftCents))}</small>
+              )}
             </>
           ),
         },

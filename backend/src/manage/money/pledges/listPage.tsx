@@ -46,7 +46,12 @@ export async function showPledges(visit: Visit) {
         <OpenPledgesFigure totals={totals} />
         <Figure label={text.views.overdue} value={format.euros(totals.overdueCents)} />
       </Figures>
-      <SearchForm action={href(PATH)} label={text.searchLabel} search={search} preserved={{ view }} />
+      <SearchForm
+        action={href(PATH)}
+        label={text.searchLabel}
+        search={search}
+        preserved={{ view }}
+      />
       <Filters
         label={common.show}
         choices={PLEDGE_VIEWS.map((choice) => ({

@@ -27,7 +27,9 @@ export const pledgeText = defineText({
     noLines: 'Fill in at least one line.',
     occasions: ['Aliyah', 'Maftir', 'Hagbaha', 'Petiha', 'Kiddush', 'Yahrzeit', 'Seat', 'Dues'],
     recorded: (count: number, total: string) =>
-      count === 1 ? `1 pledge of ${total} recorded.` : `${count} pledges recorded, ${total} in all.`,
+      count === 1
+        ? `1 pledge of ${total} recorded.`
+        : `${count} pledges recorded, ${total} in all.`,
     detailTitle: (amount: string) => `Pledge of ${amount}`,
     payments: 'Payments',
     noPayments: 'Nothing has been paid yet.',
