@@ -11,6 +11,16 @@ declare module 'fastify' {
   }
 }
 
+/** Many HTTP clients send `content-type: application/json` on requests that have no body. */
+function allowEmptyJsonBody(api: Routes) {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
 /** The JSON API. It takes bearer tokens and no cookies, so any origin may call it. */
 export async function addApi(api: Routes, context: Context, features: Feature[]) {
   await api.register(cors, {
@@ -18,6 +28,7 @@ export async function addApi(api: Routes, context: Context, features: Feature[])
     exposedHeaders: ['x-server-time'],
     maxAge: 7200,
   });
+  allowEmptyJsonBody(api);
   api.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('cache-control', 'no-store');
     reply.header('x-content-type-options', 'nosniff');
