@@ -1,9 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/browserTest';
-import { button, enterByCode, goOffline, goOnline, openTab, sheet, text } from '../support/gestures';
+import {
+  button,
+  enterByCode,
+  goOffline,
+  goOnline,
+  openTab,
+  sheet,
+  text,
+} from '../support/gestures';
 import { ADDRESS, openBooks } from '../support/receipts';
 
-test('a receipt is shared, kept for offline, and gone after sign-out', async ({ server, community, phone }) => {
+test('a receipt is shared, kept for offline, and gone after sign-out', async ({
+  server,
+  community,
+  phone,
+}) => {
   const donor = await server.addUser(community, ADDRESS);
   const books = await openBooks(server, community);
   await books.addGift(donor.person, 36_00);

@@ -53,7 +53,7 @@ export async function tour({ server, phone, language, see }) {
   await clickAndLoad(main.getByRole('button').last());
   await capturePage('gift-reversed');
   await clickByRole('link', 'David Lévy');
-  await clickByRole('link', 'David Lévy');
+  await clickByRole('link', text.profile);
   await capturePage('person-panel');
 
   await openPath('/transfers');

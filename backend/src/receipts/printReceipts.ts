@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { authorize, type Actor } from '../accounts/caller';
 import { people } from '../communities/tables';
@@ -9,7 +10,10 @@ import { createPress } from './pdf/press';
 import { receipts } from './tables';
 
 export const RECEIPTS_PER_PRINT = 1000;
-const READ_AT_ONCE = 25;
+const CHUNK_SIZE = 25;
+
+/** One process for all print requests, separate from the one that a receipt run keeps busy. */
+const mergePress = createPress();
 
 interface Print {
   year: number;
@@ -43,15 +47,15 @@ export async function printReceipts(
     .offset((part - 1) * RECEIPTS_PER_PRINT);
 
   const ids = rows.map(({ id }) => id);
-  const press = createPress();
-  try {
-    while (ids.length > 0) {
-      const files = await readFiles(db, ids.splice(0, READ_AT_ONCE));
-      const [bound] = await press.run('bind', { files, isLast: ids.length === 0 });
-      if (bound) return bound;
-    }
-    throw notFound('receipt');
-  } finally {
-    press.close();
+  const mergeId = randomUUID();
+  for (let offset = 0; offset < ids.length; offset += CHUNK_SIZE) {
+    const [merged] = await mergePress.run('mergeFiles', {
+      mergeId,
+      files: await readFiles(db, ids.slice(offset, offset + CHUNK_SIZE)),
+      isFirst: offset === 0,
+      isLast: offset + CHUNK_SIZE >= ids.length,
+    });
+    if (merged) return merged;
   }
+  throw notFound('receipt');
 }

@@ -44,7 +44,7 @@ export function queryPledges({ db }: Store, actor: Actor, filter: PledgeFilter) 
         matchSearch(search, pledges.occasion),
       ),
     )
-    .orderBy(desc(pledges.pledgedOn), people.foldedName, pledges.id);
+    .orderBy(desc(pledges.pledgedOn), people.foldedName, desc(pledges.id));
 }
 
 export async function readLedgerPledge(

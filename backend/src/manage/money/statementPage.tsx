@@ -68,7 +68,7 @@ export async function showStatement(visit: Visit) {
     <Page
       title={person.name}
       lead={text.statementLead(community.name, format.date(today))}
-      back={{ path: `/people/${personId}`, label: person.name }}
+      back={{ path: `/people/${personId}`, label: text.profile }}
       actions={
         <>
           <ExportLink href={href('/money/gifts.csv', { personId, year })} />

@@ -29,6 +29,7 @@ export const moneyText = defineText({
     accountant: 'For the accountant',
     accountantLead: (year: number) =>
       `Every gift of ${year}, with its reference and receipt number, in a file for Excel.`,
+    profile: 'Profile',
     statement: 'Statement',
     statementLead: (community: string, date: string) => `Statement from ${community} on ${date}`,
     allYears: 'All years',
@@ -85,6 +86,7 @@ export const moneyText = defineText({
     accountant: 'Pour le comptable',
     accountantLead: (year) =>
       `Tous les dons de ${year}, avec leur référence et leur numéro de reçu, dans un fichier pour Excel.`,
+    profile: 'Fiche',
     statement: 'Relevé',
     statementLead: (community, date) => `Relevé établi par ${community} le ${date}`,
     allYears: 'Toutes les années',

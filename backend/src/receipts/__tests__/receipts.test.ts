@@ -2,6 +2,7 @@ import { OPERATOR } from '@asara/backend/accounts/caller';
 import { editGift } from '@asara/backend/giving/correctGift';
 import { cancelReceipt } from '@asara/backend/receipts/cancelReceipt';
 import { setIssuer } from '@asara/backend/receipts/issuer';
+import { printReceipts } from '@asara/backend/receipts/printReceipts';
 import { expect } from 'vitest';
 import { PARIS_ISSUER } from '@/dev/server/demo/receipts';
 import { ADDRESS, pagesOf } from '@/test/support/receipts';
@@ -165,4 +166,25 @@ test('a former member is mailed their receipt', async ({ server, community, book
     subject: 'Your receipt for 2026 · Beth Shalom',
     attachments: [{ contentType: 'application/pdf' }],
   });
+});
+
+test('concurrent print requests each contain only their own receipts', async ({
+  server,
+  community,
+  books,
+  donor,
+}) => {
+  const years = [2026, 2027];
+  for (const year of years) {
+    await books.addGift(donor.person, 18_00, { receivedOn: `${year}-01-05` });
+    await books.issue({ year });
+  }
+  const pdfs = await Promise.all(
+    years.map((year) =>
+      printReceipts(server.context, OPERATOR, community.id, { year, part: 1, forPost: false }),
+    ),
+  );
+  expect(await Promise.all(pdfs.map(pagesOf))).toEqual(
+    years.map((year) => [expect.stringContaining(`${year}-0001`)]),
+  );
 });

@@ -2,7 +2,14 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 import { loadPdfLibrary } from '../../pages/pdf';
 import type { Sheet } from './sheet';
 
-let binder: PDFDocument | undefined;
+interface MergeChunk {
+  mergeId: string;
+  files: Buffer[];
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+const documentsByMergeId = new Map<string, PDFDocument>();
 
 const tasks = {
   async draw(sheets: Sheet[]) {
@@ -13,16 +20,20 @@ const tasks = {
     return files;
   },
 
-  /** Adds files to one document, and gives that document with the last of them. */
-  async bind({ files, isLast }: { files: Buffer[]; isLast: boolean }) {
+  /** Appends `files` to the document of `mergeId`, and returns that document with the last chunk. */
+  async mergeFiles({ mergeId, files, isFirst, isLast }: MergeChunk) {
     const library = await import('@cantoo/pdf-lib');
-    binder ??= await library.PDFDocument.create();
+    if (isFirst) documentsByMergeId.set(mergeId, await library.PDFDocument.create());
+    const document = documentsByMergeId.get(mergeId);
+    if (!document) throw new Error(`The process restarted during merge ${mergeId}`);
     for (const file of files) {
       const source = await library.PDFDocument.load(file);
-      for (const page of await binder.copyPages(source, source.getPageIndices()))
-        binder.addPage(page);
+      for (const page of await document.copyPages(source, source.getPageIndices()))
+        document.addPage(page);
     }
-    return isLast ? [Buffer.from(await binder.save())] : [];
+    if (!isLast) return [];
+    documentsByMergeId.delete(mergeId);
+    return [Buffer.from(await document.save())];
   },
 };
 

@@ -49,7 +49,7 @@ export const giftText = defineText({
       reverseTitle: 'Reverse a mistake',
       reverseLead:
         'For a wrong entry or a bounced cheque. The gift stays on record but no longer counts. No money is sent back.',
-      reopensPledge: 'It no longer counts toward its pledge.',
+      reopensPledge: 'Its pledge is due again, unless cancelled.',
       refillsBox: 'Its coins go back into the donor’s charity box.',
       cancelsReceipt: 'Its receipt is cancelled, and replaced if it covers other gifts.',
       reason: 'Reason',
@@ -87,7 +87,7 @@ export const giftText = defineText({
     note: 'Note',
     noteHint: 'Seuls les administrateurs la voient.',
     purpose: 'Objet',
-    charityBox: 'Boîte de tsedaka',
+    charityBox: 'Boîte de tsédaka',
     receipt: 'Reçu',
     paymentId: 'Identifiant du règlement',
     statuses: {
@@ -124,7 +124,7 @@ export const giftText = defineText({
       reverseTitle: 'Annuler une erreur',
       reverseLead:
         'Pour une saisie erronée ou un chèque impayé. Le don reste visible mais ne compte plus. Aucun remboursement n’est effectué.',
-      reopensPledge: 'Il ne compte plus pour sa promesse.',
+      reopensPledge: 'Sa promesse est de nouveau à régler, sauf si elle est annulée.',
       refillsBox: 'Ses pièces retournent dans la boîte du donateur.',
       cancelsReceipt: 'Son reçu est annulé, et remplacé s’il couvre d’autres dons.',
       reason: 'Motif',

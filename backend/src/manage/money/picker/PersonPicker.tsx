@@ -63,7 +63,7 @@ export const pickerStyles = `
 .picker-input { position: relative; }
 .picker [role='combobox'] { scroll-margin-top: 48px; }
 .picker [role='listbox'] { position: absolute; z-index: 2; inset: calc(100% + 4px) 0 auto; padding: 4px; list-style: none;
-  border: 1px solid var(--line); border-radius: 14px; background: var(--card); box-shadow: 0 8px 24px #141A2640; }
+  border: 1px solid var(--blue); border-radius: 14px; background: var(--card); box-shadow: 0 8px 24px #141A2640; }
 .picker [role='option'] { display: grid; align-content: center; min-height: 48px; padding: 4px 10px; border-radius: 10px;
   line-height: 1.25; overflow-wrap: anywhere; cursor: pointer; }
 .picker [role='option']:is(:hover, :active, [aria-selected='true']) { background: var(--blueWash); }

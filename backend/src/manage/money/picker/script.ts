@@ -12,7 +12,7 @@ for (const picker of document.querySelectorAll('.picker')) {
     listbox.replaceChildren(...options);
     listbox.hidden = options.length === 0;
     input.setAttribute('aria-expanded', String(!listbox.hidden));
-    input.removeAttribute('aria-activedescendant');
+    deactivateOption();
   }
 
   function closeListbox() {
@@ -20,8 +20,13 @@ for (const picker of document.querySelectorAll('.picker')) {
     renderOptions([]);
   }
 
-  function activateOption(option) {
+  function deactivateOption() {
     getActiveOption()?.removeAttribute('aria-selected');
+    input.removeAttribute('aria-activedescendant');
+  }
+
+  function activateOption(option) {
+    deactivateOption();
     option.setAttribute('aria-selected', 'true');
     input.setAttribute('aria-activedescendant', option.id);
     option.scrollIntoView({ block: 'nearest' });
@@ -34,29 +39,30 @@ for (const picker of document.querySelectorAll('.picker')) {
   }
 
   function selectOption({ dataset }) {
-    input.value = dataset.name;
+    if (dataset.selection !== '${NEW_VISITOR}') input.value = dataset.name;
     setSelection(dataset.selection);
     input.removeAttribute('aria-invalid');
     picker.querySelector('.picker-input .error')?.remove();
     closeListbox();
   }
 
-  function createOption({ id, name, label = name, detail }) {
+  function createOption({ id, name, detail }) {
     const option = Object.assign(document.createElement('li'), { id: listbox.id + id });
     option.setAttribute('role', 'option');
     Object.assign(option.dataset, { selection: id, name });
-    option.append(label, ' ', Object.assign(document.createElement('small'), { textContent: detail }));
+    option.append(name, ' ', Object.assign(document.createElement('small'), { textContent: detail }));
     option.addEventListener('click', () => selectOption(option));
     return option;
   }
 
   async function loadSuggestions(search) {
+    controller?.abort();
     controller = new AbortController();
     const { signal } = controller;
     try {
       const response = await fetch(picker.dataset.url + '?' + new URLSearchParams({ search }), { signal });
       const candidates = await response.json();
-      const visitor = { id: '${NEW_VISITOR}', name: search, label: picker.dataset.addVisitor, detail: search };
+      const visitor = { id: '${NEW_VISITOR}', name: picker.dataset.addVisitor, detail: search };
       renderOptions([...candidates, visitor].map(createOption));
       listbox.firstChild.scrollIntoView({ block: 'nearest' });
       if (candidates.length === 1) activateOption(listbox.firstChild);
@@ -69,9 +75,10 @@ for (const picker of document.querySelectorAll('.picker')) {
   input.addEventListener('input', () => {
     const search = input.value.trim();
     setSelection('');
-    // Options of the previous search must not be selectable for the new text.
-    closeListbox();
+    // The previous options stay visible until the response, but Enter must not select one.
+    deactivateOption();
     if (search) loadSuggestions(search);
+    else closeListbox();
   });
   input.addEventListener('keydown', (event) => {
     if (listbox.hidden) return;
