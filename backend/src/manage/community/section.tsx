@@ -4,6 +4,7 @@ import { communityFields } from '@asara/contract/schemas/communities';
 import { z } from 'zod';
 import { changeSettings } from '../../communities/changeSettings';
 import { settingLabels } from '../../communities/text';
+import { calendarDayOf } from '../../zmanim/days';
 import { filledWith, submit, type FormState } from '../frame/form';
 import type { Section } from '../frame/section';
 import { frameText, LANGUAGE_NAMES } from '../frame/text';
@@ -14,6 +15,7 @@ import { Card, Columns } from '../ui/Card';
 import { Checkbox, Choices, Field, Select } from '../ui/fields';
 import { Form } from '../ui/Form';
 import { Page } from '../ui/Page';
+import { coordinatePasteScript, createCoordinateSchema } from './coordinates';
 import { communityText } from './text';
 import { TimesCheck } from './TimesCheck';
 
@@ -23,8 +25,8 @@ const settingsForm = z
   .object({
     ...communityFields,
     language: z.enum(LANGUAGES),
-    latitude: typed.orBlank(typed.number(communityFields.latitude.unwrap())),
-    longitude: typed.orBlank(typed.number(communityFields.longitude.unwrap())),
+    latitude: createCoordinateSchema('latitude', communityFields.latitude.unwrap()),
+    longitude: createCoordinateSchema('longitude', communityFields.longitude.unwrap()),
     inIsrael: typed.checkbox,
     tefillinDegrees: z.enum(TEFILLIN_DEGREES.map(String)).transform(Number),
     candleLightingMinutes: typed.number(z.number().int().min(10).max(60)),
@@ -36,10 +38,14 @@ const settingsForm = z
   });
 
 const CommunityPage = ({ form }: { form: FormState }) => {
-  const { language, community, href, format } = useVisit();
+  const { language, community, href, format, today } = useVisit();
   const text = communityText[language];
   const labels = settingLabels[language];
   const zones = [...new Set([community.timezone, ...TIMEZONES])].sort();
+  function getTefillinHint(tefillinDegrees: number) {
+    const time = calendarDayOf({ ...community, tefillinDegrees }, today).times?.tefillinTime;
+    return time ? text.timeToday(time) : undefined;
+  }
   return (
     <Page title={text.title}>
       <TimesCheck />
@@ -67,6 +73,7 @@ const CommunityPage = ({ form }: { form: FormState }) => {
               options={TEFILLIN_DEGREES.toSorted().map((degrees) => ({
                 value: String(degrees),
                 label: `${format.number(degrees)}°`,
+                hint: getTefillinHint(degrees),
               }))}
             />
             <Field
@@ -121,14 +128,7 @@ export const communitySection: Section = {
   stylesheet: `
 .times { display: grid; grid-template-columns: repeat(auto-fit, minmax(92px, 1fr)); align-items: end; gap: 12px; font-size: 0.9375rem; }
 .times dd { font: 300 clamp(1.5rem, 3vw, 2rem) Sora, sans-serif; letter-spacing: -0.03em; }`,
-  // Maps apps copy both numbers at once.
-  script: String.raw`
-document.querySelector('[name=latitude]')?.addEventListener('paste', (event) => {
-  const pair = event.clipboardData.getData('text').match(/^\s*\(?(-?\d+[.,]\d+)[,;\s]+(-?\d+[.,]\d+)\)?\s*$/);
-  if (!pair) return;
-  event.preventDefault();
-  [, event.target.value, event.target.form.longitude.value] = pair;
-});`,
+  script: coordinatePasteScript,
 
   routes(pages) {
     pages.get('/community', 'administer', ({ community }) => (
