@@ -10,6 +10,7 @@ import {
   sheet,
   text,
 } from '../support/gestures';
+import { browseAs } from '../support/management';
 import { runNpm } from '../support/serverProcess';
 
 const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
@@ -96,4 +97,48 @@ test('the app opens the area signed in, outlasts a lost connection, and ends it 
   await button(page, 'Sign out').click();
   await button(sheet(page), 'Sign out').click();
   await expect.poll(statusOfArea).toBe(401);
+});
+
+async function openAsAdmin({ server, community, phone }, path) {
+  const { email } = await server.addPerson(community, { roles: ['admin'] });
+  const page = await phone({ path: `${server.url}/manage` });
+  return browseAs(page, server, email, `/manage/${community.id}${path}`);
+}
+
+test('an import cannot be confirmed while a column change is not previewed', async ({
+  server,
+  community,
+  phone,
+}) => {
+  const page = await openAsAdmin({ server, community, phone }, '/people/import');
+  const buffer = Buffer.from('Name;Contact\nNoam Arbel;noam@example.org');
+  await page
+    .getByLabel('Your list')
+    .setInputFiles({ name: 'list.csv', mimeType: 'text/csv', buffer });
+  await button(page, 'Show the preview').click();
+  await page.getByText('Correct the columns').click();
+  await expect(button(page, 'Confirm the import')).toBeVisible();
+  await page.getByLabel('Contact').selectOption({ label: 'Email' });
+  await expect(button(page, 'Confirm the import')).toBeHidden();
+});
+
+test('every menu entry is on screen on a phone', async ({ server, community, phone }) => {
+  const page = await openAsAdmin({ server, community, phone }, '');
+  await expect(page.locator('.menu a').last()).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the selected filter is scrolled into view on a phone', async ({
+  server,
+  community,
+  phone,
+}) => {
+  const page = await openAsAdmin({ server, community, phone }, '/people?show=removed');
+  await expect(link(page, 'Removed')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a pasted coordinate pair fills both fields', async ({ server, community, phone }) => {
+  const page = await openAsAdmin({ server, community, phone }, '/community');
+  await page.getByLabel('Latitude').fill('47,21840° N, 1,55360° O');
+  for (const key of ['a', 'x', 'v']) await page.keyboard.press(`ControlOrMeta+${key}`);
+  await expect(page.getByLabel('Longitude')).toHaveValue('1,55360° O');
 });

@@ -1,3 +1,4 @@
+import { createWorkbook } from '@asara/backend/roster/__tests__/workbook';
 import { COMMUNITIES } from '../../dev/server/demo/cast';
 import { button, goOffline, holdReplies, openTab, text } from '../support/gestures';
 
@@ -58,7 +59,11 @@ async function inABrowser({ server, phone, see }) {
   await visit('/week', 'week');
   await visit('/community', 'community');
   await visit('/people/import', 'import');
-  const file = { name: 'membres.csv', mimeType: 'text/csv', buffer: Buffer.from(LIST) };
+  const buffer = createWorkbook({
+    Membres: LIST.split('\n').map((line) => line.split(';')),
+    Donateurs: [['Nom'], ['Esther Malka']],
+  });
+  const file = { name: 'membres.xlsx', mimeType: 'application/octet-stream', buffer };
   await page.setInputFiles('[name=file]', file);
   await send('preview');
   await page.click('summary');

@@ -14,6 +14,8 @@ export const baseStylesheet = `
 :root { color-scheme: light; ${variables(palettes.light)} --edge: transparent; --sky: #B7CFE6; }
 @media screen and (prefers-color-scheme: dark) { :root:not([data-theme='light']) { ${night} } }
 @media screen { :root[data-theme='dark'] { ${night} } }
+/* iOS applies the system text size only to this font keyword. All sizes below are in rem. */
+@supports (-webkit-touch-callout: none) { html { font: -apple-system-body; } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--text); overflow-wrap: break-word;
   font: 1.0625rem/1.45 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif; }

@@ -1,8 +1,9 @@
 /** Comforts only. Every page works without it. */
 export const frameScript = `
-const menu = document.querySelector('.menu');
-const current = menu?.querySelector('[aria-current]');
-if (current) menu.scrollLeft = current.offsetLeft - (menu.clientWidth - current.offsetWidth) / 2;
+for (const current of document.querySelectorAll('.filters [aria-current]')) {
+  const filters = current.parentElement;
+  filters.scrollLeft = current.offsetLeft - (filters.clientWidth - current.offsetWidth) / 2;
+}
 
 document.querySelector('[aria-invalid="true"]')?.focus();
 

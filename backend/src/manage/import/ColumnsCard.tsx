@@ -66,7 +66,7 @@ export const ColumnsCard = ({ file, address, isOpen }: ColumnsCardProps) => {
             <Submit look="soft" label={text.useRow} />
           </noscript>
         </Form>
-        <Form action={address} method="get" state={state}>
+        <Form id="columns" action={address} method="get" state={state}>
           <Hidden name="sheet" />
           <Hidden name="titleRow" />
           <Columns>

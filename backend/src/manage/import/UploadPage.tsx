@@ -9,6 +9,17 @@ import { Icon } from '../ui/Icon';
 import { Page } from '../ui/Page';
 import { importPagesText } from './text';
 
+/** Without an `accept` list, iOS offers the camera, for which the app has no permission. */
+const ACCEPTED_TYPES = [
+  '.csv',
+  '.tsv',
+  '.txt',
+  '.xlsx',
+  'text/*',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
 export const UploadPage = ({ problem }: { problem?: string }) => {
   const { language, href, format } = useVisit();
   const text = importPagesText[language];
@@ -28,6 +39,7 @@ export const UploadPage = ({ problem }: { problem?: string }) => {
             <Field
               name="file"
               type="file"
+              accept={ACCEPTED_TYPES.join()}
               label={text.file}
               hint={text.fileHint(MAX_MEGABYTES, format.number(MAX_ROWS))}
             />

@@ -112,6 +112,7 @@ export async function renderPreviewPage(visit: Visit, file: UploadedFile, proble
             <input type="hidden" name="fingerprint" value={fingerprintOf(planned)} />
             <Actions>
               <Submit icon="check" label={text.confirm} />
+              <Submit form="columns" label={text.update} />
             </Actions>
           </Form>
         </div>

@@ -81,7 +81,13 @@ export const importSection: Section = {
 .readings strong { color: var(--blue); font-weight: 600; }
 .listed { min-width: 9em; font-weight: 500; }
 .remark { color: var(--brassText); font-weight: 500; }
-.pinned { position: sticky; bottom: 0; z-index: 2; margin: -12px -4px; padding: 12px 4px; background: linear-gradient(transparent, var(--page) 12px); }`,
+.pinned { position: sticky; bottom: 0; z-index: 2; margin: -12px -4px; padding: 12px 4px; background: linear-gradient(transparent, var(--page) 12px); }
+.pinned:not(.stale) [form], .pinned.stale button:not([form]), main:has(.stale) #columns .actions { display: none; }`,
+  // Confirming submits the previewed layout, so it is replaced by "Update" once a column changes.
+  script: `
+document.querySelector('form#columns')?.addEventListener('change', () => {
+  document.querySelector('.pinned')?.classList.add('stale');
+});`,
 
   routes(pages) {
     pages.get('/people/import', 'administer', () => <UploadPage />);

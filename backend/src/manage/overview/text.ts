@@ -33,7 +33,7 @@ export const overviewText = defineText({
   fr: {
     title: 'Vue d’ensemble',
     members: 'Membres',
-    reachable: (count) => `dont ${count} avec un e-mail de connexion`,
+    reachable: (count) => `dont ${count} avec un e-mail`,
     reached: 'Minyan atteint',
     outOf: (reached, held) => `${reached} ${reached > 1 ? 'offices' : 'office'} sur ${held}`,
     noneHeld: 'Aucun office passé',
@@ -42,7 +42,7 @@ export const overviewText = defineText({
       `Combien de fois on a été dix en ${weeks} semaines, d’après les réponses dans l’application. En doré : moins d’une fois sur deux.`,
     chartEmpty: 'Après les premiers offices, vous verrez ici quels jours ont besoin de renfort.',
     setup: 'Préparez votre communauté',
-    progress: (done, all) => `${done} ${done > 1 ? 'étapes' : 'étape'} sur ${all}`,
+    progress: (done, all) => `${done} ${done > 1 ? 'étapes faites' : 'étape faite'} sur ${all}`,
     steps: {
       people: {
         title: 'Ajoutez vos membres',

@@ -112,10 +112,11 @@ export const peopleText = defineText({
 
     canSignIn: 'Peut se connecter à l’application',
     sharedWith: (email, name) =>
-      `${email} connecte ${name}. Une adresse n’ouvre l’application que pour une personne.`,
+      `C’est ${name} qui se connecte avec ${email}. Une adresse n’ouvre l’application que pour une personne.`,
     heldByRemoved: (email, name) =>
-      `${email} connectait ${name}, qui a quitté la communauté. Cette adresse ne connecte plus personne.`,
-    heldByNobody: (email) => `${email} était partagée et ne connecte plus personne.`,
+      `${email} servait à ${name}, qui a quitté la communauté. Plus personne ne se connecte avec cette adresse.`,
+    heldByNobody: (email) =>
+      `L’adresse ${email} était partagée. Plus personne ne se connecte avec elle.`,
     giveSignIn: (name) => `Attribuer la connexion à ${name}`,
     gaveSignIn: (name) => `${name} se connecte désormais avec cette adresse.`,
 

@@ -47,7 +47,7 @@ details > .form { margin-top: 16px; }
 .facts dt { color: var(--quiet); }
 .facts dd { min-width: 0; font-variant-numeric: tabular-nums; }
 
-.filters { display: flex; gap: 4px; overflow-x: auto; scrollbar-width: none; box-shadow: inset 0 -1px var(--line); }
+.filters { position: relative; display: flex; gap: 4px; overflow-x: auto; scrollbar-width: none; box-shadow: inset 0 -1px var(--line); }
 .filters a { display: flex; flex: none; align-items: center; min-height: 44px; padding: 0 10px; color: var(--quiet);
   font-size: 1rem; font-weight: 500; text-decoration: none; outline-offset: -3px; }
 .filters a:hover { color: var(--text); }

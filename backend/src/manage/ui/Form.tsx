@@ -9,6 +9,8 @@ const BLANK = filledWith({});
 export const FormContext = createContext(BLANK);
 
 interface FormProps {
+  /** For the `form` attribute of a button outside the form. */
+  id?: string;
   action: string;
   state?: FormState;
   method?: 'get' | 'post';
@@ -22,6 +24,7 @@ interface FormProps {
 
 /** Its fields take their values and errors from `state`, by name. */
 export const Form = ({
+  id,
   action,
   state = BLANK,
   method = 'post',
@@ -36,6 +39,7 @@ export const Form = ({
     state.problem ?? (isLong && Object.keys(state.errors).length > 0 && text.notSaved);
   return (
     <form
+      id={id}
       className="form"
       noValidate
       action={action}
