@@ -62,7 +62,7 @@ export const overviewSection: Section = {
       path: '',
       needs: 'runMinyan',
       icon: 'chart',
-      label: (language) => overviewText[language].title,
+      label: (language) => overviewText[language].menu,
     },
   ],
   stylesheet: `

@@ -2,6 +2,7 @@ import { defineText } from '@asara/contract/rules/language';
 
 export const overviewText = defineText({
   en: {
+    menu: 'Overview',
     title: 'Overview',
     members: 'Members',
     reachable: (count: string) => `${count} with an email to sign in`,
@@ -31,9 +32,10 @@ export const overviewText = defineText({
     },
   },
   fr: {
+    menu: 'Accueil',
     title: 'Vue d’ensemble',
     members: 'Membres',
-    reachable: (count) => `dont ${count} avec un e-mail`,
+    reachable: (count) => `dont ${count} avec e-mail`,
     reached: 'Minyan atteint',
     outOf: (reached, held) => `${reached} ${reached > 1 ? 'offices' : 'office'} sur ${held}`,
     noneHeld: 'Aucun office passé',

@@ -13,13 +13,13 @@ small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 4
 .brand .mark { flex: none; }
 .brand span { min-width: 0; }
 .brand strong { font-family: Sora, sans-serif; font-weight: 500; }
-.menu { display: flex; flex-wrap: wrap; gap: 6px; padding: 10px 20px; }
-.menu a { display: flex; flex: auto; align-items: center; justify-content: center; gap: 8px; min-height: 44px; padding: 0 9px;
-  border: 1px solid var(--line); border-radius: 22px; background: var(--card); color: var(--text);
-  font-size: 0.9375rem; font-weight: 500; text-decoration: none; }
+.menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(5.1rem, 1fr)); margin: 8px 0; padding: 6px 8px;
+  border-block: 1px solid var(--line); background: var(--card); }
+.menu a { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 44px; padding: 5px 0 3px;
+  border-radius: 12px; color: var(--text); font-size: 0.8125rem; font-weight: 500; text-decoration: none; }
 .menu a:active { opacity: 0.8; }
 .menu .icon { color: var(--blue); }
-.menu a[aria-current] { border-color: var(--blue); background: var(--blue); color: var(--onBlue); }
+.menu a[aria-current] { background: var(--blue); color: var(--onBlue); }
 .menu a[aria-current] .icon { color: inherit; }
 .frame main { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px;
   width: 100%; max-width: 1100px; margin: 0 auto; padding: 12px 20px 40px; }
@@ -38,13 +38,13 @@ h1::first-letter, h2::first-letter { text-transform: uppercase; }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr)); gap: 16px; }
 .card .columns { grid-template-columns: repeat(auto-fit, minmax(min(100%, 190px), 1fr)); }
 
-@media (max-width: 639px) { .actions, .actions > * { flex: 1 1 auto; } .menu .icon { display: none; } }
+@media (max-width: 639px) { .actions, .actions > * { flex: 1 1 auto; } }
 @media (min-width: 900px) {
   .frame { grid-template: 1fr / 264px minmax(0, 1fr);
     background: linear-gradient(to right, var(--card) 263px, var(--line) 263px 264px, transparent 264px); }
   .side { position: sticky; top: 0; align-self: start; max-height: calc(100vh - 108px); padding-top: 12px; overflow-y: auto; }
-  .menu { flex-direction: column; gap: 2px; padding: 20px 12px; }
-  .menu a { justify-content: start; gap: 12px; padding: 0 12px; border: 0; border-radius: 12px; font-size: 1rem; }
+  .menu { grid-template-columns: 1fr; gap: 2px; padding: 12px; border: 0; }
+  .menu a { flex-direction: row; justify-content: start; gap: 12px; padding: 0 12px; font-size: 1rem; }
   .menu a:hover:not([aria-current]) { background: var(--blueWash); }
   .foot { position: fixed; bottom: 0; width: 263px; justify-content: start; background: var(--card); }
   .frame main { gap: 20px; padding: 36px 40px 64px; }

@@ -33,7 +33,8 @@ export const weekSection: Section = {
 .seats .taken { background: var(--seat); }
 .seats .coming { background: none; box-shadow: inset 0 0 0 1.5px var(--brass); }
 .seats b { width: 3.2em; font: 500 0.9375rem Sora, sans-serif; text-align: end; }
-@media (max-width: 359px) { .seats i { display: none; } }
+.day ul { container-type: inline-size; }
+@container (max-width: 16.5em) { .seats i { display: none; } }
 @media (min-width: 640px) {
   .card.day { grid-template-columns: 250px minmax(0, 1fr); padding-block: 6px; }
   .day > div { padding: 8px 0; }
