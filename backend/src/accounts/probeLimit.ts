@@ -1,18 +1,31 @@
 import { HOUR, SECOND } from '@asara/contract/rules/time';
 import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import type { Store } from '../context';
+import type { Context } from '../context';
 import { Refusal } from '../refusal';
-import { plainHash } from '../secrets';
+import { keyedHash } from '../secrets';
 import { rateLimits } from './tables';
 
-const UNKNOWN_ADDRESSES_PER_HOUR = 30;
+const UNKNOWN_EMAILS_PER_HOUR = 30;
+
+/** An IPv6 client can choose any address in its /64, so that prefix identifies it. */
+function getClientNetwork(clientIp: string): string {
+  if (!ipaddr.IPv6.isValid(clientIp)) return clientIp;
+  const address = ipaddr.process(clientIp);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${clientIp}/64`).toString();
+}
 
 /**
- * `unknown_email` tells which addresses are known, so a client that collects many is refused for
- * every address. Known ones cost nothing: a whole congregation may share one Wi-Fi.
+ * Limits email enumeration through `unknown_email`: a client over the limit gets 429 for every
+ * email. Known emails are not counted, because a whole congregation may share one IP address.
  */
-export async function limitProbing({ pool }: Store, clientIp: string, addressIsKnown: boolean) {
+export async function enforceProbeLimit(
+  { pool, secret }: Context,
+  clientIp: string,
+  isKnownEmail: boolean,
+) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -20,20 +33,19 @@ export async function limitProbing({ pool }: Store, clientIp: string, addressIsK
     tableCreated: true,
     clearExpiredByTimeout: false,
     keyPrefix: 'unknown_email',
-    points: UNKNOWN_ADDRESSES_PER_HOUR,
+    points: UNKNOWN_EMAILS_PER_HOUR,
     duration: HOUR / SECOND,
   });
-  const client = plainHash(clientIp);
-  const usage = await (addressIsKnown ? limiter.get(client) : limiter.penalty(client));
-  const collectedBefore = (usage?.consumedPoints ?? 0) - (addressIsKnown ? 0 : 1);
-  if (usage && collectedBefore >= UNKNOWN_ADDRESSES_PER_HOUR) {
+  // An unkeyed hash of an IPv4 address can be reversed by enumeration.
+  const clientKey = keyedHash(secret, 'client network', getClientNetwork(clientIp));
+  const usage = await (isKnownEmail ? limiter.get(clientKey) : limiter.penalty(clientKey));
+  const previousCount = (usage?.consumedPoints ?? 0) - (isKnownEmail ? 0 : 1);
+  if (usage && previousCount >= UNKNOWN_EMAILS_PER_HOUR) {
     throw new Refusal(
       429,
       'too_many_requests',
       'Too many unknown addresses were tried from this network.',
-      {
-        retryAfterSeconds: Math.ceil(usage.msBeforeNext / SECOND),
-      },
+      { retryAfterSeconds: Math.ceil(usage.msBeforeNext / SECOND) },
     );
   }
 }

@@ -9,7 +9,7 @@ import { composeMail } from '../mail/composeMail';
 import { Refusal } from '../refusal';
 import { oldestRowFirst } from './caller';
 import { issueCode, spendCode } from './codes';
-import { limitProbing } from './probeLimit';
+import { enforceProbeLimit } from './probeLimit';
 import { openSession } from './sessions';
 import { addresses, users } from './tables';
 import { signInText } from './text';
@@ -44,7 +44,7 @@ export async function requestCode(
   { email, clientIp, linkPath = LINK_PATH, ...asked }: CodeRequest,
 ) {
   const person = await findOnARoster(context.db, email);
-  await limitProbing(context, clientIp, person !== undefined);
+  await enforceProbeLimit(context, clientIp, person !== undefined);
   if (!person) throw unknownEmail();
 
   const language = asked.language ?? person.language;
