@@ -10,11 +10,15 @@ import { addresses } from './tables';
 import { ownerOfAddress, readUser } from './users';
 
 /** "Add community": verifies another address into the caller's account. */
-export function addAddress(
+export async function addAddress(
   context: Context,
   { userId }: Caller,
   proof: AddressProof,
 ): Promise<User> {
+  // Makes a retry succeed when the first response was lost after the code had been consumed.
+  if ((await ownerOfAddress(context.db, proof.email)) === userId)
+    return readUser(context.db, userId);
+
   return spendCode(context, proof, async (tx) => {
     const now = context.clock.now();
     const ownerId = await ownerOfAddress(tx, proof.email);

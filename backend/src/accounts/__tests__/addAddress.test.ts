@@ -19,6 +19,17 @@ test('a second address brings its communities into the account', async ({ server
   expect((await server.signIn(elsewhere.email)).user.id).toBe(user.user.id);
 });
 
+test('adding an address can be repeated after its code was consumed', async ({
+  server,
+  community,
+}) => {
+  const user = await server.addUser(community);
+  const proof = await proofFor(server, await server.addPerson(await server.addCommunity()));
+  await user.post('/me/addresses', proof);
+
+  expect((await user.post('/me/addresses', proof)).body.emails).toEqual([user.email, proof.email]);
+});
+
 test('two accounts are joined only after agreeing, with the same code', async ({
   server,
   community,
