@@ -11,7 +11,8 @@ import { listDonations } from '../giving/ownDonations';
 import { listPledges } from '../giving/ownPledges';
 import { personIdsOf } from '../giving/paging';
 import { attendance, services } from '../minyan/tables';
-import { devices } from '../notices/tables';
+import { deliveries, devices, notices } from '../notices/tables';
+import { listOwnReceipts } from '../receipts/ownReceipts';
 
 const EVERYTHING = { limit: Number.MAX_SAFE_INTEGER };
 
@@ -74,6 +75,18 @@ async function readSignIns(db: Db, userId: string) {
   return rows.map((row) => ({ ...row, since: row.since.toISOString() }));
 }
 
+/** Omits `payload`, which can identify other recipients. */
+async function readNotices(db: Db, personIds: string[]) {
+  const { communityId, kind, createdAt } = notices;
+  const rows = await db
+    .select({ communityId, kind, createdAt, state: deliveries.state })
+    .from(deliveries)
+    .innerJoin(notices, eq(notices.id, deliveries.noticeId))
+    .where(inArray(deliveries.personId, personIds))
+    .orderBy(createdAt);
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}
+
 /** "Download my data". */
 export async function readOwnData(context: Context, caller: Caller): Promise<OwnData> {
   const { db } = context;
@@ -85,5 +98,7 @@ export async function readOwnData(context: Context, caller: Caller): Promise<Own
     box: await readBox(db, caller.userId),
     donations: await listDonations(context, caller, EVERYTHING),
     pledges: await listPledges(context, caller, EVERYTHING),
+    receipts: await listOwnReceipts(context, caller, EVERYTHING),
+    notices: await readNotices(db, personIdsOf(caller)),
   };
 }

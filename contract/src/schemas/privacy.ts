@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { user } from './accounts';
 import { boxReply } from './box';
 import { donation, pledge } from './giving';
+import { receipt } from './receipts';
 
 const records = z.array(z.record(z.string(), z.unknown()));
 
@@ -13,5 +14,7 @@ export const ownData = z.object({
   box: boxReply,
   donations: z.array(donation),
   pledges: z.array(pledge),
+  receipts: z.array(receipt),
+  notices: records.describe('Notices addressed to the user in the last 30 days'),
 });
 export type OwnData = z.infer<typeof ownData>;

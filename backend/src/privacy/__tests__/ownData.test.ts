@@ -1,4 +1,6 @@
 import { expect } from 'vitest';
+import { callOut, deliveryStates } from '@/test/support/notices';
+import { ADDRESS, openBooks } from '@/test/support/receipts';
 import { test } from '@/test/support/serverTest';
 
 async function addActiveUser(server, community, name) {
@@ -32,6 +34,29 @@ test("the download holds the user's data, with no token and nobody else's", asyn
     donations: [{ amountCents: 180 }],
   });
   expect(JSON.stringify(body)).not.toMatch(/Elie|push-token/);
+});
+
+test("the download lists only the user's receipts", async ({ server, community }) => {
+  const books = await openBooks(server, community);
+  const user = await server.addUser(community, ADDRESS);
+  await books.addGift(user.person, 3600);
+  await books.addDonors(1);
+  await books.issue();
+
+  expect((await user.get('/me/data')).body.receipts).toMatchObject([
+    { year: 2026, totalCents: 3600 },
+  ]);
+});
+
+test("the download lists only the user's notices", async ({ server, community }) => {
+  const user = await server.addUser(community);
+  await server.addUser(community);
+  await callOut(server, community);
+  await expect.poll(() => deliveryStates(server)).toEqual({ sent: 2 });
+
+  expect((await user.get('/me/data')).body.notices).toMatchObject([
+    { communityId: community.id, kind: 'call_out', state: 'sent' },
+  ]);
 });
 
 test('deleting an account removes what the user owns and leaves what the community keeps', async ({
