@@ -51,6 +51,13 @@ export function createAccount({
       await settings.change({ user, signInExpired: false, awaitedCode: null });
     },
 
+    /** Stores the signed-in user's profile. After a join, `user.formerIds` adds outbox owners. */
+    async updateUser(user: User) {
+      if (JSON.stringify(user) === JSON.stringify(settings.get().user)) return;
+      await Promise.all([settings.change({ user }), outbox.openFor(idsOf(user))]);
+      void outbox.flush();
+    },
+
     async forgetDeletedUser() {
       await outbox.dropWaiting();
       await signOut();

@@ -49,10 +49,8 @@ export function createSignIn({ transport, api, settings, account }: SignInParts)
 
     async prove(proof: AddressProof) {
       if (purposeFor(proof.email) === 'addAddress') {
-        await settings.change({
-          user: await api.post<User>('/me/addresses', proof),
-          awaitedCode: null,
-        });
+        await account.updateUser(await api.post<User>('/me/addresses', proof));
+        await settings.change({ awaitedCode: null });
       } else {
         await account.enter(
           await transport.send<SignedIn>({ method: 'POST', path: '/auth/verify', body: proof }),

@@ -26,7 +26,8 @@ export function createAnswerSender({
   let lastSent = 0;
 
   async function sendOne({ serviceId, state, ...tap }: QueuedAnswer) {
-    if (transport.clock.sinceChecked() > CLOCK_TRUSTED_FOR) await transport.ping();
+    // `api` rejects if the user changes during the request, so the answer stays with its owner.
+    if (transport.clock.sinceChecked() > CLOCK_TRUSTED_FOR) await api.get('/health');
     // This phone's taps keep their order even if its clock was set back between two.
     const time = Math.max(
       lastSent,
