@@ -39,7 +39,7 @@ server.mail.events.on('mail', ({ to, code }) => {
 console.log(`
 Asara is running.
 
-  App               ${appUrl}
+  App               ${appUrl}  (the first load builds the app, which can take a minute)
   Dev panel, mail   ${server.panelUrl}
   API               ${server.url}
   Management area   ${server.url}/manage

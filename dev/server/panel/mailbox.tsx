@@ -1,3 +1,4 @@
+import { renderToStaticMarkup } from 'react-dom/server';
 import type { CaughtMail, MailCatcher } from '../mailCatcher';
 import { BusButton } from './BusButton';
 import type { PanelTool } from './tool';
@@ -5,6 +6,26 @@ import type { PanelTool } from './tool';
 const SHOWN = 60;
 
 export const signInPathOf = ({ links }: CaughtMail) => `/sign-in?${links[0]?.split('?')[1]}`;
+
+const hasSignInLink = ({ links }: CaughtMail) => links[0]?.includes('/auth/link');
+
+const OpenInAppButton = ({ mail }: { mail: CaughtMail }) => (
+  <BusButton topic="openLink" payload={{ path: signInPathOf(mail) }}>
+    Open in the app
+  </BusButton>
+);
+
+/** A desktop browser has no handler for `asara://`, so a sign-in email gets a button that works. */
+function renderMail(mail: CaughtMail): string {
+  if (!hasSignInLink(mail)) return mail.html;
+  const toolbar = renderToStaticMarkup(
+    <aside style={{ marginTop: 32, textAlign: 'center', fontSize: 14 }}>
+      <p>Dev panel: the link above needs a phone. For the app in this browser, use:</p>
+      <OpenInAppButton mail={mail} />
+    </aside>,
+  );
+  return mail.html.replace('</body>', () => `${toolbar}</body>`);
+}
 
 export const mailboxTool = ({ messages }: MailCatcher): PanelTool => ({
   title: 'Mailbox',
@@ -26,11 +47,7 @@ export const mailboxTool = ({ messages }: MailCatcher): PanelTool => ({
               </a>
             ))}
           </div>
-          {mail.links[0]?.includes('/auth/link') && (
-            <BusButton topic="openLink" payload={{ path: signInPathOf(mail) }}>
-              Open in the app
-            </BusButton>
-          )}
+          {hasSignInLink(mail) && <OpenInAppButton mail={mail} />}
         </div>
       ));
   },
@@ -42,7 +59,7 @@ export const mailboxTool = ({ messages }: MailCatcher): PanelTool => ({
         if (!mail) return reply.callNotFound();
         const attachment = mail.attachments[params.part ?? -1];
         if (attachment) return reply.type(attachment.contentType).send(attachment.content);
-        return reply.type('text/html; charset=utf-8').send(mail.html);
+        return reply.type('text/html; charset=utf-8').send(renderMail(mail));
       },
     );
   },
