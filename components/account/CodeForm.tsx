@@ -83,7 +83,7 @@ export const CodeForm = ({ awaited: { email, purpose, sentAt }, prove }: CodeFor
         busy={resend.isPending}
         onPress={resend.mutate}
       />
-      <Text variant="caption" colour="quiet" centred>
+      <Text variant="small" colour="quiet" centred>
         {t('account.code.spam')}
       </Text>
     </>

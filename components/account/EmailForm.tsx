@@ -6,34 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useRuntime } from '@/contexts/RuntimeContext';
+import { useRuntime, useSetting } from '@/contexts/RuntimeContext';
+import { useStanding } from '@/hooks/account/useStanding';
 import { errorCode, localError } from '@/lib/api/apiError';
 import { explain } from '@/lib/i18n';
 import type { AwaitedCode } from '@/lib/settings';
 
 interface EmailFormProps {
   purpose: AwaitedCode['purpose'];
-  suggestion?: string;
+  defaultEmail?: string;
 }
 
-export const EmailForm = ({ purpose, suggestion = '' }: EmailFormProps) => {
+export const EmailForm = ({ purpose, defaultEmail = '' }: EmailFormProps) => {
   const { t } = useTranslation();
   const { signIn, settings } = useRuntime();
-  const [typed, setTyped] = useState(suggestion);
+  const hasMembership = useStanding() === 'member';
+  const awaitedCode = useSetting('awaitedCode');
+  const pendingEmail = awaitedCode?.purpose === purpose ? awaitedCode.email : undefined;
+  const [input, setInput] = useState(pendingEmail ?? defaultEmail);
 
   const request = useMutation({
     async mutationFn() {
-      const email = normalizeEmail(typed);
+      const email = normalizeEmail(input);
       if (!isEmail(email)) throw localError('not_an_email');
-      if (purpose === 'addAddress' && settings.get().user?.emails.includes(email))
+      const isOwnEmail = settings.get().user?.emails.includes(email);
+      if (purpose === 'addAddress' && isOwnEmail && hasMembership)
         throw localError('already_yours');
       await signIn.requestCode(email, purpose);
     },
     onSuccess: () => router.navigate('/code'),
   });
 
-  const edit = (text: string) => {
-    setTyped(text);
+  const changeInput = (text: string) => {
+    setInput(text);
     if (request.isError) request.reset();
   };
   return (
@@ -41,8 +46,8 @@ export const EmailForm = ({ purpose, suggestion = '' }: EmailFormProps) => {
       <TextField
         label={t('account.emailLabel')}
         placeholder={t('account.emailExample')}
-        value={typed}
-        onChangeText={edit}
+        value={input}
+        onChangeText={changeInput}
         onSubmitEditing={() => request.mutate()}
         problem={request.error ? explain(request.error) : undefined}
         inputMode="email"
@@ -57,6 +62,14 @@ export const EmailForm = ({ purpose, suggestion = '' }: EmailFormProps) => {
         </Text>
       )}
       <Button label={t('account.sendCode')} busy={request.isPending} onPress={request.mutate} />
+      {pendingEmail !== undefined && (
+        <Button
+          compact
+          variant="plain"
+          label={t('account.haveCode')}
+          onPress={() => router.navigate('/code')}
+        />
+      )}
     </>
   );
 };

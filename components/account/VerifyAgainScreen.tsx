@@ -11,7 +11,7 @@ export const VerifyAgainScreen = () => {
   return (
     <Screen leave="close" title={t('account.expired.title')} offlineMessage={false}>
       <Text colour="quiet">{t('account.expired.about')}</Text>
-      <EmailForm purpose="signIn" suggestion={useSetting('user')?.email} />
+      <EmailForm purpose="signIn" defaultEmail={useSetting('user')?.email} />
       <Button
         variant="soft"
         icon="archive-outline"

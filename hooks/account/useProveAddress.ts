@@ -10,13 +10,13 @@ export function useProveAddress() {
   const { signIn, prompts, queries, api, settings } = useRuntime();
   const { t } = useTranslation();
 
-  async function showAddedCommunity() {
-    const listed = () =>
-      queries.getQueryData(membershipsQuery(api).queryKey)?.map(({ community }) => community.id) ??
-      [];
-    const before = listed();
+  const getCommunityIds = () =>
+    queries.getQueryData(membershipsQuery(api).queryKey)?.map(({ community }) => community.id) ??
+    [];
+
+  async function activateAddedCommunity(previousIds: string[]) {
     await queries.invalidateQueries();
-    const activeCommunityId = listed().find((id) => !before.includes(id));
+    const activeCommunityId = getCommunityIds().find((id) => !previousIds.includes(id));
     if (activeCommunityId) await settings.change({ activeCommunityId });
   }
 
@@ -37,6 +37,8 @@ export function useProveAddress() {
       if (purpose === 'alreadyIn') return;
       if (purpose === 'notAskedFor') throw localError('link_not_asked_for', 400);
 
+      // Read before the request: its live event can refetch memberships ahead of the response.
+      const previousIds = getCommunityIds();
       const isProven = await signIn.prove(proof).then(
         () => true,
         (error: unknown) =>
@@ -45,7 +47,7 @@ export function useProveAddress() {
       if (purpose === 'signIn') {
         await queries.prefetchQuery({ ...membershipsQuery(api), staleTime: 0 });
       } else if (isProven) {
-        await showAddedCommunity();
+        await activateAddedCommunity(previousIds);
         prompts.tell({ tone: 'done', message: t('account.add.done', { email: proof.email }) });
       }
     },

@@ -1,13 +1,16 @@
 import { expect, test } from '../support/browserTest';
 import {
+  askForCode,
   button,
   chip,
   enterByCode,
   goOffline,
   goOnline,
+  holdReplies,
   openTab,
   sheet,
   text,
+  typeCode,
 } from '../support/gestures';
 
 async function askToSignOut(page) {
@@ -75,6 +78,39 @@ test('a second address adds its community and switches to it', async ({
   );
   await expect(chip(page, 'Ohel Sarah')).toBeChecked();
   await expect(chip(page, 'Beth Shalom')).toBeVisible();
+});
+
+test('the added community becomes active when its live event precedes the response', async ({
+  server,
+  community,
+  phone,
+}) => {
+  const page = await phone({ as: await server.addPerson(community) });
+  const added = await server.addCommunity({ name: 'Ohel Sarah' });
+  const releaseResponse = await holdReplies(page, '**/me/addresses');
+  const prefetch = page.waitForRequest(`**/communities/${added.id}/services`);
+  await addCommunity(page, server, await server.addPerson(added));
+  await prefetch;
+
+  releaseResponse();
+  await expect(chip(page, 'Ohel Sarah')).toBeChecked();
+});
+
+test('the code for a second address can be entered after a restart', async ({
+  server,
+  community,
+  phone,
+}) => {
+  const { email } = await server.addPerson(await server.addCommunity({ name: 'Ohel Sarah' }));
+  const page = await phone({ as: await server.addPerson(community), path: '/add-community' });
+  await askForCode(page, email);
+  await expect(text(page, 'Enter your code')).toBeVisible();
+
+  await page.goto('/settings');
+  await button(page, 'Add community').click();
+  await button(page, 'I already have a code').click();
+  await typeCode(page, (await server.mail.take(email)).code);
+  await expect(chip(page, 'Ohel Sarah')).toBeChecked();
 });
 
 test('an address with its own account is joined after a question', async ({

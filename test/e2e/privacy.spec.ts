@@ -10,6 +10,12 @@ import {
   text,
 } from '../support/gestures';
 
+test('the privacy statement opens from Welcome, before sign-in', async ({ phone }) => {
+  const page = await phone();
+  await page.getByRole('link', { name: 'No password. No ads.' }).click();
+  await expect(text(page, 'What the server keeps')).toBeVisible();
+});
+
 test('"Download my data" gives a file', async ({ server, community, phone }) => {
   const page = await phone({
     as: await server.addPerson(community, { name: 'Léa Bénard' }),

@@ -2,20 +2,24 @@ import { button, chip, openTab, sheet, text } from '../support/gestures';
 
 export async function tour({ server, phone, see, t }) {
   const page = await phone();
-  const ask = async (email) => {
+  const requestCode = async (email) => {
     await page.getByRole('textbox').fill(email);
     await button(page, t('account.sendCode')).click();
   };
   await text(page, t('account.tagline')).waitFor();
   await see(page, 'welcome');
 
-  await ask('nobody@example.org');
+  await requestCode('nobody@example.org');
   await page.getByRole('alert').waitFor();
   await see(page, 'unknown-email');
 
-  await ask('member@example.org');
+  await requestCode('member@example.org');
   const { code, html, links } = await server.mail.take('member@example.org');
   const codeField = page.getByRole('textbox', { name: t('account.code.label') });
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await text(page, t('account.errors.wrong_code', { count: 4 })).waitFor();
+  await see(page, 'wrong-code');
+  await page.reload();
   await codeField.fill(code.slice(0, 4));
   await see(page, 'code');
 
@@ -37,9 +41,26 @@ export async function tour({ server, phone, see, t }) {
   await see(page, 'theme-sheet');
   await sheet(page).getByRole('radio', { checked: true }).click();
 
+  for (const [key, screen] of [
+    ['settings.signOut.action', 'sign-out-sheet'],
+    ['privacy.deleteLocal.action', 'delete-local-sheet'],
+  ]) {
+    await button(page, t(key)).click();
+    await sheet(page).waitFor();
+    await see(page, screen);
+    await button(sheet(page), t('common.notNow')).click();
+    await sheet(page).waitFor({ state: 'hidden' });
+  }
+
   await button(page, t('account.add.title')).click();
   await page.getByRole('textbox').waitFor();
   await see(page, 'add-community');
+
+  await server.signIn('official@example.org');
+  await requestCode('official@example.org');
+  await codeField.fill((await server.mail.take('official@example.org')).code);
+  await sheet(page).waitFor();
+  await see(page, 'join-sheet');
 
   await page.goto('/privacy');
   await text(page, t('privacy.lead')).waitFor();
@@ -61,4 +82,10 @@ export async function tour({ server, phone, see, t }) {
   await page.goto('/');
   await text(page, t('account.expired.about')).waitFor();
   await see(page, 'expired');
+
+  const removedPage = await phone({ as: 'donor@example.org' });
+  await server.rows("update people set removed_at = now() where email = 'donor@example.org'");
+  await removedPage.reload();
+  await text(removedPage, t('account.enterNewAddress')).waitFor();
+  await see(removedPage, 'no-community');
 }
