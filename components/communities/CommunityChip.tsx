@@ -27,37 +27,39 @@ export const CommunityChip = ({ membership, isActive }: CommunityChipProps) => {
   const { id, name } = membership.community;
   const role = t(`common.roles.${leadingRole(membership.roles)}`);
 
-  const activate = () => {
+  const activateCommunity = () => {
     haptics.choose();
     void settings.change({ activeCommunityId: id });
   };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isActive}
-      aria-label={[name, role, isShort && t('common.shortSoon')].filter(Boolean).join(', ')}
-      onPress={activate}
-      style={[
-        styles.chip,
-        isActive
-          ? { backgroundColor: colors.blue, borderColor: colors.blue }
-          : { backgroundColor: colors.card, borderColor: colors.line },
-      ]}
-    >
+    <View>
+      <Touchable
+        role="radio"
+        aria-checked={isActive}
+        aria-label={[name, role, isShort && t('common.shortSoon')].filter(Boolean).join(', ')}
+        onPress={activateCommunity}
+        style={[
+          styles.chip,
+          isActive
+            ? { backgroundColor: colors.blue, borderColor: colors.blue }
+            : { backgroundColor: colors.card, borderColor: colors.line },
+        ]}
+      >
+        <Text
+          variant="label"
+          colour={isActive ? 'onBlue' : 'text'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Badge label={role} />
+      </Touchable>
       {isShort && (
         <View style={[styles.mark, { backgroundColor: colors.brass, borderColor: colors.card }]} />
       )}
-      <Text
-        variant="label"
-        colour={isActive ? 'onBlue' : 'text'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      <Badge label={role} />
-    </Touchable>
+    </View>
   );
 };
 
@@ -68,11 +70,22 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.target,
     maxWidth: 264,
+    paddingVertical: 1,
     paddingStart: 14,
     paddingEnd: 9,
     borderWidth: 1,
     borderRadius: radius.round,
   },
-  mark: { width: 11, height: 11, marginEnd: -2, borderWidth: 1, borderRadius: radius.round },
+  // Outside the layout flow, so that chips do not move when it appears.
+  mark: {
+    position: 'absolute',
+    top: -2,
+    start: 0,
+    width: 15,
+    height: 15,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    pointerEvents: 'none',
+  },
   name: { flexShrink: 1 },
 });

@@ -1,15 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '@/constants/theme';
 import { useActiveMembership, useMemberships } from '@/contexts/CommunityContext';
 import { CommunityChip } from './CommunityChip';
 
-/** How much of the chip before the active one stays in view. */
-const PEEK = 56;
-
+/** Centers the active chip, so that its neighbors on both sides are partly visible. */
 export const CommunityChips = () => {
   const { t } = useTranslation();
   const memberships = useMemberships();
@@ -17,17 +21,20 @@ export const CommunityChips = () => {
   const isFocused = useIsFocused();
   const animated = !useReducedMotion();
   const row = useRef<ScrollView>(null);
-  const starts = useRef(new Map<string, number>());
+  const windowCenter = useWindowDimensions().width / 2;
+  const chipCenters = useRef(new Map<string, number>());
 
   useEffect(() => {
-    const start = starts.current.get(activeId);
-    if (isFocused && start !== undefined) row.current?.scrollTo({ x: start - PEEK, animated });
-  }, [activeId, isFocused, animated]);
+    const center = chipCenters.current.get(activeId);
+    if (isFocused && center !== undefined)
+      row.current?.scrollTo({ x: center - windowCenter, animated });
+  }, [activeId, isFocused, animated, windowCenter]);
 
-  const place = (id: string, { x, width }: LayoutRectangle) => {
+  const recordLayout = (id: string, { x, width }: LayoutRectangle) => {
     if (width === 0) return;
-    starts.current.set(id, x);
-    if (id === activeId) row.current?.scrollTo({ x: x - PEEK, animated: false });
+    const center = x + width / 2;
+    chipCenters.current.set(id, center);
+    if (id === activeId) row.current?.scrollTo({ x: center - windowCenter, animated: false });
   };
 
   return (
@@ -42,7 +49,7 @@ export const CommunityChips = () => {
       {memberships.map((membership) => (
         <View
           key={membership.community.id}
-          onLayout={({ nativeEvent }) => place(membership.community.id, nativeEvent.layout)}
+          onLayout={({ nativeEvent }) => recordLayout(membership.community.id, nativeEvent.layout)}
         >
           <CommunityChip membership={membership} isActive={membership.community.id === activeId} />
         </View>

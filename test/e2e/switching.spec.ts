@@ -96,6 +96,16 @@ test('twelve long names keep the chosen chip and its badge in view', async ({ se
   await expect(chip(page, '12 Association')).toBeInViewport({ ratio: 0.99 });
 });
 
+test('a long name shows the words that tell it from a similar one', async ({ server, phone }) => {
+  const name = 'Association cultuelle de Vincennes';
+  await server.addPerson(await server.addCommunity({ name }), { email });
+  const label = chip(await phone({ as: email }), name).getByText(name);
+  const isTruncated = await label.evaluate(
+    (node) => node.scrollWidth > node.clientWidth || node.scrollHeight > node.clientHeight,
+  );
+  expect(isTruncated).toBe(false);
+});
+
 test('confirming two services at the same time warns first', async ({ phone }) => {
   const page = await phone({ as: email });
   await button(page, "I'll be there").click();
