@@ -1,6 +1,9 @@
+import { wallClockIn } from '@asara/backend/communities/zones';
+import { HOUR } from '@asara/contract/rules/time';
 import { expect, onTestFinished } from 'vitest';
 import { createThrowawayDatabase } from '../support/database';
 import { openStream } from '../support/liveStream';
+import { addLine, createFixedTime } from '../support/schedule';
 import { test } from './releaseTest';
 
 const startTwo = (startRelease, settings?) =>
@@ -65,4 +68,27 @@ test('two servers make one call-out, and share live counts', async ({
   const stream = await openStream(releases[0].url, official.token);
   await member.put(`${releases[1].url}/services/${id}/attendance`, { state: 'confirmed' });
   expect((await stream.next('counts')).change.confirmedCount).toBe(1);
+});
+
+test('two servers create each scheduled service once', async ({
+  server,
+  community,
+  startRelease,
+}) => {
+  // Twelve hours from the current time, so that no service starts while the test runs.
+  const { time } = wallClockIn(community.timezone, new Date(Date.now() + 12 * HOUR));
+  const official = await server.addUser(community, { roles: ['official'] });
+  await addLine(official, { time: createFixedTime(time), includesFestivals: true });
+  // The limit excludes the extra date that is filled if midnight passes.
+  const listStarts = () => server.rows('select starts_at from services order by 1 limit 14');
+  const expected = await listStarts();
+  await server.rows('delete from services');
+  await server.rows('update schedule_lines set filled_through = null');
+
+  await startTwo(startRelease);
+  const listFillJobs = () =>
+    server.rows(`select id from graphile_worker.jobs where task_identifier = 'fill_schedules'`);
+  await expect.poll(listStarts).toHaveLength(14);
+  await expect.poll(listFillJobs).toEqual([]);
+  expect(await listStarts()).toEqual(expected);
 });

@@ -5,6 +5,7 @@ import { audit } from '../audit/audit';
 import type { Store } from '../context';
 import { announceRefetch } from '../live/announce';
 import { rosterText } from '../roster/text';
+import { syncCommunitySchedule } from '../schedule/syncServices';
 import { readCommunity } from './readCommunity';
 import { communities, type CommunityRow } from './tables';
 import { settingLabels } from './text';
@@ -39,6 +40,7 @@ export function changeSettings(
         .join(' · ');
     }
     await tx.update(communities).set(after).where(eq(communities.id, communityId));
+    await syncCommunitySchedule(tx, communityId, store.clock.now());
     await audit(tx, actor, { communityId, topic: 'community', describe, at: store.clock.now() });
     await announceRefetch(tx, { communityId });
   });

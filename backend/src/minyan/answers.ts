@@ -19,8 +19,9 @@ interface Tap {
   tappedAt?: string;
 }
 
-const unlessOvertaken = (column: Column, value: SQL) =>
-  sql`case when excluded.tapped_at >= ${attendance.tappedAt} then ${value} else ${column} end`;
+/** Selects `value` if the incoming tap supersedes the stored row, else the stored `column`. */
+const selectLatestValue = (column: Column, value: SQL) =>
+  sql`case when ${attendance.isStanding} or excluded.tapped_at >= ${attendance.tappedAt} then ${value} else ${column} end`;
 
 const keepLatestTap = prepared((db) =>
   db
@@ -36,13 +37,14 @@ const keepLatestTap = prepared((db) =>
     .onConflictDoUpdate({
       target: [attendance.serviceId, attendance.personId],
       set: {
-        state: unlessOvertaken(attendance.state, sql`excluded.state`),
-        kaddish: unlessOvertaken(
+        state: selectLatestValue(attendance.state, sql`excluded.state`),
+        kaddish: selectLatestValue(
           attendance.kaddish,
           sql`coalesce(${sql.placeholder('kaddish')}, ${attendance.kaddish})`,
         ),
-        byOfficial: unlessOvertaken(attendance.byOfficial, sql`excluded.by_official`),
-        tappedAt: sql`greatest(excluded.tapped_at, ${attendance.tappedAt})`,
+        byOfficial: selectLatestValue(attendance.byOfficial, sql`excluded.by_official`),
+        tappedAt: selectLatestValue(attendance.tappedAt, sql`excluded.tapped_at`),
+        isStanding: false,
       },
     })
     .returning({ myState: attendance.state, myKaddish: attendance.kaddish })

@@ -39,7 +39,7 @@ export async function queueCallOut(
   const notice = await queueNotice(tx, callOutNotice, {
     communityId: service.communityId,
     to: callOutRecipients(tx, service),
-    payload: { serviceId: service.id, words },
+    payload: { serviceId: service.id, words, isAutomatic: sentBy === null },
     now,
   });
   return onlyRow(

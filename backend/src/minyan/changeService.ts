@@ -1,5 +1,6 @@
 import type { ServiceEdit } from '@asara/contract/schemas/minyan';
 import { eq, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Actor } from '../accounts/caller';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
@@ -7,16 +8,17 @@ import { announceServices } from '../live/announce';
 import { requireOpen } from './answers';
 import { asOfficial } from './asOfficial';
 import { lockService } from './count';
+import { getChangedFields, type Override } from './overrides';
 import { tellCancelled, tellIfMoved } from './serviceNotices';
 import type { SharedService } from './serviceView';
 import { services } from './tables';
 import { refuseIfDuplicate, requestedStart, requireFuture } from './timing';
 
-/** Changes a locked service and tells the open apps. Sending people a notice is the caller's part. */
+/** Updates a locked service and publishes it on the live stream. The caller queues any notice. */
 export async function updateService(
   tx: Db,
-  { id, communityId }: SharedService,
-  change: Partial<typeof services.$inferInsert>,
+  { id, communityId }: Pick<SharedService, 'id' | 'communityId'>,
+  change: PgUpdateSetSource<typeof services>,
   now: Date,
 ): Promise<SharedService> {
   await tx
@@ -26,6 +28,9 @@ export async function updateService(
   await announceServices(tx, communityId);
   return lockService(tx, id, now);
 }
+
+const appendOverrides = (fields: Override[]) =>
+  sql`array(select distinct unnest(${services.overrides} || ${sql.param(fields)}::text[]))`;
 
 async function startAfterEdit(tx: Db, service: SharedService, edit: ServiceEdit) {
   if (edit.startsAt) return requestedStart(tx, service.communityId, edit);
@@ -42,9 +47,11 @@ export function editService(store: Store, actor: Actor, id: string, edit: Servic
     const isRetimed = startsAt.toISOString() !== before.startsAt;
     if (isRetimed) requireFuture(startsAt, now);
 
-    const { type = before.type, location, note } = edit;
-    const name = type === 'other' ? edit.name : '';
-    const after = await updateService(tx, before, { type, name, startsAt, location, note }, now);
+    const { type = before.type, location = before.location, note = before.note } = edit;
+    const name = type === 'other' ? (edit.name ?? before.name) : '';
+    const fields = { type, name, startsAt, location, note };
+    const overrides = appendOverrides(getChangedFields(before, fields));
+    const after = await updateService(tx, before, { ...fields, overrides }, now);
     if (edit.refuseDuplicate && (isRetimed || type !== before.type))
       await refuseIfDuplicate(tx, after);
     await tellIfMoved(tx, before, after, now);
@@ -57,6 +64,7 @@ export function cancelService(store: Store, actor: Actor, id: string) {
     if (service.status === 'cancelled') return service;
     requireOpen(service);
     await tellCancelled(tx, service, now);
-    return updateService(tx, service, { status: 'cancelled' }, now);
+    const overrides = appendOverrides(['status']);
+    return updateService(tx, service, { status: 'cancelled', overrides }, now);
   });
 }

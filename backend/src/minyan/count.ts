@@ -4,7 +4,7 @@ import { people } from '../communities/tables';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { countsAnnouncement, type CountedAnswer } from '../live/announce';
 import { notFound } from '../refusal';
-import { tellBelowTen } from './serviceNotices';
+import { notifyBelowTen } from './serviceNotices';
 import { asOf, countColumns, selectService, type SharedService } from './serviceView';
 import { attendance, saidComing, services } from './tables';
 
@@ -55,8 +55,8 @@ const writeCounts = prepared((db) => {
     .prepare('write_counts');
 });
 
-/** Counts a locked service's answers afresh, sets its status, and tells the open apps. */
-export async function recount(
+/** Recomputes a locked service's counts and status, and publishes them on the live stream. */
+async function updateCounts(
   tx: Db,
   before: SharedService,
   now: Date,
@@ -66,9 +66,29 @@ export async function recount(
     await writeCounts(tx).execute({ id: before.id, answer: cause ? JSON.stringify(cause) : null }),
   );
   const after = asOf(now, { ...before, ...counts });
-  if (after.status !== before.status) {
+  if (after.status !== before.status)
     await tx.update(services).set({ status: after.status }).where(eq(services.id, after.id));
-    if (after.status === 'scheduled') await tellBelowTen(tx, after, now);
-  }
   return after;
+}
+
+const hasDroppedBelowTen = (before: SharedService, after: SharedService) =>
+  before.status === 'secured' && after.status === 'scheduled';
+
+/** Updates a locked service's counts, and alerts the officials if it drops below ten. */
+export async function recount(tx: Db, before: SharedService, now: Date, cause?: CountedAnswer) {
+  const after = await updateCounts(tx, before, now, cause);
+  if (hasDroppedBelowTen(before, after)) await notifyBelowTen(tx, after, now);
+  return after;
+}
+
+/** Recounts each service. If several drop below ten, officials are alerted for the earliest only. */
+export async function recountServices(tx: Db, serviceIds: string[], now: Date) {
+  let earliestBelowTen: SharedService | undefined;
+  for (const serviceId of new Set(serviceIds)) {
+    const before = await lockService(tx, serviceId, now);
+    const after = await updateCounts(tx, before, now);
+    const isEarliest = !earliestBelowTen || after.startsAt < earliestBelowTen.startsAt;
+    if (hasDroppedBelowTen(before, after) && isEarliest) earliestBelowTen = after;
+  }
+  if (earliestBelowTen) await notifyBelowTen(tx, earliestBelowTen, now);
 }

@@ -1,7 +1,9 @@
 import { LOCK_DELAY, takesAnswers } from '@asara/contract/rules/minyan';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { seatsOfUser } from '../accounts/caller';
+import { lockCommunity } from '../communities/lockCommunity';
 import type { Db } from '../db/database';
+import { deleteStandingAnswers, mergeStandingAnswers } from '../schedule/standingAnswers';
 import { recordTap } from './answers';
 import { lockService, recount } from './count';
 import { attendance, services } from './tables';
@@ -36,8 +38,9 @@ export async function recountAnswersOf(tx: Db, personId: string, now: Date) {
     await recount(tx, service, now);
 }
 
-/** After a person's removal. */
+/** Deletes a removed person's standing and per-date answers. The caller holds `lockCommunity`. */
 export async function withdrawFutureAnswers(tx: Db, personId: string, now: Date) {
+  await deleteStandingAnswers(tx, [personId], now);
   for (const service of await lockAnsweredServices(tx, [personId], now)) {
     await takeAnswers(tx, service.id, [personId]);
     await recount(tx, service, now);
@@ -46,9 +49,11 @@ export async function withdrawFutureAnswers(tx: Db, personId: string, now: Date)
 
 /** After a user gains a second row in a community: its answers move to the older row. */
 export async function countUserOnce(tx: Db, userId: string, now: Date) {
-  for (const { personId, personIds } of await seatsOfUser(tx, userId)) {
+  for (const { communityId, personId, personIds } of await seatsOfUser(tx, userId)) {
     const newerIds = personIds.slice(1);
     if (newerIds.length === 0) continue;
+    await lockCommunity(tx, communityId);
+    await mergeStandingAnswers(tx, newerIds, personId, now);
     for (const service of await lockAnsweredServices(tx, newerIds, now)) {
       let current = service;
       for (const { tappedAt, ...tap } of await takeAnswers(tx, service.id, newerIds)) {

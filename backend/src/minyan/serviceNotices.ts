@@ -29,16 +29,18 @@ interface ServiceNotice<Extra> extends Omit<NoticeKind, 'prepare'> {
   write(facts: Facts & Extra, language: Language): Omit<NoticeContent, 'path'>;
 }
 
-/** A notice that is worded as the service stands when it goes, and dropped once it is untrue. */
-function aboutService<Extra = object>({
+/** Renders from the service's state at delivery, and is dropped once `stillHolds` is false. */
+function createServiceNoticeKind<Extra = object>({
   stillHolds,
   write,
   ...kind
-}: ServiceNotice<Extra>): NoticeKind<{ serviceId: string } & Extra> {
+}: ServiceNotice<Extra>): NoticeKind<{ serviceId: string; isAutomatic?: boolean } & Extra> {
   return {
     ...kind,
     async prepare({ db, clock }, payload, community) {
       const now = clock.now();
+      // A delivery retry can run after candle lighting, although the notice was queued before it.
+      if (payload.isAutomatic && isRestTime(community, now)) return null;
       const service = await findService(db, payload.serviceId, now);
       if (!service || !stillHolds(service, now.getTime())) return null;
       const today = wallClockIn(community.timezone, now).date;
@@ -54,7 +56,7 @@ const isRetimed = (a: LocalStart, b: LocalStart) =>
 const bodyOf = ({ communityName, service }: Facts, ...sentences: string[]) =>
   [`${communityName}, ${service.location}.`, ...sentences].join(' ');
 
-export const callOutNotice = aboutService<{ words: string }>({
+export const callOutNotice = createServiceNoticeKind<{ words: string }>({
   name: 'call_out',
   followsNotifySwitch: true,
   stillHolds: isShort,
@@ -64,7 +66,7 @@ export const callOutNotice = aboutService<{ words: string }>({
   }),
 });
 
-const movedNotice = aboutService<{ formerStart?: LocalStart; formerPlace?: string }>({
+const movedNotice = createServiceNoticeKind<{ formerStart?: LocalStart; formerPlace?: string }>({
   name: 'service_moved',
   stillHolds: ({ status }) => takesAnswers(status),
   write(facts, language) {
@@ -81,7 +83,7 @@ const movedNotice = aboutService<{ formerStart?: LocalStart; formerPlace?: strin
   },
 });
 
-const cancelledNotice = aboutService({
+const cancelledNotice = createServiceNoticeKind({
   name: 'service_cancelled',
   stillHolds: (service, now) => !isLocked(service, now),
   write: (facts, language) => ({
@@ -90,7 +92,7 @@ const cancelledNotice = aboutService({
   }),
 });
 
-const belowTenNotice = aboutService({
+const belowTenNotice = createServiceNoticeKind({
   name: 'below_ten',
   stillHolds: isShort,
   write: (facts, language) => ({
@@ -116,11 +118,12 @@ export async function tellCancelled(tx: Db, { id, communityId }: SharedService, 
   await queueNotice(tx, cancelledNotice, { communityId, to, payload: { serviceId: id }, now });
 }
 
-export async function tellBelowTen(tx: Db, { id, communityId }: SharedService, now: Date) {
+export async function notifyBelowTen(tx: Db, { id, communityId }: SharedService, now: Date) {
   const community = onlyRow(
     await tx.select().from(communities).where(eq(communities.id, communityId)),
   );
   if (isRestTime(community, now)) return;
   const to = officialsOf(tx, communityId);
-  await queueNotice(tx, belowTenNotice, { communityId, to, payload: { serviceId: id }, now });
+  const payload = { serviceId: id, isAutomatic: true };
+  await queueNotice(tx, belowTenNotice, { communityId, to, payload, now });
 }

@@ -31,6 +31,7 @@ export const serviceColumns = {
   location: services.location,
   note: services.note,
   status: services.status,
+  lineId: services.lineId,
   createdBy: services.createdBy,
   lastCallOutAt: sql<string | null>`${isoText(services.lastCallOutAt)}`,
   ...countColumns,

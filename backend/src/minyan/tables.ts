@@ -1,9 +1,21 @@
 import type { AnswerState, ServiceStatus, ServiceType } from '@asara/contract/rules/minyan';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
 import { moment, primaryId } from '../db/columns';
+import { scheduleLines } from '../schedule/tables';
+import type { Override } from './overrides';
 
 export const services = pgTable(
   'services',
@@ -20,13 +32,20 @@ export const services = pgTable(
     /** As of the last count. Whether it is past by now is the clock's to say: see `statusAt`. */
     status: text().$type<ServiceStatus>().notNull().default('scheduled'),
     guestCount: integer().notNull().default(0),
-    /** These counts are written by `recount` alone, under this row's lock. */
+    /** These counts are written by `updateCounts` alone, under this row's lock. */
     confirmedCount: integer().notNull().default(0),
     onTheWayCount: integer().notNull().default(0),
     uncountedCount: integer().notNull().default(0),
     kaddishCount: integer().notNull().default(0),
     revision: integer().notNull().default(0),
     lastCallOutAt: moment(),
+    lineId: uuid().references(() => scheduleLines.id),
+    /** The date of the line that this service covers. It is unchanged when the service is moved. */
+    lineDate: date(),
+    /** The fields that an edit of the line must not overwrite. */
+    overrides: text().array().$type<Override[]>().notNull().default([]),
+    /** When the automatic call-out was evaluated, whether or not it was sent. */
+    autoCallOutCheckedAt: moment(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: moment().notNull(),
   },
@@ -35,8 +54,13 @@ export const services = pgTable(
     index('services_by_creator')
       .on(table.createdBy)
       .where(sql`created_by is not null`),
+    uniqueIndex('services_one_per_line_date').on(table.lineId, table.lineDate),
+    index('services_pending_auto_call_out')
+      .on(table.startsAt)
+      .where(sql`line_id is not null and auto_call_out_checked_at is null`),
   ],
 );
+export type ServiceRow = typeof services.$inferSelect;
 
 export const attendance = pgTable(
   'attendance',
@@ -52,6 +76,8 @@ export const attendance = pgTable(
     /** Counts only while the person is coming. */
     kaddish: boolean().notNull().default(false),
     byOfficial: boolean().notNull().default(false),
+    /** Generated from a standing answer. Any tap replaces it, whatever its `tappedAt`. */
+    isStanding: boolean().notNull().default(false),
     tappedAt: moment().notNull(),
   },
   (table) => [

@@ -8,6 +8,9 @@ import { invalidField, notFound, Refusal } from '../refusal';
 import { serviceColumns, type SharedService } from './serviceView';
 import { services } from './tables';
 
+/** Two services of one prayer are duplicates if they start less than this far apart. */
+export const DUPLICATE_WINDOW = HOUR;
+
 /** The start that a request names, as an instant or by the community's clocks. */
 export async function requestedStart(
   db: Db,
@@ -45,8 +48,8 @@ export async function refuseIfDuplicate(tx: Db, service: SharedService) {
     .where(
       and(
         eq(services.communityId, service.communityId),
-        gt(services.startsAt, new Date(start - HOUR)),
-        lt(services.startsAt, new Date(start + HOUR)),
+        gt(services.startsAt, new Date(start - DUPLICATE_WINDOW)),
+        lt(services.startsAt, new Date(start + DUPLICATE_WINDOW)),
         eq(services.type, service.type),
         sql`lower(${services.name}) = lower(${service.name})`,
         ne(services.status, 'cancelled'),

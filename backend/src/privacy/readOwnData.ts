@@ -13,6 +13,7 @@ import { personIdsOf } from '../giving/paging';
 import { attendance, services } from '../minyan/tables';
 import { deliveries, devices, notices } from '../notices/tables';
 import { listOwnReceipts } from '../receipts/ownReceipts';
+import { listStandingAnswers } from '../schedule/standingAnswers';
 
 const EVERYTHING = { limit: Number.MAX_SAFE_INTEGER };
 
@@ -95,6 +96,7 @@ export async function readOwnData(context: Context, caller: Caller): Promise<Own
     signIns: await readSignIns(db, caller.userId),
     rosterEntries: await readRosterEntries(db, personIdsOf(caller)),
     answers: await readAnswers(db, personIdsOf(caller)),
+    standingAnswers: await listStandingAnswers(db, personIdsOf(caller)),
     box: await readBox(db, caller.userId),
     donations: await listDonations(context, caller, EVERYTHING),
     pledges: await listPledges(context, caller, EVERYTHING),

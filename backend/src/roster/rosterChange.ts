@@ -3,6 +3,7 @@ import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { authorize, type Actor } from '../accounts/caller';
 import { addresses } from '../accounts/tables';
 import { audit, type AuditEntry } from '../audit/audit';
+import { lockCommunity } from '../communities/lockCommunity';
 import { opensBySignIn, people, type PersonRow } from '../communities/tables';
 import type { Db } from '../db/database';
 import { countUserOnce, recountAnswersOf } from '../minyan/rosterChanges';
@@ -25,7 +26,7 @@ export async function openRoster(
   now: Date,
 ): Promise<RosterChange> {
   authorize(actor, communityId, 'administer');
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${communityId}))`);
+  await lockCommunity(tx, communityId);
   return { tx, actor, communityId, now };
 }
 

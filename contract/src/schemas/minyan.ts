@@ -34,6 +34,7 @@ export const service = z.object({
   location: z.string(),
   note: z.string(),
   status: z.enum(SERVICE_STATUSES),
+  lineId: id.nullable().describe('The schedule line that the service belongs to'),
   createdBy: id.nullable(),
   lastCallOutAt: instant.nullable(),
   ...serviceCounts.shape,

@@ -11,6 +11,7 @@ export const ownData = z.object({
   signIns: records,
   rosterEntries: records.describe('What each community has on file'),
   answers: records,
+  standingAnswers: records,
   box: boxReply,
   donations: z.array(donation),
   pledges: z.array(pledge),

@@ -3,13 +3,12 @@ import { addCoins } from './box';
 import { addGiving } from './giving';
 import { addReceipts } from './receipts';
 import { addRosters } from './roster';
-import { addSchedule } from './schedule';
-import { layServices } from './services';
+import { resetServices } from './services';
 
-/** People and money are added once. Services are laid anew at each start. */
+/** People and money are added once. Schedule lines and services are reset at each start. */
 export async function loadDemo(context: Context) {
   const isNew = await addRosters(context);
-  await layServices(context);
+  await resetServices(context);
   if (!isNew) return;
-  for (const add of [addSchedule, addCoins, addGiving, addReceipts]) await add(context);
+  for (const add of [addCoins, addGiving, addReceipts]) await add(context);
 }

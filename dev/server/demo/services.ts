@@ -1,18 +1,20 @@
-import { instantIn, wallClockIn } from '@asara/backend/communities/zones';
+import { readCommunity } from '@asara/backend/communities/readCommunity';
+import type { CommunityRow } from '@asara/backend/communities/tables';
+import { wallClockIn } from '@asara/backend/communities/zones';
 import type { Context } from '@asara/backend/context';
 import { lockService, recount } from '@asara/backend/minyan/count';
 import { attendance, services } from '@asara/backend/minyan/tables';
+import { fillSchedules } from '@asara/backend/schedule/jobs';
+import { listOccurrences } from '@asara/backend/schedule/occurrences';
+import { buildServiceFields } from '@asara/backend/schedule/planLine';
+import type { LineRow } from '@asara/backend/schedule/tables';
 import { MINUTE, shiftDate } from '@asara/contract/rules/time';
 import { recordPastCallOut } from './callOut';
 import { COMMUNITIES, congregationOf, demoId, PLACES, type Place } from './cast';
+import { resetDemoLines } from './schedule';
 
 const DAYS_BACK = 28;
 const DAYS_AHEAD = 3;
-const DAILY = [
-  { type: 'shacharit', time: '07:45', location: 'Beth midrash' },
-  { type: 'mincha', time: '16:45', location: 'Grande salle' },
-  { type: 'maariv', time: '19:30', location: 'Grande salle' },
-] as const;
 /** Counted from the next service, which always lacks only its tenth in Paris. */
 const TURNOUT: Record<Place, number[]> = {
   paris: [9, 10, 6, 7, 12, 4, 11, 10],
@@ -21,40 +23,33 @@ const TURNOUT: Record<Place, number[]> = {
 };
 const NEXT_IN_PARIS = { guestCount: 1, note: 'Entrée par la cour pendant les travaux.' };
 
-function timetableOf(place: Place, now: Date) {
-  const { id: communityId, timezone } = COMMUNITIES[place];
-  const firstDay = shiftDate(wallClockIn(timezone, now).date, -DAYS_BACK);
-  // The three communities pray at different times, so one person can join each.
-  const stagger = PLACES.indexOf(place) * 60 * MINUTE;
-  return Array.from({ length: DAYS_BACK + DAYS_AHEAD + 1 }).flatMap((_, day) =>
-    DAILY.map(({ time, ...service }) => ({
-      ...service,
-      id: demoId(place, day, service.type),
-      communityId,
-      startsAt: new Date(
-        instantIn(timezone, shiftDate(firstDay, day), time).getTime() +
-          (service.type === 'mincha' ? -stagger : stagger),
-      ),
-      createdAt: now,
-    })),
-  );
+function buildTimetable(lines: LineRow[], community: CommunityRow, now: Date) {
+  const today = wallClockIn(community.timezone, now).date;
+  const range = { from: shiftDate(today, -DAYS_BACK), to: shiftDate(today, DAYS_AHEAD) };
+  const buildServices = (line: LineRow) =>
+    listOccurrences(line, community, range).flatMap(({ date, startsAt }) =>
+      startsAt
+        ? { ...buildServiceFields(line, date, startsAt), id: demoId(line.id, date), createdAt: now }
+        : [],
+    );
+  return lines.flatMap(buildServices).sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime());
 }
 
-/** Replaces the demo's own services with ones laid around the present moment. */
-export async function layServices({ transaction, pool, clock }: Context) {
-  const now = clock.now();
+/** Recreates the demo lines and their services around the current time, with sample answers. */
+export async function resetServices(context: Context) {
+  const now = context.clock.now();
   for (const place of PLACES) {
-    const timetable = timetableOf(place, now);
-    const next = timetable.findIndex((service) => service.startsAt > now);
-    await pool.query('delete from services where id = any($1)', [timetable.map(({ id }) => id)]);
+    await context.transaction(async (tx) => {
+      const community = await readCommunity(tx, COMMUNITIES[place].id);
+      const timetable = buildTimetable(await resetDemoLines(tx, place, now), community, now);
+      const nextIndex = timetable.findIndex((service) => service.startsAt > now);
 
-    await transaction(async (tx) => {
       for (const [index, service] of timetable.entries()) {
         const { id } = service;
-        const isNext = index === next;
-        const wasCalledOut = index === next + 2 && place === 'paris';
+        const isNext = index === nextIndex;
+        const wasCalledOut = index === nextIndex + 2 && place === 'paris';
         const extras = isNext && place === 'paris' ? NEXT_IN_PARIS : { guestCount: 0 };
-        const turnout = TURNOUT[place].at((index - next) % TURNOUT[place].length) ?? 0;
+        const turnout = TURNOUT[place].at((index - nextIndex) % TURNOUT[place].length) ?? 0;
         const confirmed = turnout - extras.guestCount;
         const congregation = congregationOf(place).slice(index % 4);
         const answering = congregation.slice(0, confirmed + (isNext ? 1 : 0));
@@ -82,4 +77,5 @@ export async function layServices({ transaction, pool, clock }: Context) {
       }
     });
   }
+  await fillSchedules(context);
 }
