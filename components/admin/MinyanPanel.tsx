@@ -4,6 +4,7 @@ import { usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagementRow } from '@/components/manage/ManagementRow';
+import { ScheduleRow } from '@/components/schedule/ScheduleRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -60,6 +61,7 @@ export const MinyanPanel = ({ membership }: MinyanPanelProps) => {
         />
       )}
       <RowGroup>
+        <ScheduleRow communityId={membership.community.id} />
         <ManagementRow />
       </RowGroup>
     </>

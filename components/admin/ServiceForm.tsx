@@ -1,30 +1,32 @@
-import { SERVICE_TEXT_LIMITS, SERVICE_TYPES } from '@asara/contract/rules/minyan';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { DatePreview } from '@/components/schedule/DatePreview';
+import { FestivalsRow } from '@/components/schedule/FestivalsRow';
+import { RepeatRow } from '@/components/schedule/RepeatRow';
 import { Screen } from '@/components/screen/Screen';
 import { goBack } from '@/components/screen/TopBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Problem';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Segmented } from '@/components/ui/Segmented';
-import { TextField } from '@/components/ui/TextField';
 import { useSunHint } from '@/hooks/calendar/useSunHint';
 import { useServiceForm, type ServiceFormSource } from '@/hooks/minyan/useServiceForm';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
 import { useFormat } from '@/hooks/useFormat';
 import { recentPlaces } from '@/lib/minyan/serviceDraft';
 import { PickerRow } from './PickerRow';
 import { PlaceField } from './PlaceField';
+import { NoteField, PrayerFields } from './ServiceFields';
 
 export const ServiceForm = (source: ServiceFormSource) => {
   const { community, known, existing } = source;
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useServiceWords();
-  const { draft, today, choose, problems, peopleToTell, submit, isSaving } = useServiceForm(
+  const { draft, repeat, today, updateDraft, errors, recipientCount, submitForm, isSaving } = useServiceForm(
     source,
     goBack,
   );
+  const { recurrence } = repeat;
+  const createLabel = t(recurrence ? 'schedule.form.create' : 'admin.form.create');
   const sunHint = useSunHint(community, draft.type, draft.localDate);
 
   return (
@@ -35,70 +37,57 @@ export const ServiceForm = (source: ServiceFormSource) => {
       offlineMessage={t('admin.form.offline')}
       footer={
         <>
-          <Problem message={problems.saving} />
-          {peopleToTell > 0 && (
+          <Problem message={errors.form} />
+          {recipientCount > 0 && (
             <Banner
               icon="notifications-outline"
-              message={t('admin.form.willTell', { count: peopleToTell })}
+              message={t('admin.form.willTell', { count: recipientCount })}
             />
           )}
           <Button
-            label={t(existing ? 'common.save' : 'admin.form.create')}
+            label={existing ? t('common.save') : createLabel}
             busy={isSaving}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
     >
-      <Segmented
-        label={t('admin.form.prayer')}
-        choices={SERVICE_TYPES}
-        chosen={draft.type}
-        labelOf={(type) => (type === 'other' ? t('admin.form.other') : words.name({ type }))}
-        onChoose={(type) => choose({ type })}
-      />
-      {draft.type === 'other' && (
-        <TextField
-          label={t('admin.form.name')}
-          placeholder={t('admin.form.nameHint')}
-          value={draft.name}
-          onChangeText={(name) => choose({ name })}
-          maxLength={SERVICE_TEXT_LIMITS.name}
-          problem={problems.name}
+      {!!existing?.lineId && (
+        <Banner
+          icon="repeat"
+          message={t('schedule.thisDateOnly')}
+          action={{ label: t('schedule.editAllDates'), onPress: () => router.replace(`/schedule/${existing.lineId}`) }}
         />
       )}
+      <PrayerFields type={draft.type} name={draft.name} nameError={errors.name} onChange={updateDraft} />
       <RowGroup title={t('admin.form.when')} footnote={sunHint}>
         <PickerRow
           mode="date"
-          label={t('admin.form.date')}
+          label={t(recurrence ? 'schedule.repeat.from' : 'admin.form.date')}
           value={draft.localDate}
           valueInWords={format.day(draft.localDate, today)}
           earliestDate={today}
-          onChange={(localDate) => choose({ localDate })}
+          onChange={(localDate) => updateDraft({ localDate })}
         />
         <PickerRow
           mode="time"
           label={t('admin.form.time')}
           hint={sunHint}
           value={draft.localTime}
-          onChange={(localTime) => choose({ localTime })}
+          onChange={(localTime) => updateDraft({ localTime })}
         />
+        {!existing && <RepeatRow mode={repeat.mode} firstDate={draft.localDate} onChange={repeat.setMode} />}
+        {recurrence && <FestivalsRow isOn={recurrence.includesFestivals} onChange={repeat.setIncludesFestivals} />}
       </RowGroup>
-      <Problem message={problems.start} />
+      <Problem message={errors.start} />
+      {recurrence && <DatePreview community={community} recurrence={recurrence} />}
       <PlaceField
         place={draft.location}
         recent={recentPlaces(known, today)}
-        problem={problems.location}
-        onChange={(location) => choose({ location })}
+        problem={errors.location}
+        onChange={(location) => updateDraft({ location })}
       />
-      <TextField
-        multiline
-        label={t('minyan.note')}
-        placeholder={t('admin.form.noteHint')}
-        value={draft.note}
-        onChangeText={(note) => choose({ note })}
-        maxLength={SERVICE_TEXT_LIMITS.note}
-      />
+      <NoteField note={draft.note} onChange={(note) => updateDraft({ note })} />
     </Screen>
   );
 };

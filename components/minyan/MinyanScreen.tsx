@@ -28,7 +28,7 @@ export const MinyanScreen = () => {
       title={t('minyan.title')}
       subtitle={zoneNote}
       titleAction={
-        can(membership.roles, 'runMinyan') && (
+        can(membership.roles, 'runMinyan') ? (
           <Button
             compact
             variant="soft"
@@ -36,6 +36,8 @@ export const MinyanScreen = () => {
             label={t('admin.manage')}
             onPress={() => router.navigate('/manage-minyan')}
           />
+        ) : (
+          <Button compact variant="soft" icon="repeat" label={t('schedule.shortTitle')} onPress={() => router.navigate('/schedule')} />
         )
       }
       list={{

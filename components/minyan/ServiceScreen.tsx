@@ -3,6 +3,7 @@ import { can } from '@asara/contract/rules/roles';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CancelServiceRow, ServiceTools } from '@/components/admin/ServiceTools';
+import { ServiceStandingAnswer } from '@/components/schedule/StandingAnswerRow';
 import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -49,6 +50,7 @@ export const ServiceScreen = () => {
             <ServiceHero service={service} membership={membership} />
             <AnswerButtons service={service} />
             {isOpen && <KaddishSwitch service={service} />}
+            {isOpen && !!service.lineId && <ServiceStandingAnswer service={service} />}
             {!!service.note && (
               <Section title={t('minyan.note')}>
                 <Card padded>

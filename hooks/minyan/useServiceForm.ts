@@ -2,6 +2,7 @@ import { peopleComing } from '@asara/contract/rules/minyan';
 import { wallClock } from '@asara/contract/rules/time';
 import type { Community } from '@asara/contract/schemas/communities';
 import type { HeldService, Service } from '@asara/contract/schemas/minyan';
+import type { ScheduleLine } from '@asara/contract/schemas/schedule';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,9 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
 import { changesTo, completeDraft, hasPassed, type ServiceDraft } from '@/lib/minyan/serviceDraft';
+import type { Toast } from '@/lib/prompts';
+import { useRepeat } from '../schedule/useRepeat';
+import { useSaveLine } from '../schedule/useSaveLine';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useNow } from '../useNow';
 import { useSaveService } from './useSaveService';
@@ -21,69 +25,75 @@ export interface ServiceFormSource {
   existing?: Service;
 }
 
-export function useServiceForm(
-  { community, known, existing }: ServiceFormSource,
-  leave: () => void,
-) {
+export function useServiceForm({ community, known, existing }: ServiceFormSource, closeScreen: () => void) {
   const { t } = useTranslation();
   const { prompts } = useRuntime();
   const words = useServiceWords();
   const now = wallClock(community.utcOffsets, useNow());
   const [openedAt] = useState(now);
-  const [chosen, setChosen] = useState<Partial<ServiceDraft>>({});
+  const [edits, setEdits] = useState<Partial<ServiceDraft>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const save = useSaveService(community.id, now.date, existing);
+  const serviceMutation = useSaveService(community.id, now.date, existing);
+  const lineMutation = useSaveLine(community.id, now.date);
 
-  const draft = existing ? { ...existing, ...chosen } : completeDraft(chosen, known, openedAt);
-  const changes = changesTo(
-    existing ?? completeDraft({ type: draft.type }, known, openedAt),
-    draft,
-  );
-  const markSaved = useDiscardGuard(changes !== null);
+  const draft = existing ? { ...existing, ...edits } : completeDraft(edits, known, openedAt);
+  const repeat = useRepeat(draft);
+  const { lineFields } = repeat;
+  const mutation = lineFields ? lineMutation : serviceMutation;
+  const changes = changesTo(existing ?? completeDraft({ type: draft.type }, known, openedAt), draft);
+  const markSaved = useDiscardGuard(changes !== null || lineFields !== null);
 
   const isRetimed = changes?.localDate ?? changes?.localTime;
-  const isPast = (!existing || isRetimed) && hasPassed(draft, now);
+  const isPast = !lineFields && (!existing || isRetimed) && hasPassed(draft, now);
   const start = isPast ? t('admin.errors.starts_in_past') : undefined;
-  const name =
-    draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
+  const name = draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
   const location = draft.location.trim() ? undefined : t('admin.form.whereMissing');
-  const firstProblem = name ?? start ?? location;
+  const isValid = !name && !start && !location;
 
-  function finish(saved: Service | null) {
-    if (!saved) return;
+  function closeForm(message: string, action?: Toast['action']) {
     haptics.succeed();
-    prompts.tell({
-      tone: 'done',
-      message: t(existing ? 'admin.form.saved' : 'admin.form.created', {
-        service: words.nameAndStart(saved, now.date),
-      }),
-      action: existing
-        ? undefined
-        : { label: t('admin.form.open'), onPress: () => router.push(`/service/${saved.id}`) },
-    });
+    prompts.tell({ tone: 'done', message, action });
     markSaved();
-    leave();
+    closeScreen();
   }
 
-  // The field at fault may be scrolled out of sight, so the button gets a word too.
-  const incomplete = wasSubmitted && firstProblem ? t('admin.form.incomplete') : undefined;
+  function handleServiceSaved(saved: Service | null) {
+    if (!saved) return;
+    const service = words.nameAndStart(saved, now.date);
+    if (existing) return closeForm(t('admin.form.saved', { service }));
+    closeForm(t('admin.form.created', { service }), {
+      label: t('admin.form.open'),
+      onPress: () => router.push(`/service/${saved.id}`),
+    });
+  }
+
+  function handleLineSaved(saved: ScheduleLine | null) {
+    if (!saved) return;
+    closeForm(t('schedule.saved'), { label: t('admin.form.open'), onPress: () => router.push('/schedule') });
+  }
+
+  // The invalid field may be scrolled out of view, so a summary is shown beside the button.
+  const validationSummary = wasSubmitted && !isValid ? t('admin.form.incomplete') : undefined;
   return {
     draft,
+    repeat,
     today: now.date,
-    isSaving: save.isPending,
-    peopleToTell: existing && (isRetimed ?? changes?.location) ? peopleComing(existing) : 0,
-    problems: {
+    isSaving: serviceMutation.isPending || lineMutation.isPending,
+    recipientCount: existing && (isRetimed ?? changes?.location) ? peopleComing(existing) : 0,
+    errors: {
       start,
       ...(wasSubmitted && { name, location }),
-      saving: save.error ? explain(save.error) : incomplete,
+      form: mutation.error ? explain(mutation.error) : validationSummary,
     },
-    choose(choice: Partial<ServiceDraft>) {
-      setChosen((earlier) => ({ ...earlier, ...choice }));
-      if (save.isError) save.reset();
+    updateDraft(edit: Partial<ServiceDraft>) {
+      setEdits((previous) => ({ ...previous, ...edit }));
+      if (mutation.isError) mutation.reset();
     },
-    submit() {
+    submitForm() {
       setWasSubmitted(true);
-      if (!firstProblem) save.mutate(draft, { onSuccess: finish });
+      if (!isValid) return;
+      if (lineFields) lineMutation.mutate(lineFields, { onSuccess: handleLineSaved });
+      else serviceMutation.mutate(draft, { onSuccess: handleServiceSaved });
     },
   };
 }

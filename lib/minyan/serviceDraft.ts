@@ -6,7 +6,7 @@ const FIELDS = ['type', 'name', 'localDate', 'localTime', 'location', 'note'] as
 export type ServiceDraft = Pick<Service, (typeof FIELDS)[number]>;
 
 /** For a community that has never held the prayer. */
-const FIRST_TIMES = { shacharit: '07:30', mincha: '13:30', maariv: '20:00', other: '19:00' };
+export const FIRST_TIMES = { shacharit: '07:30', mincha: '13:30', maariv: '20:00', other: '19:00' };
 const DAILY_PRAYERS = ['shacharit', 'mincha', 'maariv'] as const;
 const PLACES_OFFERED = 4;
 

@@ -1,0 +1,1 @@
+export { EditLineScreen as default } from '@/components/schedule/LineFormScreens';

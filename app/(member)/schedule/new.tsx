@@ -1,0 +1,1 @@
+export { NewLineScreen as default } from '@/components/schedule/LineFormScreens';
