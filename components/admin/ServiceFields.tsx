@@ -21,7 +21,9 @@ export const PrayerFields = ({ type, name, nameError, onChange }: PrayerFieldsPr
         label={t('admin.form.prayer')}
         choices={SERVICE_TYPES}
         chosen={type}
-        labelOf={(option) => (option === 'other' ? t('admin.form.other') : words.name({ type: option }))}
+        labelOf={(option) =>
+          option === 'other' ? t('admin.form.other') : words.name({ type: option })
+        }
         onChoose={(option) => onChange({ type: option })}
       />
       {type === 'other' && (
@@ -46,6 +48,13 @@ interface NoteFieldProps {
 export const NoteField = ({ note, onChange }: NoteFieldProps) => {
   const { t } = useTranslation();
   return (
-    <TextField multiline label={t('minyan.note')} placeholder={t('admin.form.noteHint')} value={note} onChangeText={onChange} maxLength={SERVICE_TEXT_LIMITS.note} />
+    <TextField
+      multiline
+      label={t('minyan.note')}
+      placeholder={t('admin.form.noteHint')}
+      value={note}
+      onChangeText={onChange}
+      maxLength={SERVICE_TEXT_LIMITS.note}
+    />
   );
 };

@@ -21,10 +21,8 @@ export const ServiceForm = (source: ServiceFormSource) => {
   const { community, known, existing } = source;
   const { t } = useTranslation();
   const format = useFormat();
-  const { draft, repeat, today, updateDraft, errors, recipientCount, submitForm, isSaving } = useServiceForm(
-    source,
-    goBack,
-  );
+  const { draft, repeat, today, updateDraft, errors, recipientCount, submitForm, isSaving } =
+    useServiceForm(source, goBack);
   const { recurrence } = repeat;
   const createLabel = t(recurrence ? 'schedule.form.create' : 'admin.form.create');
   const sunHint = useSunHint(community, draft.type, draft.localDate);
@@ -56,10 +54,18 @@ export const ServiceForm = (source: ServiceFormSource) => {
         <Banner
           icon="repeat"
           message={t('schedule.thisDateOnly')}
-          action={{ label: t('schedule.editAllDates'), onPress: () => router.replace(`/schedule/${existing.lineId}`) }}
+          action={{
+            label: t('schedule.editAllDates'),
+            onPress: () => router.replace(`/schedule/${existing.lineId}`),
+          }}
         />
       )}
-      <PrayerFields type={draft.type} name={draft.name} nameError={errors.name} onChange={updateDraft} />
+      <PrayerFields
+        type={draft.type}
+        name={draft.name}
+        nameError={errors.name}
+        onChange={updateDraft}
+      />
       <RowGroup title={t('admin.form.when')} footnote={sunHint}>
         <PickerRow
           mode="date"
@@ -76,8 +82,15 @@ export const ServiceForm = (source: ServiceFormSource) => {
           value={draft.localTime}
           onChange={(localTime) => updateDraft({ localTime })}
         />
-        {!existing && <RepeatRow mode={repeat.mode} firstDate={draft.localDate} onChange={repeat.setMode} />}
-        {recurrence && <FestivalsRow isOn={recurrence.includesFestivals} onChange={repeat.setIncludesFestivals} />}
+        {!existing && (
+          <RepeatRow mode={repeat.mode} firstDate={draft.localDate} onChange={repeat.setMode} />
+        )}
+        {recurrence && (
+          <FestivalsRow
+            isOn={recurrence.includesFestivals}
+            onChange={repeat.setIncludesFestivals}
+          />
+        )}
       </RowGroup>
       <Problem message={errors.start} />
       {recurrence && <DatePreview community={community} recurrence={recurrence} />}

@@ -37,7 +37,13 @@ export const MinyanScreen = () => {
             onPress={() => router.navigate('/manage-minyan')}
           />
         ) : (
-          <Button compact variant="soft" icon="repeat" label={t('schedule.shortTitle')} onPress={() => router.navigate('/schedule')} />
+          <Button
+            compact
+            variant="soft"
+            icon="repeat"
+            label={t('schedule.shortTitle')}
+            onPress={() => router.navigate('/schedule')}
+          />
         )
       }
       list={{

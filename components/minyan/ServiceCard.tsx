@@ -51,7 +51,7 @@ export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps
         <TenBar service={service} />
       </Touchable>
       <View style={[styles.line, styles.foot]}>
-        <View aria-live="polite" style={styles.standing}>
+        <View collapsable={false} aria-live="polite" style={styles.standing}>
           <Text variant={isShort ? 'small' : 'label'} colour={STANDING_COLOURS[service.status]}>
             {words.standing(service)}
           </Text>

@@ -8,5 +8,12 @@ interface FestivalsRowProps {
 
 export const FestivalsRow = (props: FestivalsRowProps) => {
   const { t } = useTranslation();
-  return <SwitchRow icon="sparkles-outline" title={t('schedule.onFestivals')} subtitle={t('schedule.form.festivalsHint')} {...props} />;
+  return (
+    <SwitchRow
+      icon="sparkles-outline"
+      title={t('schedule.onFestivals')}
+      subtitle={t('schedule.form.festivalsHint')}
+      {...props}
+    />
+  );
 };

@@ -33,10 +33,20 @@ export const LineCard = ({ line, nextStart, canEdit }: LineCardProps) => {
 
   return (
     <Card role="group" aria-label={label}>
-      <LinearGradient colors={skies[line.type]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.header}>
+      <LinearGradient
+        colors={skies[line.type]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.header}
+      >
         <View style={styles.titleRow}>
-          <Text variant="heading" style={styles.shrinking}>{name}</Text>
-          <Text variant={line.time.kind === 'fixed' ? 'heading' : 'figure'} style={styles.shrinking}>
+          <Text variant="heading" style={styles.shrinking}>
+            {name}
+          </Text>
+          <Text
+            variant={line.time.kind === 'fixed' ? 'heading' : 'figure'}
+            style={styles.shrinking}
+          >
             {formatTime(line.time)}
           </Text>
         </View>
@@ -44,7 +54,9 @@ export const LineCard = ({ line, nextStart, canEdit }: LineCardProps) => {
       </LinearGradient>
       <View style={styles.body}>
         <WeekdayStrip weekdays={line.weekdays} />
-        {line.warning && <Banner icon="alert-circle-outline" message={t(`schedule.warnings.${line.warning}`)} />}
+        {line.warning && (
+          <Banner icon="alert-circle-outline" message={t(`schedule.warnings.${line.warning}`)} />
+        )}
         <View style={styles.detailsRow}>
           <View style={styles.details}>
             {!!nextStart && <Text variant="label">{nextStart}</Text>}
@@ -52,12 +64,19 @@ export const LineCard = ({ line, nextStart, canEdit }: LineCardProps) => {
               {format.line(
                 t(line.includesFestivals ? 'schedule.onFestivals' : 'schedule.notOnFestivals'),
                 line.regularCount > 0 && t('schedule.regulars', { count: line.regularCount }),
-                line.callOutMinutes !== null && t('schedule.callOut.summary', { when: formatLeadTime(line.callOutMinutes) }),
+                line.callOutMinutes !== null &&
+                  t('schedule.callOut.summary', { when: formatLeadTime(line.callOutMinutes) }),
               )}
             </Text>
           </View>
           {canEdit && (
-            <Button compact variant="soft" label={t('admin.edit')} hint={label} onPress={() => router.navigate(`/schedule/${line.id}`)} />
+            <Button
+              compact
+              variant="soft"
+              label={t('admin.edit')}
+              hint={label}
+              onPress={() => router.navigate(`/schedule/${line.id}`)}
+            />
           )}
         </View>
       </View>
@@ -69,7 +88,13 @@ export const LineCard = ({ line, nextStart, canEdit }: LineCardProps) => {
 
 const styles = StyleSheet.create({
   header: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   shrinking: { flexShrink: 1 },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   detailsRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },

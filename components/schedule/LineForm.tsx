@@ -37,34 +37,63 @@ export const LineForm = (source: LineFormSource) => {
       footer={
         <>
           <Problem message={errors.form} />
-          {form.movesServices && <Banner icon="notifications-outline" message={t('schedule.form.willMove')} />}
-          <Button label={t(existing ? 'common.save' : 'schedule.form.create')} busy={form.isSaving} onPress={form.submitForm} />
+          {form.movesServices && (
+            <Banner icon="notifications-outline" message={t('schedule.form.willMove')} />
+          )}
+          <Button
+            label={t(existing ? 'common.save' : 'schedule.form.create')}
+            busy={form.isSaving}
+            onPress={form.submitForm}
+          />
         </>
       }
     >
-      <PrayerFields type={draft.type} name={draft.name} nameError={errors.name} onChange={updateDraft} />
+      <PrayerFields
+        type={draft.type}
+        name={draft.name}
+        nameError={errors.name}
+        onChange={updateDraft}
+      />
       <Section title={t('schedule.form.days')}>
-        <WeekdayPicker selected={draft.weekdays} onChange={(weekdays) => updateDraft({ weekdays })} />
+        <WeekdayPicker
+          selected={draft.weekdays}
+          onChange={(weekdays) => updateDraft({ weekdays })}
+        />
         <Problem message={errors.weekdays} />
       </Section>
       <TimeFields draft={draft} minutesError={errors.minutes} onChange={updateDraft} />
       {recurrence && <DatePreview community={community} recurrence={recurrence} />}
-      <PlaceField place={draft.location} recent={form.recentLocations} problem={errors.location} onChange={(location) => updateDraft({ location })} />
+      <PlaceField
+        place={draft.location}
+        recent={form.recentLocations}
+        problem={errors.location}
+        onChange={(location) => updateDraft({ location })}
+      />
       <RowGroup title={t('schedule.form.options')} footnote={t('schedule.callOut.hint')}>
-        <FestivalsRow isOn={draft.includesFestivals} onChange={(includesFestivals) => updateDraft({ includesFestivals })} />
+        <FestivalsRow
+          isOn={draft.includesFestivals}
+          onChange={(includesFestivals) => updateDraft({ includesFestivals })}
+        />
         <ChoiceRow
           icon="megaphone-outline"
           title={t('schedule.callOut.title')}
           choices={CALL_OUT_MINUTES_OPTIONS}
           chosen={draft.callOutMinutes}
-          labelOf={(minutes) => (minutes === null ? t('schedule.callOut.off') : formatLeadTime(minutes))}
+          labelOf={(minutes) =>
+            minutes === null ? t('schedule.callOut.off') : formatLeadTime(minutes)
+          }
           onChoose={(callOutMinutes) => updateDraft({ callOutMinutes })}
         />
       </RowGroup>
       <NoteField note={draft.note} onChange={(note) => updateDraft({ note })} />
       {existing && (
         <RowGroup>
-          <Row icon="trash-outline" colour="danger" title={t('schedule.delete.action')} onPress={() => form.deleteLine(existing)} />
+          <Row
+            icon="trash-outline"
+            colour="danger"
+            title={t('schedule.delete.action')}
+            onPress={() => form.deleteLine(existing)}
+          />
         </RowGroup>
       )}
     </Screen>

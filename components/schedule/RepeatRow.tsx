@@ -13,6 +13,17 @@ export const RepeatRow = ({ mode, firstDate, onChange }: RepeatRowProps) => {
   const { t } = useTranslation();
   const { formatWeekdays } = useScheduleFormat();
   const formatMode = (option: RepeatMode) =>
-    option === 'never' ? t('schedule.repeat.never') : formatWeekdays(getRepeatWeekdays(option, firstDate));
-  return <ChoiceRow icon="repeat" title={t('schedule.repeat.title')} choices={REPEAT_MODES} chosen={mode} labelOf={formatMode} onChoose={onChange} />;
+    option === 'never'
+      ? t('schedule.repeat.never')
+      : formatWeekdays(getRepeatWeekdays(option, firstDate));
+  return (
+    <ChoiceRow
+      icon="repeat"
+      title={t('schedule.repeat.title')}
+      choices={REPEAT_MODES}
+      chosen={mode}
+      labelOf={formatMode}
+      onChoose={onChange}
+    />
+  );
 };

@@ -1,6 +1,5 @@
 import { takesAnswers } from '@asara/contract/rules/minyan';
 import { can } from '@asara/contract/rules/roles';
-import { startInWords } from '@asara/contract/rules/serviceText';
 import type { ScheduleLine } from '@asara/contract/schemas/schedule';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +27,13 @@ export const ScheduleScreen = () => {
 
   function formatNextStart({ id, startsOn }: ScheduleLine) {
     const next = services?.find(({ lineId, status }) => lineId === id && takesAnswers(status));
-    if (next) return t('schedule.next', { start: startInWords(next, today, format.language) });
-    if (startsOn && startsOn > today) return t('schedule.startsOn', { date: format.date(startsOn, 'dayMonth') });
+    if (next)
+      return t('schedule.next', {
+        day: format.day(next.localDate, today, 'brief'),
+        time: next.localTime,
+      });
+    if (startsOn && startsOn > today)
+      return t('schedule.startsOn', { date: format.date(startsOn, 'dayMonth') });
     return undefined;
   }
 
@@ -51,7 +55,14 @@ export const ScheduleScreen = () => {
               action={canEdit ? addAction : undefined}
             />
           ) : (
-            lines.map((line) => <LineCard key={line.id} line={line} nextStart={formatNextStart(line)} canEdit={canEdit} />)
+            lines.map((line) => (
+              <LineCard
+                key={line.id}
+                line={line}
+                nextStart={formatNextStart(line)}
+                canEdit={canEdit}
+              />
+            ))
           )
         }
       </Loaded>

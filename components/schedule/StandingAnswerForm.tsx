@@ -28,7 +28,9 @@ export const StandingAnswerForm = ({ line, initialWeekdays, onClose }: StandingA
     mutation.mutate(weekdays, {
       onSuccess() {
         haptics.succeed();
-        const message = t(weekdays.length > 0 ? 'schedule.standing.saved' : 'schedule.standing.stopped');
+        const message = t(
+          weekdays.length > 0 ? 'schedule.standing.saved' : 'schedule.standing.stopped',
+        );
         prompts.tell({ tone: 'done', message });
         onClose();
       },
@@ -44,7 +46,12 @@ export const StandingAnswerForm = ({ line, initialWeekdays, onClose }: StandingA
         onPress={() => saveWeekdays(selected)}
       />
       {line.myWeekdays.length > 0 ? (
-        <Button variant="plain" label={t('schedule.standing.stop')} busy={isStopping} onPress={() => saveWeekdays([])} />
+        <Button
+          variant="plain"
+          label={t('schedule.standing.stop')}
+          busy={isStopping}
+          onPress={() => saveWeekdays([])}
+        />
       ) : (
         <Button variant="plain" label={t('common.notNow')} onPress={onClose} />
       )}

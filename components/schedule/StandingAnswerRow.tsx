@@ -17,7 +17,10 @@ interface StandingAnswerRowProps {
   suggestedWeekdays?: number[];
 }
 
-export const StandingAnswerRow = ({ line, suggestedWeekdays = line.weekdays }: StandingAnswerRowProps) => {
+export const StandingAnswerRow = ({
+  line,
+  suggestedWeekdays = line.weekdays,
+}: StandingAnswerRowProps) => {
   const { t } = useTranslation();
   const { formatWeekdays } = useScheduleFormat();
   const name = useServiceWords().name(line);
@@ -32,8 +35,17 @@ export const StandingAnswerRow = ({ line, suggestedWeekdays = line.weekdays }: S
         subtitle={isRegular ? formatWeekdays(line.myWeekdays) : undefined}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('schedule.standing.title')} message={t('schedule.standing.message', { name })}>
-        <StandingAnswerForm line={line} initialWeekdays={isRegular ? line.myWeekdays : suggestedWeekdays} onClose={closeSheet} />
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title={t('schedule.standing.title')}
+        message={t('schedule.standing.message', { name })}
+      >
+        <StandingAnswerForm
+          line={line}
+          initialWeekdays={isRegular ? line.myWeekdays : suggestedWeekdays}
+          onClose={closeSheet}
+        />
       </Sheet>
     </>
   );

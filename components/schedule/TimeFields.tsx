@@ -78,7 +78,12 @@ export const TimeFields = (props: TimeFieldsProps) => {
         <SunTimeFields {...props} />
       ) : (
         <RowGroup>
-          <PickerRow mode="time" label={t('schedule.form.startsAt')} value={draft.localTime} onChange={(localTime) => onChange({ localTime })} />
+          <PickerRow
+            mode="time"
+            label={t('schedule.form.startsAt')}
+            value={draft.localTime}
+            onChange={(localTime) => onChange({ localTime })}
+          />
         </RowGroup>
       )}
     </Section>

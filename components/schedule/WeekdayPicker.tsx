@@ -19,7 +19,11 @@ interface WeekdayPickerProps {
   onChange(weekdays: number[]): void;
 }
 
-export const WeekdayPicker = ({ options = ALL_WEEKDAYS, selected, onChange }: WeekdayPickerProps) => {
+export const WeekdayPicker = ({
+  options = ALL_WEEKDAYS,
+  selected,
+  onChange,
+}: WeekdayPickerProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language } = useFormat();
@@ -52,7 +56,11 @@ export const WeekdayPicker = ({ options = ALL_WEEKDAYS, selected, onChange }: We
             <Text variant="label" colour={isSelected ? 'onBlue' : 'text'}>
               {capitalize(formatWeekday(weekday, 'weekdayShort', language)).replace('.', '')}
             </Text>
-            <Icon name={isSelected ? 'checkmark' : 'ellipse-outline'} size={16} colour={isSelected ? 'onBlue' : 'quiet'} />
+            <Icon
+              name={isSelected ? 'checkmark' : 'ellipse-outline'}
+              size={16}
+              colour={isSelected ? 'onBlue' : 'quiet'}
+            />
           </Touchable>
         );
       })}
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   option: {
     flexGrow: 1,
+    flexBasis: size.target,
     minWidth: size.target,
     alignItems: 'center',
     gap: 2,
@@ -71,5 +80,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 12,
   },
-  quarterWidth: { minWidth: '22%' },
+  quarterWidth: { flexBasis: '22%' },
 });

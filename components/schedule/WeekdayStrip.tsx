@@ -19,8 +19,15 @@ export const WeekdayStrip = ({ weekdays }: WeekdayStripProps) => {
       {ALL_WEEKDAYS.map((weekday) => {
         const isActive = weekdays.includes(weekday);
         return (
-          <View key={weekday} style={[styles.disc, isActive && { backgroundColor: colors.blueWash }]}>
-            <Text variant={isActive ? 'label' : 'caption'} colour={isActive ? 'blue' : 'quiet'} allowFontScaling={false}>
+          <View
+            key={weekday}
+            style={[styles.disc, isActive && { backgroundColor: colors.blueWash }]}
+          >
+            <Text
+              variant={isActive ? 'label' : 'caption'}
+              colour={isActive ? 'blue' : 'quiet'}
+              allowFontScaling={false}
+            >
               {formatWeekday(weekday, 'weekdayLetter', language)}
             </Text>
           </View>
@@ -32,5 +39,11 @@ export const WeekdayStrip = ({ weekdays }: WeekdayStripProps) => {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', justifyContent: 'space-between' },
-  disc: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
 });

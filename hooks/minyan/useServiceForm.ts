@@ -25,7 +25,10 @@ export interface ServiceFormSource {
   existing?: Service;
 }
 
-export function useServiceForm({ community, known, existing }: ServiceFormSource, closeScreen: () => void) {
+export function useServiceForm(
+  { community, known, existing }: ServiceFormSource,
+  closeScreen: () => void,
+) {
   const { t } = useTranslation();
   const { prompts } = useRuntime();
   const words = useServiceWords();
@@ -40,13 +43,17 @@ export function useServiceForm({ community, known, existing }: ServiceFormSource
   const repeat = useRepeat(draft);
   const { lineFields } = repeat;
   const mutation = lineFields ? lineMutation : serviceMutation;
-  const changes = changesTo(existing ?? completeDraft({ type: draft.type }, known, openedAt), draft);
+  const changes = changesTo(
+    existing ?? completeDraft({ type: draft.type }, known, openedAt),
+    draft,
+  );
   const markSaved = useDiscardGuard(changes !== null || lineFields !== null);
 
   const isRetimed = changes?.localDate ?? changes?.localTime;
   const isPast = !lineFields && (!existing || isRetimed) && hasPassed(draft, now);
   const start = isPast ? t('admin.errors.starts_in_past') : undefined;
-  const name = draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
+  const name =
+    draft.type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
   const location = draft.location.trim() ? undefined : t('admin.form.whereMissing');
   const isValid = !name && !start && !location;
 
@@ -69,7 +76,10 @@ export function useServiceForm({ community, known, existing }: ServiceFormSource
 
   function handleLineSaved(saved: ScheduleLine | null) {
     if (!saved) return;
-    closeForm(t('schedule.saved'), { label: t('admin.form.open'), onPress: () => router.push('/schedule') });
+    closeForm(t('schedule.saved'), {
+      label: t('admin.form.open'),
+      onPress: () => router.push('/schedule'),
+    });
   }
 
   // The invalid field may be scrolled out of view, so a summary is shown beside the button.

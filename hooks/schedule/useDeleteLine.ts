@@ -14,7 +14,8 @@ export function useDeleteLine(onDeleted: () => void) {
   const deletion = useMutation({
     mutationFn: (line: ScheduleLine) => api.delete(`/schedule-lines/${line.id}`),
     onSuccess: (_response, line) => evictLine(queries, line),
-    onError: (error) => prompts.tell({ tone: 'problem', message: t('admin.notSaved', { reason: explain(error) }) }),
+    onError: (error) =>
+      prompts.tell({ tone: 'problem', message: t('admin.notSaved', { reason: explain(error) }) }),
   });
 
   return async (line: ScheduleLine) => {

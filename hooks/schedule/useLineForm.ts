@@ -7,7 +7,13 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
 import { recentPlaces } from '@/lib/minyan/serviceDraft';
-import { buildLineDraft, getLineChanges, parseLineTime, toLineFields, type LineDraft } from '@/lib/schedule/lineDraft';
+import {
+  buildLineDraft,
+  getLineChanges,
+  parseLineTime,
+  toLineFields,
+  type LineDraft,
+} from '@/lib/schedule/lineDraft';
 import { formatWeekday } from '@/lib/schedule/weekdays';
 import { useCommunityTime } from '../communities/useCommunityTime';
 import { useKnownServices } from '../minyan/useKnownServices';
@@ -50,7 +56,8 @@ export function useLineForm({ community, existing }: LineFormSource, closeScreen
 
   const name = type === 'other' && !draft.name.trim() ? t('admin.form.nameMissing') : undefined;
   const location = draft.location.trim() ? undefined : t('admin.form.whereMissing');
-  const recurrence = time && weekdays.length > 0 ? { type, weekdays, time, includesFestivals, startsOn } : null;
+  const recurrence =
+    time && weekdays.length > 0 ? { type, weekdays, time, includesFestivals, startsOn } : null;
   const isValid = !!recurrence && !name && !location;
   const validationSummary = wasSubmitted && !isValid ? t('admin.form.incomplete') : undefined;
 
@@ -88,7 +95,9 @@ export function useLineForm({ community, existing }: LineFormSource, closeScreen
     async submitForm() {
       setWasSubmitted(true);
       if (!fields || !isValid || !(await confirmDroppedWeekdays())) return;
-      mutation.mutate(fields, { onSuccess: (savedLine) => savedLine && closeForm(t('schedule.saved')) });
+      mutation.mutate(fields, {
+        onSuccess: (savedLine) => savedLine && closeForm(t('schedule.saved')),
+      });
     },
   };
 }

@@ -14,7 +14,9 @@ export function useRepeat(draft: ServiceDraft) {
   const weekdays = getRepeatWeekdays(mode, localDate);
   const time: LineTime = { kind: 'fixed', localTime };
   const includesFestivals = festivalsChoice ?? isShabbatLine({ type, weekdays });
-  const recurrence = mode === 'never' ? null : { type, weekdays, time, includesFestivals, startsOn: localDate };
-  const lineFields = recurrence && toLineFields({ ...draft, ...recurrence, callOutMinutes: null }, time);
+  const recurrence =
+    mode === 'never' ? null : { type, weekdays, time, includesFestivals, startsOn: localDate };
+  const lineFields =
+    recurrence && toLineFields({ ...draft, ...recurrence, callOutMinutes: null }, time);
   return { mode, setMode, setIncludesFestivals, recurrence, lineFields };
 }

@@ -16,11 +16,25 @@ export function useSaveLine(communityId: string, today: string, existing?: Sched
   async function saveLine(fields: LineFields, refuseDuplicate: boolean) {
     const storedLine =
       existing ??
-      cacheLine(queries, await api.post<ScheduleLine>('/schedule-lines', { ...fields, id: newId, communityId, refuseDuplicate }));
+      cacheLine(
+        queries,
+        await api.post<ScheduleLine>('/schedule-lines', {
+          ...fields,
+          id: newId,
+          communityId,
+          refuseDuplicate,
+        }),
+      );
     // A retried POST returns the line of the first attempt, so later edits need a PATCH.
     const changes = getLineChanges(storedLine, fields);
     if (!changes) return storedLine;
-    return cacheLine(queries, await api.patch<ScheduleLine>(`/schedule-lines/${storedLine.id}`, { ...changes, refuseDuplicate }));
+    return cacheLine(
+      queries,
+      await api.patch<ScheduleLine>(`/schedule-lines/${storedLine.id}`, {
+        ...changes,
+        refuseDuplicate,
+      }),
+    );
   }
 
   return useMutation({

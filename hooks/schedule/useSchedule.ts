@@ -9,14 +9,17 @@ export function useSchedule(communityId: string) {
 }
 
 export function usePreviewDates(communityId: string, recurrence: Recurrence) {
-  const { data, error } = useQuery(createPreviewQuery(useRuntime().api, communityId, recurrence));
-  return { data, error };
+  const { data, error, isPlaceholderData } = useQuery(
+    createPreviewQuery(useRuntime().api, communityId, recurrence),
+  );
+  return { data, error, isPlaceholderData };
 }
 
 export function useSaveStandingAnswer(lineId: string) {
   const { api, queries } = useRuntime();
   return useMutation({
-    mutationFn: (weekdays: number[]) => api.put<ScheduleLine>(`/schedule-lines/${lineId}/attendance`, { weekdays }),
+    mutationFn: (weekdays: number[]) =>
+      api.put<ScheduleLine>(`/schedule-lines/${lineId}/attendance`, { weekdays }),
     onSuccess: (line) => cacheLine(queries, line),
   });
 }

@@ -18,8 +18,13 @@ export function useScheduleFormat() {
       if (weekdays.length === ALL_WEEKDAYS.length) return t('schedule.days.daily');
       if (weekdays.length === 1) return t('schedule.days.single', { day: formatFullName(first) });
       if (weekdays.length > 2 && last - first + 1 === weekdays.length)
-        return t('schedule.days.range', { first: formatFullName(first), last: formatFullName(last) });
-      return capitalize(weekdays.map((weekday) => formatWeekday(weekday, 'weekdayShort', language)).join(', '));
+        return t('schedule.days.range', {
+          first: formatFullName(first),
+          last: formatFullName(last),
+        });
+      return capitalize(
+        weekdays.map((weekday) => formatWeekday(weekday, 'weekdayShort', language)).join(', '),
+      );
     },
     /** "07:00", "At sunset" or "20 min before sunset". */
     formatTime(time: LineTime) {

@@ -1,5 +1,10 @@
 import type { ServiceType } from '@asara/contract/rules/minyan';
-import { isShabbatLine, MAX_OFFSET_MINUTES, type RoundingMode, type SunEvent } from '@asara/contract/rules/schedule';
+import {
+  isShabbatLine,
+  MAX_OFFSET_MINUTES,
+  type RoundingMode,
+  type SunEvent,
+} from '@asara/contract/rules/schedule';
 import type { LineFields, LineTime } from '@asara/contract/schemas/schedule';
 import { hashKey } from '@tanstack/react-query';
 import { FIRST_TIMES } from '../minyan/serviceDraft';
@@ -41,11 +46,20 @@ export function parseLineTime(draft: TimeDraft): LineTime | null {
   if (timeKind === 'fixed') return { kind: 'fixed', localTime };
   const minutes = Number(minutesText);
   if (!/^\d+$/.test(minutesText.trim()) || minutes > MAX_OFFSET_MINUTES) return null;
-  return { kind: 'sun', event, offsetMinutes: direction === 'before' ? -minutes : minutes, rounding };
+  return {
+    kind: 'sun',
+    event,
+    offsetMinutes: direction === 'before' ? -minutes : minutes,
+    rounding,
+  };
 }
 
 /** Applies the user's `edits` over the `existing` line, over the defaults of the prayer. */
-export function buildLineDraft(edits: Partial<LineDraft>, defaultLocation: string, existing?: LineFields): LineDraft {
+export function buildLineDraft(
+  edits: Partial<LineDraft>,
+  defaultLocation: string,
+  existing?: LineFields,
+): LineDraft {
   const values = { ...existing, ...(existing && toTimeDraft(existing.time)), ...edits };
   const { type = 'shacharit', weekdays = MONDAY_TO_FRIDAY } = values;
   return {

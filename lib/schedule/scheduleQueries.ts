@@ -19,12 +19,20 @@ export const createPreviewQuery = (api: Api, communityId: string, recurrence: Re
   queryOptions({
     ...MEMORY_ONLY,
     queryKey: [...communityKey(communityId), 'schedulePreview', recurrence],
-    queryFn: () => api.post<PreviewDate[]>(`/communities/${communityId}/schedule/preview`, recurrence),
+    queryFn: () =>
+      api.post<PreviewDate[]>(`/communities/${communityId}/schedule/preview`, recurrence),
     placeholderData: keepPreviousData,
   });
 
-function updateCachedLines(queries: QueryClient, communityId: string, update: (lines: ScheduleLine[]) => ScheduleLine[]) {
-  queries.setQueryData<ScheduleLine[]>(getScheduleKey(communityId), (lines) => lines && update(lines));
+function updateCachedLines(
+  queries: QueryClient,
+  communityId: string,
+  update: (lines: ScheduleLine[]) => ScheduleLine[],
+) {
+  queries.setQueryData<ScheduleLine[]>(
+    getScheduleKey(communityId),
+    (lines) => lines && update(lines),
+  );
   void readAgain(queries, aboutServices(communityId));
 }
 

@@ -6,7 +6,13 @@ import { formatDate, type DateStyle } from '../dates';
 const REFERENCE_SUNDAY = '2000-01-02';
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
-export const REPEAT_MODES = ['never', 'weekly', 'mondayToFriday', 'sundayToThursday', 'daily'] as const;
+export const REPEAT_MODES = [
+  'never',
+  'weekly',
+  'mondayToFriday',
+  'sundayToThursday',
+  'daily',
+] as const;
 export type RepeatMode = (typeof REPEAT_MODES)[number];
 
 export function getRepeatWeekdays(mode: RepeatMode, firstDate: string): number[] {

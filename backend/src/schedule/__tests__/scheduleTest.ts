@@ -1,12 +1,22 @@
+import { test as serverTest } from '@/test/support/serverTest';
 import { OPERATOR } from '../../accounts/caller';
 import { changeSettings } from '../../communities/changeSettings';
 import { features } from '../../features';
-import { test as officialTest } from '../../minyan/__tests__/officialTest';
+
+/** A user whose token stays valid when the test advances the clock. */
+async function addLongLivedUser(server, community, fields) {
+  const user = await server.addUser(community, fields);
+  await server.rows(`update sessions set token_expires_at = '2099-01-01'`);
+  return user;
+}
 
 /** The clock starts on Tuesday 2027-01-12 at 16:03 in Paris. Queued jobs do not run. */
-export const test = officialTest.extend({
+export const test = serverTest.extend({
+  serverOptions: { jobs: false },
+  official: async ({ server, community }, provide) =>
+    provide(await addLongLivedUser(server, community, { roles: ['official'] })),
   member: async ({ server, community }, provide) =>
-    provide(await server.addUser(community, { name: 'Noam' })),
+    provide(await addLongLivedUser(server, community, { name: 'Noam' })),
 });
 
 export const WEDNESDAY = '2027-01-13';
