@@ -1,3 +1,4 @@
+import { calendarNames } from '@asara/contract/rules/calendarNames';
 import { isRestDay, isShabbat } from '@asara/contract/rules/festivals';
 import type { Membership } from '@asara/contract/schemas/communities';
 import { useDeferredValue } from 'react';
@@ -36,7 +37,9 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
   const unhurried = useDeferredValue(day);
 
   const names = format.line(...namesOf(date));
-  const portion = day?.portions.map((name) => t(`calendar.portions.${name}`)).join(' – ');
+  const portion = day?.portions
+    .map((name) => calendarNames[format.language].portions[name])
+    .join(' – ');
   const listed = (services.byDate[date] ?? []).map((service) =>
     showService(service, membership, waiting, now),
   );

@@ -1,3 +1,4 @@
+import { calendarNames } from '@asara/contract/rules/calendarNames';
 import type { Community } from '@asara/contract/schemas/communities';
 import type { Recurrence } from '@asara/contract/schemas/schedule';
 import { useTranslation } from 'react-i18next';
@@ -87,7 +88,7 @@ export const DatePreview = ({ community, recurrence }: DatePreviewProps) => {
             )}
             {skippedFestival && (
               <Text variant="caption" colour="brassText">
-                {t(`calendar.festivals.${skippedFestival}`)}
+                {calendarNames[format.language].festivals[skippedFestival]}
               </Text>
             )}
           </View>

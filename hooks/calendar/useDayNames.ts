@@ -1,11 +1,14 @@
+import { calendarNames } from '@asara/contract/rules/calendarNames';
 import { festivalsOf, isShabbat } from '@asara/contract/rules/festivals';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
 
-/** Gives a function that names a date: Shabbat, its festivals, or nothing. */
+/** Returns a function that lists a date's localized names: Shabbat and its festivals. */
 export function useDayNames(inIsrael: boolean) {
   const { t } = useTranslation();
+  const festivalNames = calendarNames[useFormat().language].festivals;
   return (date: string) => [
     ...(isShabbat(date) ? [t('calendar.shabbat')] : []),
-    ...festivalsOf(date, inIsrael).map((festival) => t(`calendar.festivals.${festival}`)),
+    ...festivalsOf(date, inIsrael).map((festival) => festivalNames[festival]),
   ];
 }

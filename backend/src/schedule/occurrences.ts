@@ -1,6 +1,6 @@
 import { dayKindOf, festivalsOf, type Festival } from '@asara/contract/rules/festivals';
 import { isShabbatLine, type RoundingMode, type SunEvent } from '@asara/contract/rules/schedule';
-import { MINUTE, shiftDate, weekdayOf } from '@asara/contract/rules/time';
+import { daysBetween, MINUTE, shiftDate, weekdayOf } from '@asara/contract/rules/time';
 import type { LineTime, Recurrence } from '@asara/contract/schemas/schedule';
 import type { DateRange } from '@asara/contract/schemas/zmanim';
 import { instantIn, wallClockIn } from '../communities/zones';
@@ -8,7 +8,7 @@ import { sunTimesOf, type Place } from '../zmanim/sunTimes';
 
 export const HORIZON_DAYS = 14;
 
-export interface Occurrence {
+interface Occurrence {
   /** The date that the line's weekday refers to. A sun-relative start can fall after its midnight. */
   date: string;
   /** Null if the date is skipped. */
@@ -79,14 +79,11 @@ export function getOccurrence(
   return { date, startsAt: skippedFestival ? null : startsAt, skippedFestival };
 }
 
-export function listOccurrences(recurrence: Recurrence, place: Place, { from, to }: DateRange) {
-  const occurrences: Occurrence[] = [];
-  for (let date = from; date <= to; date = shiftDate(date, 1)) {
-    const occurrence = getOccurrence(recurrence, place, date);
-    if (occurrence) occurrences.push(occurrence);
-  }
-  return occurrences;
-}
+export const listDates = ({ from, to }: DateRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDate(from, index));
+
+export const listOccurrences = (recurrence: Recurrence, place: Place, range: DateRange) =>
+  listDates(range).flatMap((date) => getOccurrence(recurrence, place, date) ?? []);
 
 /** The dates to keep filled. Includes yesterday, whose sun-relative start can be after midnight. */
 export function getFillRange({ timezone }: Place, now: Date): DateRange {

@@ -4,7 +4,7 @@ import { getChangedFields } from '../minyan/overrides';
 import type { ServiceRow } from '../minyan/tables';
 import { DUPLICATE_WINDOW } from '../minyan/timing';
 import type { Place } from '../zmanim/sunTimes';
-import { getOccurrence, isLocationMissing, listOccurrences } from './occurrences';
+import { getOccurrence, isLocationMissing, listDates } from './occurrences';
 import type { LineRow } from './tables';
 
 export interface ServiceUpdate {
@@ -15,7 +15,7 @@ export interface ServiceUpdate {
 }
 
 /** A community's stored state that a plan is computed against. */
-export interface PlanInput {
+interface PlanInput {
   place: Place;
   storedServices: ServiceRow[];
   now: Date;
@@ -95,11 +95,12 @@ function listMissingServices(line: LineRow, range: DateRange, input: PlanInput):
   const filledDates = new Set(
     input.storedServices.filter(({ lineId }) => lineId === line.id).map(({ lineDate }) => lineDate),
   );
-  return listOccurrences(line, input.place, range).flatMap(({ date, startsAt }) =>
-    startsAt && startsAt > input.now && !filledDates.has(date)
-      ? buildServiceFields(line, date, startsAt)
-      : [],
-  );
+  return listDates(range)
+    .filter((date) => !filledDates.has(date))
+    .flatMap((date) => {
+      const startsAt = getOccurrence(line, input.place, date)?.startsAt;
+      return startsAt && startsAt > input.now ? buildServiceFields(line, date, startsAt) : [];
+    });
 }
 
 /** Covers each unfilled date in `range`: links a matching one-off service, or inserts a new one. */
