@@ -172,6 +172,7 @@ CREATE TABLE "attendance" (
 	"state" text,
 	"kaddish" boolean DEFAULT false NOT NULL,
 	"by_official" boolean DEFAULT false NOT NULL,
+	"is_standing" boolean DEFAULT false NOT NULL,
 	"tapped_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "attendance_pkey" PRIMARY KEY("service_id","person_id")
 );
@@ -202,6 +203,10 @@ CREATE TABLE "services" (
 	"kaddish_count" integer DEFAULT 0 NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"last_call_out_at" timestamp (3) with time zone,
+	"line_id" uuid,
+	"line_date" date,
+	"overrides" text[] DEFAULT '{}' NOT NULL,
+	"auto_call_out_checked_at" timestamp (3) with time zone,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -290,6 +295,30 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_figures" CHECK (serial > 0 and total_cents > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "schedule_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"time" jsonb NOT NULL,
+	"location" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"includes_festivals" boolean NOT NULL,
+	"call_out_minutes" integer,
+	"starts_on" date,
+	"filled_through" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "standing_answers" (
+	"line_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	CONSTRAINT "standing_answers_pkey" PRIMARY KEY("line_id","weekday","person_id")
+);
+--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +341,7 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_person_id_people_id_fk" FORE
 ALTER TABLE "call_outs" ADD CONSTRAINT "call_outs_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_outs" ADD CONSTRAINT "call_outs_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_line_id_schedule_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."schedule_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +354,9 @@ ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_donation_id_donations_
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_issuer_id_issuers_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."issuers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_lines" ADD CONSTRAINT "schedule_lines_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_answers" ADD CONSTRAINT "standing_answers_line_id_schedule_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."schedule_lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_answers" ADD CONSTRAINT "standing_answers_person_id_people_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."people"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_community" ON "audit_log" USING btree ("community_id","id");--> statement-breakpoint
@@ -346,6 +379,8 @@ CREATE INDEX "call_outs_by_service" ON "call_outs" USING btree ("service_id","se
 CREATE INDEX "call_outs_by_sender" ON "call_outs" USING btree ("sent_by");--> statement-breakpoint
 CREATE INDEX "services_by_start" ON "services" USING btree ("community_id","starts_at");--> statement-breakpoint
 CREATE INDEX "services_by_creator" ON "services" USING btree ("created_by") WHERE created_by is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "services_one_per_line_date" ON "services" USING btree ("line_id","line_date");--> statement-breakpoint
+CREATE INDEX "services_pending_auto_call_out" ON "services" USING btree ("starts_at") WHERE line_id is not null and auto_call_out_checked_at is null;--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "issuers_by_community" ON "issuers" USING btree ("community_id","id");--> statement-breakpoint
@@ -353,4 +388,6 @@ CREATE INDEX "receipt_lines_by_receipt" ON "receipt_lines" USING btree ("receipt
 CREATE UNIQUE INDEX "receipt_lines_one_live" ON "receipt_lines" USING btree ("donation_id") WHERE is_live;--> statement-breakpoint
 CREATE UNIQUE INDEX "receipts_number" ON "receipts" USING btree ("community_id","year","serial");--> statement-breakpoint
 CREATE INDEX "receipts_by_person" ON "receipts" USING btree ("person_id");--> statement-breakpoint
-CREATE INDEX "receipts_waiting" ON "receipts" USING btree ("issued_at") WHERE dispatched_at is null;
+CREATE INDEX "receipts_waiting" ON "receipts" USING btree ("issued_at") WHERE dispatched_at is null;--> statement-breakpoint
+CREATE INDEX "schedule_lines_by_community" ON "schedule_lines" USING btree ("community_id");--> statement-breakpoint
+CREATE INDEX "standing_answers_by_person" ON "standing_answers" USING btree ("person_id");

@@ -2,7 +2,7 @@ import type { Service } from '../schemas/minyan';
 import { statusAt } from './minyan';
 import { HOUR, MINUTE } from './time';
 
-export const CALL_OUT_PAUSE = 15 * MINUTE;
+const CALL_OUT_PAUSE = 15 * MINUTE;
 const CALL_OUT_HORIZON = 24 * HOUR;
 export const CALL_OUT_WORDS_LIMIT = 140;
 /** Followed by a service's id, on the server. Chat apps make no link of the app's own scheme. */
