@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useBox } from '@/hooks/box/useBox';
+import { useBoxSetting } from '@/hooks/box/useBox';
 import { useBoxActions } from '@/hooks/box/useBoxActions';
 import { CoinAmountRow } from './CoinAmountRow';
 
 export const BoxSettings = () => {
   const { t } = useTranslation();
   const { change, keepRestDays } = useBoxActions();
-  const restDays = useBox().settings.restDays ?? 'off';
+  const restDays = useBoxSetting('restDays') ?? 'off';
   return (
     <RowGroup title={t('box.title')}>
       <CoinAmountRow icon="archive-outline" />

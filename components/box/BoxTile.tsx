@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HomeTile } from '@/components/home/HomeTile';
 import { useBox, usePhoneDate } from '@/hooks/box/useBox';
@@ -7,7 +8,8 @@ import { useFormat } from '@/hooks/useFormat';
 export const BoxTile = () => {
   const { t } = useTranslation();
   const { euros } = useFormat();
-  const { on, isKnown, totalCents } = useBox();
+  // Deferred so that the Box screen renders a new coin first.
+  const { on, isKnown, totalCents } = useDeferredValue(useBox());
   const { streak, week } = on(usePhoneDate());
   const isCoinDue = week.some(({ mark }) => mark === 'open');
   const lines = [

@@ -5,7 +5,7 @@ import { AmountPicker } from '@/components/ui/AmountPicker';
 import { Button } from '@/components/ui/Button';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { useBox } from '@/hooks/box/useBox';
+import { useBoxSetting } from '@/hooks/box/useBox';
 import { useBoxActions } from '@/hooks/box/useBoxActions';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -41,7 +41,7 @@ export const CoinAmountRow = ({ icon }: Pick<RowProps, 'icon'>) => {
   const { t } = useTranslation();
   const { euros } = useFormat();
   const { change } = useBoxActions();
-  const { coinCents } = useBox().settings;
+  const coinCents = useBoxSetting('coinCents');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('box.coin.title');
 
