@@ -11,6 +11,7 @@ import { useLasting } from '@/hooks/useLasting';
 import { boxSyncQuery } from '@/lib/box/box';
 import { CoinAmountRow } from './CoinAmountRow';
 import { GiveTheBox } from './GiveTheBox';
+import { PendingGifts } from './PendingGifts';
 import { RestDayOffer } from './RestDayOffer';
 import { TodaysCoin } from './TodaysCoin';
 import { WeekStrip } from './WeekStrip';
@@ -22,8 +23,6 @@ const BoxContents = () => {
   const today = usePhoneDate();
   const day = ledger.on(today);
   const isStillUnread = useLasting(!ledger.isKnown);
-  // Another phone may have added a coin since this tab was last in view.
-  useQuery({ ...boxSyncQuery(useRuntime().box), subscribed: useIsFocused() });
 
   return (
     <>
@@ -33,7 +32,8 @@ const BoxContents = () => {
         <WeekStrip day={day} />
         <CoinAmountRow />
       </RowGroup>
-      <GiveTheBox pendingGifts={ledger.pendingGifts} />
+      <PendingGifts gifts={ledger.pendingGifts} />
+      <GiveTheBox />
       {ledger.isKnown && ledger.settings.restDays === null && <RestDayOffer />}
     </>
   );
@@ -41,6 +41,8 @@ const BoxContents = () => {
 
 export const BoxScreen = () => {
   const { t } = useTranslation();
+  // Another phone may have added a coin since this tab was last in view.
+  useQuery({ ...boxSyncQuery(useRuntime().box), subscribed: useIsFocused() });
   return (
     <Screen
       refreshable

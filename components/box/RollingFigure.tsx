@@ -19,7 +19,11 @@ interface GlyphProps {
 
 const Glyph = ({ glyph, variant }: GlyphProps) => (
   // Android would clip a lone glyph that has negative letter spacing.
-  <Text variant={variant} maxFontSizeMultiplier={1.1} style={styles.glyph}>
+  <Text
+    variant={variant}
+    maxFontSizeMultiplier={1.1}
+    style={[styles.glyph, glyph.trim() === '' && styles.space]}
+  >
     {glyph}
   </Text>
 );
@@ -98,5 +102,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   glyph: { letterSpacing: 0, marginHorizontal: -0.75 },
+  // The negative margin would cancel the narrow space that separates thousands in French.
+  space: { width: 10 },
   former: { position: 'absolute' },
 });

@@ -1,3 +1,4 @@
+import { GIFT_CENTS } from '@asara/contract/rules/giving';
 import { useTranslation } from 'react-i18next';
 import { AmountPicker } from '@/components/ui/AmountPicker';
 import { Card } from '@/components/ui/Card';
@@ -16,27 +17,30 @@ interface GiftAmountProps {
 export const GiftAmount = ({ draft, onChoose }: GiftAmountProps) => {
   const { t } = useTranslation();
   const { euros } = useFormat();
-  const { purpose, amountCents, keepsRest } = draft;
+  const { purpose, amountCents, keepsRest = false } = draft;
   const rest = { amount: euros(restCents(draft)) };
   const hasRest = restCents(draft) > 0;
 
-  function caption() {
+  function getCaption() {
     if (purpose.kind === 'plain') return undefined;
+    const amount = euros(purpose.wholeCents);
+    if (purpose.kind === 'box' && purpose.wholeCents < GIFT_CENTS.min)
+      return t('giving.give.caption.box.belowMinimum', { amount });
     const share = amountCents === purpose.wholeCents ? 'whole' : 'part';
-    return t(`giving.give.caption.${purpose.kind}.${share}`, { amount: euros(purpose.wholeCents) });
+    return t(`giving.give.caption.${purpose.kind}.${share}`, { amount });
   }
-  function footnote() {
+  function getFootnote() {
     if (purpose.kind === 'box')
       return hasRest && keepsRest ? t('giving.give.boxKeeps', rest) : t('giving.give.boxEmpties');
     return hasRest ? t('giving.give.pledgeKeeps', rest) : t('giving.give.boxUntouched');
   }
 
   return (
-    <Section footnote={footnote()}>
+    <Section footnote={getFootnote()}>
       <AmountPicker
         {...amountChoices(purpose)}
         value={amountCents}
-        caption={caption()}
+        caption={getCaption()}
         onChange={(cents) => onChoose({ amountCents: cents })}
       />
       {purpose.kind === 'box' && hasRest && (

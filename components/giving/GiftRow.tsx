@@ -31,11 +31,9 @@ export const GiftRow = ({ gift }: GiftRowProps) => {
       icon={MEANS_ICONS[how]}
       title={t(`giving.means.${how}`)}
       subtitle={format.date(gift.date, 'dayMonthYear')}
-
       cents={gift.amountCents}
       badge={badges[gift.status]}
       isVoid={gift.status === 'failed'}
-
       onPress={() => router.push(`/gift/${gift.id}`)}
     />
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Problem';
@@ -8,11 +9,12 @@ import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { useMemberships } from '@/contexts/CommunityContext';
-import { useGiftDraft } from '@/hooks/giving/useGiftDraft';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useGiftDraft, type GiftChoices } from '@/hooks/giving/useGiftDraft';
 import type { Giving } from '@/hooks/giving/useGive';
 import { useConnection } from '@/hooks/useConnection';
 import { useFormat } from '@/hooks/useFormat';
-import type { GiftPurpose } from '@/lib/giving/giftDraft';
+import { restCents, type GiftPurpose } from '@/lib/giving/giftDraft';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
 import { GiftAmount } from './GiftAmount';
@@ -21,30 +23,50 @@ import { MEANS_ICONS } from './GiftRow';
 interface GiveFormProps {
   purpose: GiftPurpose;
   giving: Giving;
+  choices: GiftChoices;
+  onChoose(changes: GiftChoices): void;
 }
 
-export const GiveForm = ({ purpose, giving }: GiveFormProps) => {
+export const GiveForm = ({ purpose, giving, choices, onChoose }: GiveFormProps) => {
   const { t } = useTranslation();
   const { euros } = useFormat();
+  const { prompts } = useRuntime();
   const connection = useConnection();
   const memberships = useMemberships();
-  const { draft: edited, choose, loadError } = useGiftDraft(purpose);
-  const draft = giving.sending ?? edited;
+  const { draft: editedDraft, loadError } = useGiftDraft(purpose, choices);
+  const draft = giving.submittedDraft ?? editedDraft;
   const { community, amountCents, offeredMeans, means } = draft;
 
   const recipients =
-    purpose.kind === 'pledge' ? [community] : memberships.map((seat) => seat.community);
-  const giveTo = (communityId: string) => {
+    purpose.kind === 'pledge' ? [community] : memberships.map((membership) => membership.community);
+  const selectCommunity = (communityId: string) => {
     haptics.choose();
-    choose({ communityId });
+    onChoose({ communityId });
+  };
+  const submitForm = async () => {
+    Keyboard.dismiss();
+    const hasUndecidedRest =
+      purpose.kind === 'box' && restCents(draft) > 0 && draft.keepsRest === undefined;
+    if (!hasUndecidedRest) return giving.submitDraft(draft);
+
+    // A second tap must not answer the open question by replacing it.
+    if (prompts.question.get()) return;
+    // The keyboard or a small screen can hide the switch, and the rest would be discarded unseen.
+    const shouldEmptyBox = await prompts.ask(
+      t('giving.give.restQuestion', { amount: euros(restCents(draft)), returnObjects: true }),
+    );
+    onChoose({ keepsRest: !shouldEmptyBox });
+    giving.submitDraft({ ...draft, keepsRest: !shouldEmptyBox });
   };
   const noMeans = offeredMeans?.length === 0 ? 'noMeans' : undefined;
-  const obstacle = connection === 'online' ? noMeans : connection;
+  const disabledReason = connection === 'online' ? noMeans : connection;
 
   const footer = (
     <>
       <Problem
-        message={giving.problem ?? (loadError && !obstacle ? explain(loadError) : undefined)}
+        message={
+          giving.errorMessage ?? (loadError && !disabledReason ? explain(loadError) : undefined)
+        }
       />
       <Button
         label={
@@ -52,13 +74,13 @@ export const GiveForm = ({ purpose, giving }: GiveFormProps) => {
             ? t('giving.give.chooseAmount')
             : t('giving.give.submit', { amount: euros(amountCents), community: community.name })
         }
-        busy={!!giving.sending}
-        disabled={!giving.sending && (!!obstacle || amountCents === null || !means)}
-        onPress={() => giving.send(draft)}
+        busy={!!giving.submittedDraft}
+        disabled={!giving.submittedDraft && (!!disabledReason || amountCents === null || !means)}
+        onPress={submitForm}
       />
-      {obstacle && (
+      {disabledReason && (
         <Text variant="caption" colour="quiet" centred>
-          {t(`giving.give.obstacle.${obstacle}`)}
+          {t(`giving.give.obstacle.${disabledReason}`)}
         </Text>
       )}
     </>
@@ -71,7 +93,7 @@ export const GiveForm = ({ purpose, giving }: GiveFormProps) => {
       subtitle={purpose.kind === 'pledge' ? purpose.pledge.occasion : undefined}
       footer={footer}
     >
-      <GiftAmount draft={draft} onChoose={choose} />
+      <GiftAmount draft={draft} onChoose={onChoose} />
       <RowGroup title={t('giving.give.to')}>
         {recipients.map(({ id, name, city }) => (
           <Row
@@ -81,7 +103,7 @@ export const GiveForm = ({ purpose, giving }: GiveFormProps) => {
             initialsOf={name}
             {...(recipients.length > 1 && {
               chosen: id === community.id,
-              onPress: () => giveTo(id),
+              onPress: () => selectCommunity(id),
             })}
           />
         ))}
@@ -97,7 +119,7 @@ export const GiveForm = ({ purpose, giving }: GiveFormProps) => {
               choices={offeredMeans}
               chosen={means}
               labelOf={(choice) => t(`giving.means.${choice}`)}
-              onChoose={(choice) => choose({ means: choice })}
+              onChoose={(choice) => onChoose({ means: choice })}
             />
           ) : (
             <RowGroup>

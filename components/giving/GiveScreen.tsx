@@ -1,14 +1,19 @@
 import { payableCents } from '@asara/contract/rules/giving';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingGifts } from '@/components/box/PendingGifts';
 import { Screen } from '@/components/screen/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
 import { Problem } from '@/components/ui/Problem';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { useActiveMembership } from '@/contexts/CommunityContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useBox } from '@/hooks/box/useBox';
+import type { GiftChoices } from '@/hooks/giving/useGiftDraft';
 import { useGive } from '@/hooks/giving/useGive';
+import { boxSyncQuery } from '@/lib/box/box';
 import type { GiftPurpose } from '@/lib/giving/giftDraft';
 import { pledgesQuery } from '@/lib/giving/givingQueries';
 import { GiveForm } from './GiveForm';
@@ -17,37 +22,53 @@ import { GiveForm } from './GiveForm';
 export const GiveScreen = () => {
   const { t } = useTranslation();
   const { pledgeId, isPlain } = useLocalSearchParams<{ pledgeId?: string; isPlain?: string }>();
-  const box = useBox();
-  const { data: pledges } = useQuery(pledgesQuery(useRuntime().api));
+  const { api, box } = useRuntime();
+  const ledger = useBox();
+  const boxSync = useQuery({ ...boxSyncQuery(box), notifyOnChangeProps: ['error'] });
+  const pledges = useQuery(pledgesQuery(api));
   const giving = useGive();
+  const { community } = useActiveMembership();
+  // Held here because the form is unmounted while a pending gift reserves the whole amount.
+  const [choices, setChoices] = useState<GiftChoices>({ communityId: community.id });
 
   function findPurpose(): GiftPurpose | undefined {
     if (isPlain) return { kind: 'plain' };
-    if (!pledgeId) return { kind: 'box', wholeCents: box.freeCents };
-    const pledge = pledges?.find(({ id }) => id === pledgeId);
+    if (!pledgeId) return { kind: 'box', wholeCents: ledger.freeCents };
+    const pledge = pledges.data?.find(({ id }) => id === pledgeId);
     return pledge && { kind: 'pledge', pledge, wholeCents: payableCents(pledge) };
   }
 
-  const purpose = giving.sending?.purpose ?? findPurpose();
-  if (purpose && (purpose.kind === 'plain' || purpose.wholeCents > 0))
-    return <GiveForm purpose={purpose} giving={giving} />;
+  const purpose = giving.submittedDraft?.purpose ?? findPurpose();
+  if (purpose && (purpose.kind === 'plain' || purpose.wholeCents > 0)) {
+    return (
+      <GiveForm
+        purpose={purpose}
+        giving={giving}
+        choices={choices}
+        onChoose={(changes) => setChoices((previous) => ({ ...previous, ...changes }))}
+      />
+    );
+  }
 
   const source = pledgeId ? 'pledge' : 'box';
+  const { error, refetch } = pledgeId ? pledges : boxSync;
+  const isLoaded = pledgeId ? pledges.data !== undefined : ledger.isKnown;
   return (
     <Screen leave="close">
-      <Problem message={giving.problem} />
-      {(pledgeId ? pledges : box.isKnown) ? (
-        <EmptyState
-          icon="heart-outline"
-          {...t(`giving.give.nothing.${source}`, { returnObjects: true })}
-          action={{
-            label: t('giving.give.title.plain'),
-            onPress: () => router.replace('/give?isPlain=1'),
-          }}
-        />
-      ) : (
-        <Skeleton />
-      )}
+      <Problem message={giving.errorMessage} />
+      <Loaded query={{ data: isLoaded || undefined, error, refetch }}>
+        {() => (
+          <EmptyState
+            icon="heart-outline"
+            {...t(`giving.give.nothing.${source}`, { returnObjects: true })}
+            action={{
+              label: t('giving.give.title.plain'),
+              onPress: () => router.replace('/give?isPlain=1'),
+            }}
+          />
+        )}
+      </Loaded>
+      {source === 'box' && <PendingGifts gifts={ledger.pendingGifts} />}
     </Screen>
   );
 };

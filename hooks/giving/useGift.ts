@@ -3,16 +3,17 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { donationsQuery, giftQuery, rereadGiving } from '@/lib/giving/givingQueries';
+import { getCachedTransfer } from '@/lib/giving/transferCache';
 import { withdrawGift } from '@/lib/giving/unfinishedGifts';
 import { explain } from '@/lib/i18n';
 
-const ASK_EVERY = 3 * SECOND;
+const POLL_INTERVAL = 3 * SECOND;
 
 export function useGift(id: string) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { api, queries, prompts } = runtime;
-  const { data: detail, error, refetch } = useQuery(giftQuery(api, id, ASK_EVERY));
+  const { data: detail, error, refetch } = useQuery(giftQuery(api, id, POLL_INTERVAL));
   const listed = useQuery(donationsQuery(api)).data?.find((known) => known.id === id);
   const gift = detail ?? listed;
 
@@ -22,13 +23,14 @@ export function useGift(id: string) {
       void rereadGiving(queries);
       if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });
     },
-    onError: (fault) => prompts.tell({ message: explain(fault), tone: 'problem' }),
+    onError: (withdrawalError) =>
+      prompts.tell({ message: explain(withdrawalError), tone: 'problem' }),
   });
   const means = gift?.means === 'card' ? 'card' : 'transfer';
 
   return {
     gift: { data: gift, error, refetch },
-    transfer: { data: detail?.transfer, error, refetch },
+    transfer: { data: detail ? detail.transfer : getCachedTransfer(queries, id), error, refetch },
     withdrawal: {
       label: t(`giving.withdraw.${means}.label`),
       busy: isPending,

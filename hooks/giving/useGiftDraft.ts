@@ -1,6 +1,5 @@
 import type { AppMeans } from '@asara/contract/rules/giving';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useActiveMembership, useMemberships } from '@/contexts/CommunityContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { amountChoices, type GiftDraft, type GiftPurpose } from '@/lib/giving/giftDraft';
@@ -14,32 +13,27 @@ export interface GiftChoices {
 }
 
 /** The donor's choices over defaults that follow the box, the pledge and the community. */
-export function useGiftDraft(purpose: GiftPurpose) {
+export function useGiftDraft(purpose: GiftPurpose, choices: GiftChoices) {
   const { api, device } = useRuntime();
   const active = useActiveMembership().community;
   const communities = useMemberships().map(({ community }) => community);
   const accepted = useQuery(acceptedMeansQuery(api));
-  const [chosen, setChosen] = useState<GiftChoices>({ communityId: active.id });
 
-  const communityId = purpose.kind === 'pledge' ? purpose.pledge.communityId : chosen.communityId;
+  const communityId = purpose.kind === 'pledge' ? purpose.pledge.communityId : choices.communityId;
   const community = communities.find(({ id }) => id === communityId) ?? active;
   const offeredMeans = accepted.data
     ?.find((entry) => entry.communityId === community.id)
     ?.means.filter((means) => means !== 'card' || device.paymentSheet);
   const { presets, max } = amountChoices(purpose);
-  const amountCents = chosen.amountCents === undefined ? presets[0] : chosen.amountCents;
+  const amountCents = choices.amountCents === undefined ? presets[0] : choices.amountCents;
 
   const draft: GiftDraft = {
     purpose,
     community,
     amountCents: amountCents && amountCents <= max ? amountCents : null,
-    keepsRest: chosen.keepsRest ?? false,
+    keepsRest: choices.keepsRest,
     offeredMeans,
-    means: offeredMeans?.find((means) => means === chosen.means) ?? offeredMeans?.[0],
+    means: offeredMeans?.find((means) => means === choices.means) ?? offeredMeans?.[0],
   };
-  return {
-    draft,
-    choose: (changes: GiftChoices) => setChosen((before) => ({ ...before, ...changes })),
-    loadError: offeredMeans ? null : accepted.error,
-  };
+  return { draft, loadError: offeredMeans ? null : accepted.error };
 }

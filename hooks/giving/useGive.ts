@@ -1,58 +1,58 @@
 import type { NewDonation } from '@asara/contract/schemas/giving';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { ApiError } from '@/lib/api/apiError';
 import { toRequest, type GiftDraft } from '@/lib/giving/giftDraft';
-import { give } from '@/lib/giving/give';
 import { rereadGiving } from '@/lib/giving/givingQueries';
+import { sendGift } from '@/lib/giving/sendGift';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
 
-const mutationKey = ['give'];
+interface Submission {
+  draft: GiftDraft;
+  request: NewDonation;
+  signal: AbortSignal;
+}
 
 export type Giving = ReturnType<typeof useGive>;
 
 export function useGive() {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const unanswered = useRef(new Map<string, string>());
-
-  /** A transfer is retried under its id. An unfinished card payment is cancelled, and begun anew. */
-  function idFor(request: NewDonation) {
-    const key = JSON.stringify(request);
-    const id = (request.means === 'transfer' && unanswered.current.get(key)) || randomUUID();
-    unanswered.current.set(key, id);
-    return id;
-  }
+  const mutationKey = ['give', useId()];
+  const abortController = useRef<AbortController>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   const { mutate, variables, data, error, isPending } = useMutation({
     mutationKey,
-    mutationFn: ({ draft, request }: { draft: GiftDraft; request: NewDonation }) =>
-      give(runtime, { ...request, id: idFor(request) }, draft.community.name),
-    async onSettled(outcome) {
-      if (outcome) unanswered.current.clear();
-      const reread = rereadGiving(runtime.queries);
-      // The form comes back only once the freed coins have.
-      if (outcome?.gift.status === 'failed') await reread;
+    mutationFn: ({ draft, request, signal }: Submission) =>
+      sendGift(runtime, request, { communityName: draft.community.name, signal }),
+    async onSettled(result) {
+      const refetch = rereadGiving(runtime.queries);
+      // Stay pending until the box includes the released coins.
+      if (result?.gift.status === 'failed') await refetch;
     },
   });
 
   const hasFailed = data?.gift.status === 'failed';
-  const declined = hasFailed && !data.wasDismissed ? t('giving.give.declined') : undefined;
+  const declinedMessage = hasFailed && !data.wasDismissed ? t('giving.give.declined') : undefined;
+  // The form already explains an expired sign-in, and this error would outlast the next sign-in.
+  const isSignInError = error instanceof ApiError && error.status === 401;
   return {
-    /** The gift under way. It holds the coins, so the form shows it and not what the box has left. */
-    sending: isPending || (data && !hasFailed) ? variables?.draft : undefined,
-    problem: error ? explain(error) : declined,
-    send(draft: GiftDraft) {
+    /** Its gift reserves the coins, so the form renders this draft instead of the current box. */
+    submittedDraft: isPending || (data && !hasFailed) ? variables?.draft : undefined,
+    errorMessage: error && !isSignInError ? explain(error) : declinedMessage,
+    submitDraft(draft: GiftDraft) {
       const request = toRequest(draft);
-      // A second tap can come before the button is drawn as busy.
+      // A second tap can arrive before the button is rendered as busy.
       if (!request || runtime.queries.isMutating({ mutationKey })) return;
       haptics.tap();
+      abortController.current = new AbortController();
       mutate(
-        { draft, request },
+        { draft, request, signal: abortController.current.signal },
         {
           onSuccess({ gift }) {
             if (gift.status === 'paid') haptics.succeed();

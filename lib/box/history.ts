@@ -20,12 +20,12 @@ export async function readHistory(database: LocalDatabase, unsent: BoxEntry[]) {
     gifts: await sql.getAllAsync<BoxGift>('select * from box_gifts order by date desc, rowid'),
   }));
   const stored: Coin[] = JSON.parse(row?.coins ?? '[]');
-  const extra = unsent
+  const unsyncedCoins = unsent
     .filter((coin) => !stored.some(({ date }) => date === coin.date))
     .map((coin) => ({ ...coin, isUnsent: true }));
 
   const months = new Map<string, BoxMonth>();
-  function monthOf(date: string) {
+  function getMonth(date: string) {
     const firstDay = `${date.slice(0, 7)}-01`;
     const month = months.get(firstDay) ?? { firstDay, coins: [], coinCents: 0, gifts: [] };
     months.set(firstDay, month);
@@ -33,16 +33,17 @@ export async function readHistory(database: LocalDatabase, unsent: BoxEntry[]) {
   }
 
   let setAsideCents = 0;
-  for (const coin of [...stored, ...extra]) {
-    const month = monthOf(coin.date);
+  for (const coin of [...stored, ...unsyncedCoins]) {
+    const month = getMonth(coin.date);
     month.coins.push(coin);
     month.coinCents += coin.amountCents;
     setAsideCents += coin.amountCents;
   }
   let givenCents = 0;
   for (const gift of gifts) {
-    monthOf(gift.date).gifts.push(gift);
-    if (gift.status === 'paid') givenCents += gift.boxCents;
+    getMonth(gift.date).gifts.push(gift);
+    // `boxCents` exceeds `amountCents` when a smaller gift emptied the box.
+    if (gift.status === 'paid') givenCents += Math.min(gift.boxCents, gift.amountCents);
   }
 
   return {

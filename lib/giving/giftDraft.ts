@@ -28,7 +28,8 @@ export interface GiftDraft {
   purpose: GiftPurpose;
   community: Community;
   amountCents: number | null;
-  keepsRest: boolean;
+  /** Undefined until the donor has chosen. */
+  keepsRest?: boolean;
   /** Undefined until the server has said. */
   offeredMeans?: AppMeans[];
   means?: AppMeans;

@@ -8,6 +8,7 @@ import type { Receipt } from '@asara/contract/schemas/receipts';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/api';
 import { MEMORY_ONLY } from '../readCache';
+import { cacheTransfer } from './transferCache';
 
 const PAGE = 500;
 
@@ -62,15 +63,17 @@ export const giftQuery = (api: Api, id: string, askEvery: number) =>
       const listed = client
         .getQueryData(donationsQuery(api).queryKey)
         ?.find((known) => known.id === id);
+      cacheTransfer(client, gift);
       if (listed && listed.status !== gift.status) void rereadGiving(client);
       return gift;
     },
     refetchInterval: ({ state }) => !!state.data && isWithTheBank(state.data) && askEvery,
   });
 
-/** Lets a gift's screen open on what a write has just replied. */
-export function keepGift(queries: QueryClient, gift: DonationDetail) {
+/** Caches the response to a write, so that the gift's screen opens without a request. */
+export function cacheGift(queries: QueryClient, gift: DonationDetail) {
   queries.setQueryDefaults(['gift'], MEMORY_ONLY);
   queries.setQueryData(['gift', gift.id], gift);
+  cacheTransfer(queries, gift);
   return gift;
 }

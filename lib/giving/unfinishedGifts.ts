@@ -1,69 +1,85 @@
 import { formatEuros } from '@asara/contract/rules/money';
-import { SECOND } from '@asara/contract/rules/time';
-import type { DonationDetail } from '@asara/contract/schemas/giving';
+import { MINUTE, SECOND } from '@asara/contract/rules/time';
+import type { Donation, DonationDetail } from '@asara/contract/schemas/giving';
 import { queryOptions } from '@tanstack/react-query';
 import { isRefusal } from '../api/apiError';
 import { currentLanguage, i18n } from '../i18n';
 import { MEMORY_ONLY } from '../readCache';
 import type { Runtime } from '../runtime';
-import { keepGift, rereadGiving } from './givingQueries';
+import { cacheGift, rereadGiving } from './givingQueries';
 
-type Parts = Pick<Runtime, 'api' | 'queries' | 'prompts' | 'database'>;
+type Dependencies = Pick<Runtime, 'api' | 'queries' | 'prompts' | 'database' | 'transport'>;
 
-/** Marks the card gifts that this phone began and has not seen through the sheet. */
+/** A gift is unfinished until its payment sheet is submitted or its bank details are received. */
 const KEY_PREFIX = 'unfinishedGift-';
-const RETRY_EVERY = 15 * SECOND;
+const RETRY_INTERVAL = 15 * SECOND;
+/** How long after it was sent a timed-out `POST /donations` may still create its gift. */
+const MAX_REQUEST_DELAY = 5 * MINUTE;
 
-/** Those of them that this run of the app is still busy with. */
-export const underWay = new Set<string>();
+/** Unfinished gifts that `sendGift` is still processing, and that must not be withdrawn. */
+export const activeGiftIds = new Set<string>();
 
-export const markUnfinished = ({ database }: Parts, id: string) =>
-  database.run((sql) => sql.runAsync('replace into cache values (?, ?)', [KEY_PREFIX + id, id]));
-
-export const markFinished = ({ database }: Parts, id: string) =>
-  database.run((sql) => sql.runAsync('delete from cache where key = ?', [KEY_PREFIX + id]));
-
-async function leftBehind({ database }: Parts) {
-  const rows = await database.run((sql) =>
-    sql.getAllAsync<{ value: string }>('select value from cache where key glob ?', [
-      `${KEY_PREFIX}*`,
+export const markUnfinished = ({ database, transport }: Dependencies, id: string) =>
+  database.run((sql) =>
+    sql.runAsync('replace into cache values (?, ?)', [
+      KEY_PREFIX + id,
+      String(transport.clock.now()),
     ]),
   );
-  return rows.map(({ value }) => value).filter((id) => !underWay.has(id));
+
+export const markFinished = ({ database }: Dependencies, id: string) =>
+  database.run((sql) => sql.runAsync('delete from cache where key = ?', [KEY_PREFIX + id]));
+
+async function listAbandonedGifts({ database }: Dependencies) {
+  const rows = await database.run((sql) =>
+    sql.getAllAsync<{ key: string; value: string }>(
+      'select key, value from cache where key glob ?',
+      [`${KEY_PREFIX}*`],
+    ),
+  );
+  return rows
+    .map(({ key, value }) => ({ id: key.slice(KEY_PREFIX.length), sentAt: Number(value) }))
+    .filter(({ id }) => !activeGiftIds.has(id));
 }
 
-/** Gives the gift as it then stands. One that was paid meanwhile stays paid. */
-export async function withdrawGift(parts: Parts, id: string) {
-  const gift = keepGift(
-    parts.queries,
-    await parts.api.post<DonationDetail>(`/donations/${id}/cancel`),
-  );
-  await markFinished(parts, id);
+/** Returns the resulting gift. One that was paid in the meantime stays paid. */
+export async function withdrawGift(dependencies: Dependencies, id: string) {
+  const { api, queries } = dependencies;
+  const gift = cacheGift(queries, await api.post<DonationDetail>(`/donations/${id}/cancel`));
+  await markFinished(dependencies, id);
   return gift;
 }
 
-/** Settles what a killed app or a lost reply left behind, and says whether any is still open. */
-export async function settleUnfinished(parts: Parts) {
-  let isAnyOpen = false;
-  for (const id of await leftBehind(parts)) {
+/** For a gift whose own screen will not be opened. */
+export function showGiftStatusToast({ prompts }: Dependencies, { status, amountCents }: Donation) {
+  const amount = formatEuros(amountCents, currentLanguage());
+  prompts.tell({ message: i18n.t(`giving.unfinished.${status}`, { amount }) });
+}
+
+/**
+ * Withdraws the gifts abandoned by a killed app, a lost response or a closed screen.
+ * Returns true if any of them needs another attempt.
+ */
+export async function settleUnfinishedGifts(dependencies: Dependencies) {
+  let needsRetry = false;
+  for (const { id, sentAt } of await listAbandonedGifts(dependencies)) {
     try {
-      const { status, amountCents } = await withdrawGift(parts, id);
-      const amount = formatEuros(amountCents, currentLanguage());
-      parts.prompts.tell({ message: i18n.t(`giving.unfinished.${status}`, { amount }) });
-      void rereadGiving(parts.queries);
+      showGiftStatusToast(dependencies, await withdrawGift(dependencies, id));
+      void rereadGiving(dependencies.queries);
     } catch (error) {
-      if (isRefusal(error)) await markFinished(parts, id);
-      else isAnyOpen = true;
+      const isRequestExpired = dependencies.transport.clock.now() - sentAt > MAX_REQUEST_DELAY;
+      if (isRefusal(error) && isRequestExpired) await markFinished(dependencies, id);
+      else needsRetry = true;
     }
   }
-  return isAnyOpen;
+  return needsRetry;
 }
 
 /** As a query, the settling runs at launch, at each refresh and until it is done. */
-export const settlingQuery = (parts: Parts) =>
+export const settlingQuery = (dependencies: Dependencies) =>
   queryOptions({
     ...MEMORY_ONLY,
     queryKey: ['settlingGifts'],
-    queryFn: () => settleUnfinished(parts),
-    refetchInterval: ({ state }) => !!state.data && RETRY_EVERY,
+    queryFn: () => settleUnfinishedGifts(dependencies),
+    refetchInterval: ({ state }) => !!state.data && RETRY_INTERVAL,
   });

@@ -69,7 +69,20 @@ test('coins that a pending gift holds show as on their way', async ({ server, us
   const page = await openBox(phone, user);
 
   await boxHolds(page, '€5.40', 9);
-  await expect(button(page, '€5.00 is on its way')).toContainText('Beth Shalom');
+  await expect(button(page, '€5.00 is on its way')).toContainText(
+    'Beth Shalom is waiting for your bank transfer.',
+  );
+});
+
+test('a French total has a visible thousands separator', async ({ user, phone }) => {
+  await fillBox(user, coinsUpTo('2027-01-11', 123, 10_00));
+  const page = await phone({ as: user, path: '/box', locale: 'fr' });
+  const total = page.getByRole('status', { name: /230,00/ });
+
+  const thousands = await total.getByText('1', { exact: true }).boundingBox();
+  const hundreds = await total.getByText('2', { exact: true }).boundingBox();
+
+  expect(hundreds.x - (thousands.x + thousands.width)).toBeGreaterThan(5);
 });
 
 test.describe('at ten to midnight in New York', () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { boxHolds, coin, openBox } from '../support/boxScreen';
 import { expect } from '../support/browserTest';
+import { coinOn, fillBox } from '../support/coins';
 import { button, goOffline, openTab, sheet, text } from '../support/gestures';
 import { openGive, payInSheet, submit, test, typeAmount } from '../support/giveScreen';
 import { ACCOUNT, addBankAccount, addPledge } from '../support/giving';
@@ -23,6 +24,37 @@ test('a double tap gives part of the box once, and the rest can be kept', async 
   await button(page, 'Done').click();
   await boxHolds(page, '€2.00', 9);
   expect(await donor.gifts()).toMatchObject([{ status: 'paid', amountCents: 3_40 }]);
+});
+
+for (const [answer, expectedTotal] of [
+  ['Empty the box', '€0.00'],
+  ['Keep €2.40 in my box', '€2.40'],
+]) {
+  test(`a partial gift asks about the rest: ${answer}`, async ({ donor, phone }) => {
+    const page = await openGive(phone, donor);
+    await typeAmount(page, '3');
+    await submit(page).evaluate((target) => [target.click(), target.click()]);
+
+    await button(sheet(page), answer).click();
+    await payInSheet(page);
+    await button(page, 'Done').click();
+
+    await boxHolds(page, expectedTotal, 9);
+  });
+}
+
+test('a pledge row deducts a pending payment', async ({ server, donor, phone }) => {
+  const pledge = await addPledge(server, donor.person, { occasion: 'Aliyah', amountCents: 180_00 });
+  await donor.give({ pledgeId: pledge.id, amountCents: 52_00 });
+  const page = await phone({ as: donor, path: '/giving' });
+  await expect(button(page, 'Aliyah')).toContainText('€52.00 on its way €128.00 left');
+});
+
+test('a box under €1 explains the minimum gift', async ({ server, community, phone }) => {
+  const user = await server.addUser(community);
+  await fillBox(user, [coinOn('2027-01-12', 60)]);
+  const page = await openGive(phone, user);
+  await expect(text(page, 'Your box holds €0.60. The smallest gift is €1.')).toBeVisible();
 });
 
 test('a coin that is not sent yet goes first', async ({ server, community, phone }) => {

@@ -95,6 +95,34 @@ test('the coin that reached the server first stands', async ({ user, phone, tap 
   expect(toast(phone)).toBe('Your box already had a coin for 12 January 2027.');
 });
 
+test('one toast reports every rejected coin of a batch', async ({ user, phone, tap }) => {
+  phone.network.setSignal('none');
+  await fillBox(user, coinsUpTo(TODAY, 2));
+  for (const offset of [30 * DAY, -DAY, 0]) await tap(phone, offset);
+  await phone.app.outbox.flush();
+  phone.network.setSignal('good');
+  await phone.app.box.sync();
+
+  expect(toast(phone)).toMatch(/11 February 2027 was not kept.* 2 coins were not added/);
+});
+
+test('the history counts only the paid amount of a gift that emptied a larger box', async ({
+  server,
+  community,
+  user,
+  phone,
+}) => {
+  await fillBox(user, [coinOn(TODAY, 5_40)]);
+  const { body: gift } = await user.post('/donations', {
+    communityId: community.id,
+    amountCents: 3_00,
+  });
+  await server.payments.pay(server.context, gift.paymentRef);
+  await phone.app.box.sync();
+
+  expect((await readHistory(phone.app.database, [])).givenCents).toBe(3_00);
+});
+
 test('coins wait through an expired sign-in', async ({ server, user, phone, tap }) => {
   await tap(phone, -DAY);
   await phone.app.box.sync();
