@@ -15,6 +15,7 @@ small { display: block; color: var(--quiet); font-size: 0.875rem; font-weight: 4
 .brand strong { font-family: Sora, sans-serif; font-weight: 500; }
 .menu { display: grid; grid-template-columns: repeat(auto-fit, minmax(5.1rem, 1fr)); margin: 8px 0; padding: 6px 8px;
   border-block: 1px solid var(--line); background: var(--card); }
+.skip + .menu { margin-top: 0; padding-top: 2px; border-top: 0; background: none; }
 .menu a { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 44px; padding: 5px 0 3px;
   border-radius: 12px; color: var(--text); font-size: 0.8125rem; font-weight: 500; text-decoration: none; }
 .menu a:active { opacity: 0.8; }
@@ -43,7 +44,7 @@ h1::first-letter, h2::first-letter { text-transform: uppercase; }
   .frame { grid-template: 1fr / 264px minmax(0, 1fr);
     background: linear-gradient(to right, var(--card) 263px, var(--line) 263px 264px, transparent 264px); }
   .side { position: sticky; top: 0; align-self: start; max-height: calc(100vh - 108px); padding-top: 12px; overflow-y: auto; }
-  .menu { grid-template-columns: 1fr; gap: 2px; padding: 12px; border: 0; }
+  .menu { grid-template-columns: 1fr; gap: 2px; padding: 12px; border: 0; background: none; }
   .menu a { flex-direction: row; justify-content: start; gap: 12px; padding: 0 12px; font-size: 1rem; }
   .menu a:hover:not([aria-current]) { background: var(--blueWash); }
   .foot { position: fixed; bottom: 0; width: 263px; justify-content: start; background: var(--card); }
