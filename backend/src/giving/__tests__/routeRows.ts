@@ -10,7 +10,12 @@ const onTransfer =
       isOwn && caller.person?.communityId === community.id
         ? caller
         : await server.addUser(community);
-    const gift = { communityId: community.id, amountCents: 18_00, means: 'transfer' };
+    const gift = {
+      communityId: community.id,
+      amountCents: 18_00,
+      method: 'other',
+      means: 'transfer',
+    };
     return { path: `/donations/${(await donor.post('/donations', gift)).body.id}${suffix}`, body };
   };
 
