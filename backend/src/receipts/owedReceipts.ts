@@ -18,7 +18,7 @@ export interface Scope {
 }
 
 /** For a query on donations. */
-export const isOnLiveReceipt: SQL<boolean> = sql`exists (
+const isOnLiveReceipt: SQL<boolean> = sql`exists (
   select from ${receiptLines} line where line.donation_id = ${donations}.id and line.is_live
 )`;
 

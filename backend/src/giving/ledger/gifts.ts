@@ -48,7 +48,9 @@ const matchReceived = ({ communityId, year, personId, pledgeId }: GiftFilter) =>
 export function queryGifts({ db }: Store, actor: Actor, filter: GiftFilter) {
   authorize(actor, filter.communityId, 'administer');
   return selectLedgerGifts(db)
-    .where(and(matchReceived(filter), matchSearch(filter.search, donations.paymentRef)))
+    .where(
+      and(matchReceived(filter), matchSearch(filter, donations.personId, donations.paymentRef)),
+    )
     .orderBy(desc(donations.receivedOn), desc(donations.createdAt), donations.id);
 }
 
@@ -60,7 +62,7 @@ interface TransferFilter extends Pick<GiftFilter, 'communityId' | 'personId' | '
 
 /** Transfers that donors announced in the app and that are not paid, newest first. */
 export function queryTransfers({ db }: Store, actor: Actor, filter: TransferFilter) {
-  const { communityId, personId, search, view } = filter;
+  const { communityId, personId, view } = filter;
   authorize(actor, communityId, 'administer');
   return selectLedgerGifts(db)
     .where(
@@ -71,7 +73,7 @@ export function queryTransfers({ db }: Store, actor: Actor, filter: TransferFilt
           ? eq(donations.status, 'pending')
           : inArray(donations.failure, ['withdrawn', 'expired']),
         personId ? eq(donations.personId, personId) : undefined,
-        matchSearch(search, donations.paymentRef),
+        matchSearch(filter, donations.personId, donations.paymentRef),
       ),
     )
     .orderBy(desc(donations.createdAt), donations.id);

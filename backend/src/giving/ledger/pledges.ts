@@ -29,19 +29,39 @@ const selectLedgerPledges = (db: Db) =>
     .from(pledges)
     .innerJoin(people, eq(people.id, pledges.personId));
 
+/** For filters and totals, with a left join of `paid`: one pass instead of a subquery per pledge. */
+function aggregatePayments(db: Db, communityId: string, personId?: string) {
+  const paid = db
+    .select({ pledgeId: donations.pledgeId, cents: sum(donations.amountCents).as('cents') })
+    .from(donations)
+    .where(
+      and(
+        eq(donations.communityId, communityId),
+        personId ? eq(donations.personId, personId) : undefined,
+        eq(donations.status, 'paid'),
+        isNotNull(donations.pledgeId),
+      ),
+    )
+    .groupBy(donations.pledgeId)
+    .as('paid');
+  const leftCents = sql`${pledges.amountCents} - coalesce(${paid.cents}, 0)`;
+  return { paid, leftCents, isOpen: and(isNull(pledges.cancelledAt), sql`${leftCents} > 0`) };
+}
+
 /** Newest first. The caller may add a limit, and passes each row to `withBalance`. */
 export function queryPledges({ db }: Store, actor: Actor, filter: PledgeFilter) {
-  const { communityId, today, view, personId, search } = filter;
+  const { communityId, today, view, personId } = filter;
   authorize(actor, communityId, 'administer');
-  const isOpen = and(isNull(pledges.cancelledAt), lt(pledgeColumns.paidCents, pledges.amountCents));
+  const { paid, isOpen } = aggregatePayments(db, communityId, personId);
   return selectLedgerPledges(db)
+    .leftJoin(paid, eq(paid.pledgeId, pledges.id))
     .where(
       and(
         eq(pledges.communityId, communityId),
         view === 'all' ? undefined : isOpen,
         view === 'overdue' ? lt(pledges.dueDate, today) : undefined,
         personId ? eq(pledges.personId, personId) : undefined,
-        matchSearch(search, pledges.occasion),
+        matchSearch(filter, pledges.personId, pledges.occasion),
       ),
     )
     .orderBy(desc(pledges.pledgedOn), people.foldedName, desc(pledges.id));
@@ -62,23 +82,10 @@ export async function readLedgerPledge(
 }
 export type LedgerPledge = Awaited<ReturnType<typeof readLedgerPledge>>;
 
-/** Aggregates payments in one pass; `pledgeColumns` would run a subquery per pledge. */
 export async function getOpenPledgeTotals({ db }: Store, actor: Actor, scope: PledgeScope) {
   const { communityId, today } = scope;
   authorize(actor, communityId, 'administer');
-  const paid = db
-    .select({ pledgeId: donations.pledgeId, cents: sum(donations.amountCents).as('cents') })
-    .from(donations)
-    .where(
-      and(
-        eq(donations.communityId, communityId),
-        eq(donations.status, 'paid'),
-        isNotNull(donations.pledgeId),
-      ),
-    )
-    .groupBy(donations.pledgeId)
-    .as('paid');
-  const leftCents = sql`${pledges.amountCents} - coalesce(${paid.cents}, 0)`;
+  const { paid, leftCents, isOpen } = aggregatePayments(db, communityId);
   const isOverdue = lt(pledges.dueDate, today);
   const rows = await db
     .select({
@@ -88,9 +95,7 @@ export async function getOpenPledgeTotals({ db }: Store, actor: Actor, scope: Pl
     })
     .from(pledges)
     .leftJoin(paid, eq(paid.pledgeId, pledges.id))
-    .where(
-      and(eq(pledges.communityId, communityId), isNull(pledges.cancelledAt), sql`${leftCents} > 0`),
-    );
+    .where(and(eq(pledges.communityId, communityId), isOpen));
   return onlyRow(rows);
 }
 export type OpenPledgeTotals = Awaited<ReturnType<typeof getOpenPledgeTotals>>;

@@ -113,3 +113,18 @@ test('removing the bank account disables transfers', async ({
   await pages.post('/money/bank-account/remove');
   expect((await donor.get('/me/payment-means')).body).toMatchObject([{ means: ['card'] }]);
 });
+
+test('a pledge search matches words of the name and the occasion', async ({
+  server,
+  community,
+  pages,
+  donor,
+}) => {
+  await addPledge(server, donor.person, { occasion: 'Maftir' });
+  await addPledge(server, donor.person, { occasion: 'Kiddush' });
+  await addPledge(server, await server.addPerson(community, { name: 'Noam Arbel' }), {
+    occasion: 'Maftir',
+  });
+  const { text } = await pages.get('/money/pledges?search=maftir+benard');
+  expect(text.match(/(Léa Bénard|Noam Arbel) \w+/g)).toEqual(['Léa Bénard Maftir']);
+});

@@ -93,7 +93,7 @@ const BLANK_ROW = '.pledge-row:not(:has([placeholder]:not(:placeholder-shown)))'
 
 /** A narrow screen shows one blank row after each filled one; a wide screen shows a grid. */
 export const batchStyles = `
-.pledge-row { display: grid; grid-template-columns: 28px minmax(0, 2fr) minmax(0, 3fr); align-items: start; gap: 8px; }
+.pledge-row { display: grid; grid-template-columns: 28px repeat(2, minmax(0, 1fr)); align-items: start; gap: 8px; }
 .pledge-row > b { display: grid; place-items: center; width: 28px; height: 28px; margin-top: 40px; border-radius: 50%;
   background: var(--brassWash); color: var(--brassText); font: 500 0.8125rem Sora, sans-serif; }
 .pledge-row > :last-child .tick { padding: 0 4px; border: 0; background: none; }

@@ -6,7 +6,7 @@ import { typed } from '../../frame/typed';
 import { pickerFields } from '../picker/resolvePerson';
 import { amountField } from '../schemas';
 
-export const ROWS_PER_STEP = 15;
+const ROWS_PER_STEP = 15;
 export const MAX_ROW_COUNT = 90;
 
 type FormValues = FormState['values'];

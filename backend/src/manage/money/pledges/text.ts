@@ -22,7 +22,7 @@ export const pledgeText = defineText({
     formLead:
       'One line for each pledge. Empty lines are skipped. Everyone with an email address is told.',
     line: (number: number) => `Pledge ${number}`,
-    receipt: 'Receipt',
+    receipt: 'Tax receipt',
     addLines: 'Add more lines',
     noLines: 'Fill in at least one line.',
     occasions: ['Aliyah', 'Maftir', 'Hagbaha', 'Petiha', 'Kiddush', 'Yahrzeit', 'Seat', 'Dues'],
@@ -63,7 +63,7 @@ export const pledgeText = defineText({
     formLead:
       'Une ligne par promesse. Les lignes vides sont ignorées. Chaque personne qui a une adresse e-mail est prévenue.',
     line: (number) => `Promesse ${number}`,
-    receipt: 'Reçu',
+    receipt: 'Reçu fiscal',
     addLines: 'Ajouter des lignes',
     noLines: 'Remplissez au moins une ligne.',
     occasions: [
