@@ -8,10 +8,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useServices } from '@/hooks/minyan/useServices';
-import { useNow } from '@/hooks/useNow';
+import { useIsShortSoon } from '@/hooks/communities/useIsShortSoon';
 import { haptics } from '@/lib/haptics';
-import { isShortSoon } from '@/lib/minyan/shownService';
 
 interface CommunityChipProps {
   membership: Membership;
@@ -22,8 +20,7 @@ export const CommunityChip = ({ membership, isActive }: CommunityChipProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { settings } = useRuntime();
-  const now = useNow();
-  const isShort = useServices(membership).data?.some((service) => isShortSoon(service, now));
+  const isShort = useIsShortSoon(membership);
   const { id, name } = membership.community;
   const role = t(`common.roles.${leadingRole(membership.roles)}`);
 

@@ -1,6 +1,8 @@
 import { isLocked } from '@asara/contract/rules/minyan';
 import type { Membership } from '@asara/contract/schemas/communities';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { servicesQuery } from '@/lib/minyan/serviceQueries';
 import { showService } from '@/lib/minyan/shownService';
@@ -12,7 +14,7 @@ export function useServices(membership: Membership) {
   const { api } = useRuntime();
   const waiting = useWaiting('answer');
   const now = useNow();
-  // `select` keeps the identity of unchanged services, so their cards are not drawn again.
+  // `select` keeps the identity of unchanged services, so their cards do not re-render.
   const { data, error, refetch } = useQuery({
     ...servicesQuery(api, membership.community.id),
     select: (services) =>
@@ -20,5 +22,7 @@ export function useServices(membership: Membership) {
         .filter((service) => !isLocked(service, now))
         .map((service) => showService(service, membership, waiting, now)),
   });
-  return { data, error, refetch };
+  // A hidden screen renders at low priority, so that it does not delay the focused one.
+  const deferredData = useDeferredValue(data);
+  return { data: useIsFocused() ? data : deferredData, error, refetch };
 }

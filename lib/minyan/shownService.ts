@@ -21,6 +21,9 @@ export function showService(
   now: number,
 ): ShownService {
   const taps = waiting.filter((answer) => answer.serviceId === service.id);
+  if (taps.length === 0)
+    return { ...service, answerWaiting: false, status: statusAt(service, now) };
+
   const mine = taps.reduce<OwnAnswer>(
     ({ myKaddish }, tap) => ({ myState: tap.state, myKaddish: tap.kaddish ?? myKaddish }),
     service,
@@ -43,8 +46,8 @@ export function showService(
   return { ...counted, status: statusAt(counted, now) };
 }
 
-export function isShortSoon(service: Service, now: number): boolean {
-  return service.status === 'scheduled' && Date.parse(service.startsAt) - now <= SOON;
+export function isStartingSoon(service: Service, now: number): boolean {
+  return Date.parse(service.startsAt) - now <= SOON;
 }
 
 /** A service of another community that the user has confirmed for the same time. */
