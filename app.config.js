@@ -6,18 +6,20 @@ const BLUE = '#143A6B';
 const WORDS = {
   en: {
     lock: require('./constants/locales/en/lock.json'),
+    manage: require('./constants/locales/en/manage.json'),
     widget: require('./constants/locales/en/widget.json'),
   },
   fr: {
     lock: require('./constants/locales/fr/lock.json'),
+    manage: require('./constants/locales/fr/manage.json'),
     widget: require('./constants/locales/fr/widget.json'),
   },
 };
 const faceIDPermission = WORDS.en.lock.faceId;
 
-/** What the phone itself says about the app. */
-const systemWords = ({ lock, widget }) => ({
-  ios: { NSFaceIDUsageDescription: lock.faceId },
+/** The strings that the operating system displays for the app. */
+const getSystemStrings = ({ lock, manage, widget }) => ({
+  ios: { NSFaceIDUsageDescription: lock.faceId, NSCameraUsageDescription: manage.camera },
   android: { widget_box_description: widget.description },
 });
 
@@ -57,11 +59,13 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BLUE,
-  locales: { en: systemWords(WORDS.en), fr: systemWords(WORDS.fr) },
+  locales: { en: getSystemStrings(WORDS.en), fr: getSystemStrings(WORDS.fr) },
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    // The WebView's image upload offers "Take Photo", and iOS terminates an app that lacks this key.
+    infoPlist: { NSCameraUsageDescription: WORDS.en.manage.camera },
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
     privacyManifests: {
       NSPrivacyTracking: false,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Linking, StyleSheet } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
@@ -11,15 +12,17 @@ const originOf = (url: string) => /^https?:\/\/[^/?#]+/i.exec(url)?.[0].toLowerC
 export const PhoneWebView: WebView = ({ url, title, onLoad, onFail, takeOver }) => {
   const view = useRef<NativeWebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
+  // A notification can open another screen above this one.
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!canGoBack) return;
-    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (!canGoBack || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       view.current?.goBack();
       return true;
     });
-    return () => listening.remove();
-  }, [canGoBack]);
+    return () => subscription.remove();
+  }, [canGoBack, isFocused]);
 
   function mayLoad(address: string) {
     if (originOf(address) === originOf(url)) return !takeOver(address);
@@ -31,7 +34,7 @@ export const PhoneWebView: WebView = ({ url, title, onLoad, onFail, takeOver }) 
   return (
     <NativeWebView
       ref={view}
-      aria-label={title}
+      accessibilityLabel={title}
       source={{ uri: url }}
       style={styles.view}
       incognito

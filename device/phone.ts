@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { PhoneParts } from '@/lib/device/device';
 import type { Runtime } from '@/lib/runtime';
 import { registerBackgroundAnswers } from './backgroundAnswers';
@@ -18,6 +19,7 @@ export const phone: PhoneParts = {
   widget,
   WebView: PhoneWebView,
   DatePicker: PhoneDatePicker,
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };
 
 /** Android starts this work without drawing the app, so the entry point registers it. */

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useOwnerCheck } from '@/hooks/lock/useOwnerCheck';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { Lock } from '@/lib/lock/lock';
 import { LockCover } from './LockCover';
 
@@ -15,21 +16,16 @@ export const LockScreen = ({ lock }: LockScreenProps) => {
   const check = useOwnerCheck() ?? 'biometrics';
 
   // The keyboard and Android's back button would act on the screens behind the lock.
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(BackHandler.exitApp);
 
-  const wayIn =
+  const unlockButton =
     check === 'none' ? (
       <Button icon="mail-outline" label={t('lock.byEmail')} onPress={lock.signOut} />
     ) : (
       <Button icon="lock-open-outline" label={t('lock.unlock')} onPress={lock.unlock} />
     );
-  return <LockCover title={t('lock.title')} message={t(`lock.about.${check}`)} footer={wayIn} />;
+  return (
+    <LockCover title={t('lock.title')} message={t(`lock.about.${check}`)} footer={unlockButton} />
+  );
 };

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,6 +21,8 @@ const ICONS = {
 } as const;
 /** Under this width a tab's label needs the smaller type. */
 const NARROW_TAB = 54;
+/** React Native maps `tab` to no iOS trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
@@ -39,13 +41,18 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof typeof ICONS;
+          const label = t(`common.tabs.${name}`);
           const isActive = index === state.index;
           const colour = isActive ? 'activeTab' : 'quiet';
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
+              testID={`tab-${name}`}
               aria-selected={isActive}
+              // The label does not scale, so iOS shows it enlarged on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
@@ -64,7 +71,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
                   isActive && styles.active,
                 ]}
               >
-                {t(`common.tabs.${name}`)}
+                {label}
               </Text>
             </Touchable>
           );

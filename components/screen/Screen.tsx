@@ -61,7 +61,8 @@ export const Screen = <Item,>({
   const { colors } = useTheme();
   const { refresh } = useRuntime();
   const insets = useSafeAreaInsets();
-  const footRoom = insets.bottom + use(TabBarCoverContext) + space.lg;
+  const bottomInset = insets.bottom + use(TabBarCoverContext);
+  const bottomPadding = bottomInset + space.lg;
   const [isFolded, setIsFolded] = useState(false);
   const [isPulled, setIsPulled] = useState(false);
   const hasHead = bar.leave !== undefined || withChips;
@@ -76,7 +77,7 @@ export const Screen = <Item,>({
       styles.content,
       {
         paddingTop: hasHead ? space.xs : space.gutter,
-        paddingBottom: footer ? space.lg : footRoom,
+        paddingBottom: footer ? space.lg : bottomPadding,
       },
     ],
     keyboardShouldPersistTaps: 'handled',
@@ -85,7 +86,13 @@ export const Screen = <Item,>({
     scrollEventThrottle: 32,
     onScroll: ({ nativeEvent }) => setIsFolded(nativeEvent.contentOffset.y > FOLD_AFTER),
     refreshControl: refreshable ? (
-      <RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={colors.blue} />
+      <RefreshControl
+        refreshing={isPulled}
+        onRefresh={pull}
+        tintColor={colors.blue}
+        colors={[colors.blue]}
+        progressBackgroundColor={colors.card}
+      />
     ) : undefined,
   };
   const content = (
@@ -100,6 +107,8 @@ export const Screen = <Item,>({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the footer needs no padding for it.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.screen, { backgroundColor: colors.page }]}
     >
       {sky && <Sky prayer={sky} />}
@@ -132,7 +141,9 @@ export const Screen = <Item,>({
         </View>
       )}
       {footer && (
-        <View style={[styles.column, styles.footer, { paddingBottom: footRoom }]}>{footer}</View>
+        <View style={[styles.column, styles.footer, { paddingBottom: bottomPadding }]}>
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -8,6 +8,7 @@ import { useCalendarUpkeep } from '@/hooks/calendar/useCalendarUpkeep';
 import { useGivingUpkeep } from '@/hooks/giving/useGivingUpkeep';
 import { useNoticeUpkeep } from '@/hooks/notices/useNoticeUpkeep';
 import { useStayFresh } from '@/hooks/useStayFresh';
+import { useSystemSettingsSync } from '@/hooks/useSystemSettingsSync';
 import { useWidgetUpkeep } from '@/hooks/widget/useWidgetUpkeep';
 import { forgetOtherCommunities, membershipsQuery } from '@/lib/communities/memberships';
 import { servicesQuery } from '@/lib/minyan/serviceQueries';
@@ -15,6 +16,7 @@ import { servicesQuery } from '@/lib/minyan/serviceQueries';
 // Work that goes on whichever screen is open. These draw nothing, so it never redraws a screen.
 
 export const PhoneUpkeep = () => {
+  useSystemSettingsSync();
   useWidgetUpkeep();
   return null;
 };

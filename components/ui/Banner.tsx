@@ -17,6 +17,8 @@ export const Banner = ({ icon, message, action }: BannerProps) => {
     <View
       role="status"
       aria-live="polite"
+      // View flattening would move the message out of the live region.
+      collapsable={false}
       style={[styles.banner, { backgroundColor: colors.blueWash }, action && styles.withAction]}
     >
       <Icon name={icon} colour="text" />

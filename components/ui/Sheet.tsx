@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -21,6 +20,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, springs } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useCoverScreens } from './SheetHost';
 import { Text } from './Text';
 
@@ -43,21 +43,13 @@ const Panel = ({ isOpen, onClose, title, message, children }: SheetProps) => {
   const { height } = useWindowDimensions();
   const drop = useSharedValue(height);
   useCoverScreens(isOpen);
+  useBackButton(onClose);
 
   useEffect(() => {
     drop.set(
       isOpen ? withSpring(0, springs.settle) : withTiming(height, { duration: LEAVING_TIME }),
     );
   }, [isOpen, height, drop]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -114,6 +106,11 @@ export const Sheet = (props: SheetProps) => {
   const { isOpen } = props;
   const [isDrawn, setIsDrawn] = useState(isOpen);
   if (isOpen && !isDrawn) setIsDrawn(true);
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would cover the sheet.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen || !isDrawn) return;

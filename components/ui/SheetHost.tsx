@@ -10,7 +10,8 @@ export const SheetHost = ({ children }: PropsWithChildren) => {
   return (
     <CountSheetsContext value={countSheets}>
       <Portal.Host>
-        <View aria-hidden={openSheets > 0} style={styles.screens}>
+        {/* If this view were flattened, each change of `aria-hidden` would reparent every screen. */}
+        <View aria-hidden={openSheets > 0} collapsable={false} style={styles.screens}>
           {children}
         </View>
       </Portal.Host>

@@ -21,7 +21,8 @@ export const SwitchRow = ({ isOn, onChange, disabled, ...row }: SwitchRowProps) 
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={isOn}
           onValueChange={change}
           disabled={disabled}

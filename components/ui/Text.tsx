@@ -6,6 +6,7 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   colour?: Colour;
   centred?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 /** Large type is legible already, and doubling it would push the rest off the screen. */
@@ -17,6 +18,8 @@ export const Text = ({ variant = 'body', colour = 'text', centred, style, ...res
     <NativeText
       maxFontSizeMultiplier={growthLimit(typeScale[variant].fontSize)}
       style={[styles[variant], { color: colors[colour] }, centred && styles.centred, style]}
+      // The native Text ignores `aria-live`.
+      accessibilityLiveRegion={rest['aria-live']}
       {...rest}
     />
   );

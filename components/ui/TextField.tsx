@@ -25,6 +25,8 @@ export const TextField = ({ label, problem, ...input }: TextFieldProps) => {
         cursorColor={colors.blue}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useRuntime, useStore } from '@/contexts/RuntimeContext';
@@ -25,7 +25,7 @@ const readingTime = ({ message, action }: Toast) => (action ? 8000 : 3000) + mes
 export const ToastBar = () => {
   const { prompts } = useRuntime();
   const toast = useStore(prompts.toast);
-  const insets = useSafeAreaInsets();
+  const bottomInset = useSafeAreaInsets().bottom + size.tabBar;
   const isLocked = useIsLocked();
   useAnnouncement(toast?.message);
 
@@ -36,42 +36,51 @@ export const ToastBar = () => {
   }, [toast, isLocked, prompts]);
 
   return (
-    <View
-      aria-live="polite"
-      style={[
-        styles.layer,
-        !toast?.action && styles.seeThrough,
-        { bottom: insets.bottom + size.tabBar + space.gutter },
-      ]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.layer}
     >
-      {toast && (
-        <Pop key={toast.message} from={0.92}>
-          <Card style={styles.toast}>
-            <Icon size={24} {...ICONS[toast.tone ?? 'plain']} />
-            <Text variant="small" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <Button
-                compact
-                variant="soft"
-                label={toast.action.label}
-                onPress={() => {
-                  prompts.toast.set(null);
-                  toast.action?.onPress();
-                }}
-              />
-            )}
-          </Card>
-        </Pop>
-      )}
-    </View>
+      <View
+        aria-live="polite"
+        collapsable={false}
+        style={[!toast?.action && styles.untouchable, { marginBottom: bottomInset + space.gutter }]}
+      >
+        {toast && (
+          <Pop key={toast.message} from={0.92}>
+            <Card style={styles.toast}>
+              <Icon size={24} {...ICONS[toast.tone ?? 'plain']} />
+              <Text variant="small" style={styles.message}>
+                {toast.message}
+              </Text>
+              {toast.action && (
+                <Button
+                  compact
+                  variant="soft"
+                  label={toast.action.label}
+                  onPress={() => {
+                    prompts.toast.set(null);
+                    toast.action?.onPress();
+                  }}
+                />
+              )}
+            </Card>
+          </Pop>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: space.md, right: space.md },
-  seeThrough: { pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

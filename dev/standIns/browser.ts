@@ -18,4 +18,5 @@ export const browser: PhoneParts = {
   widget,
   WebView: FrameWebView,
   DatePicker: BrowserDatePicker,
+  setNativeTheme: () => {},
 };

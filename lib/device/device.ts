@@ -1,3 +1,4 @@
+import type { Settings } from '../settings';
 import type { Biometrics } from './biometrics';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
@@ -17,6 +18,8 @@ export interface PhoneParts {
   widget: Widget;
   WebView: WebView;
   DatePicker: DatePicker;
+  /** Sets the colour scheme of native dialogs, menus and scroll bars. */
+  setNativeTheme(theme: Settings['theme']): void;
 }
 
 /** All that the entry point hands to the app. */

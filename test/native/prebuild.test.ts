@@ -107,13 +107,24 @@ describe('iOS', () => {
     expect(plist()).toContain('<key>ExpoLocalization_supportsRTL</key><false/>');
   });
 
-  test('Face ID is all that it asks for, in English and French', () => {
-    expect(captures(plist(), /<key>(\w+UsageDescription)</g)).toEqual(['NSFaceIDUsageDescription']);
+  test('only the camera and Face ID have usage descriptions', () => {
+    expect(captures(plist(), /<key>(\w+UsageDescription)</g).sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+    ]);
+  });
+
+  test.for(Object.entries({ en, fr }))(
+    'the usage descriptions exist in %s',
+    ([language, strings]) => {
+      const localized = project.read(`ios/Asara/Supporting/${language}.lproj/InfoPlist.strings`);
+      expect(localized).toContain(strings.lock.faceId);
+      expect(localized).toContain(strings.manage.camera);
+    },
+  );
+
+  test('no background mode is declared', () => {
     expect(plist()).not.toContain('UIBackgroundModes');
-    expect(plist()).toContain(en.lock.faceId);
-    expect(project.read('ios/Asara/Supporting/fr.lproj/InfoPlist.strings')).toContain(
-      fr.lock.faceId,
-    );
   });
 
   test('the widget extension is a target, for every iOS version that the app runs on', () => {
