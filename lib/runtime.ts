@@ -7,6 +7,7 @@ import { createBox } from './box/box';
 import { createBoxMirror } from './box/boxMirror';
 import { createCoinSender } from './box/sendCoins';
 import { createBoxSettingsSender } from './box/sendSettings';
+import { isFreshMonthDays } from './calendar/calendarQueries';
 import { createLocalDatabase } from './database/localDatabase';
 import type { Device } from './device/device';
 import { applyLanguage } from './i18n';
@@ -70,7 +71,10 @@ export function createRuntime(device: Device) {
       await Promise.all([
         credentials.revokeGivenUp(),
         outbox.flush(),
-        queries.invalidateQueries({}, { cancelRefetch: false }),
+        queries.invalidateQueries(
+          { predicate: (query) => !isFreshMonthDays(query) },
+          { cancelRefetch: false },
+        ),
       ]);
     },
   };

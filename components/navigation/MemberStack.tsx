@@ -3,6 +3,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/components/screen/Screen';
 import { MemberUpkeep } from '@/components/shell/Upkeep';
+import { Deferred } from '@/components/ui/Deferred';
 import { Loaded } from '@/components/ui/Loaded';
 import { ActiveMembershipContext, MembershipsContext } from '@/contexts/CommunityContext';
 import { useRuntime, useSetting } from '@/contexts/RuntimeContext';
@@ -31,7 +32,9 @@ export const MemberStack = () => {
     <MembershipsContext value={data}>
       <ActiveMembershipContext value={active}>
         <Stack screenOptions={{ headerShown: false }} />
-        <MemberUpkeep />
+        <Deferred>
+          <MemberUpkeep />
+        </Deferred>
       </ActiveMembershipContext>
     </MembershipsContext>
   );

@@ -5,6 +5,7 @@ import { LockSettings } from '@/components/lock/LockSettings';
 import { NoticeSettings } from '@/components/notices/NoticeSettings';
 import { PrivacySettings } from '@/components/privacy/PrivacySettings';
 import { Screen } from '@/components/screen/Screen';
+import { Deferred } from '@/components/ui/Deferred';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { useSetting } from '@/contexts/RuntimeContext';
@@ -19,15 +20,17 @@ export const SettingsScreen = () => {
       <AccountSettings />
       <NoticeSettings />
       <BoxSettings />
-      <DisplaySettings />
-      <LockSettings />
-      <PrivacySettings />
-      <RowGroup>
-        <SignOutRow />
-      </RowGroup>
-      <Text variant="caption" colour="quiet" centred>
-        {t('settings.version', { version: Constants.expoConfig?.version })}
-      </Text>
+      <Deferred>
+        <DisplaySettings />
+        <LockSettings />
+        <PrivacySettings />
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+        <Text variant="caption" colour="quiet" centred>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </Deferred>
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { LockGate } from '@/components/lock/LockGate';
 import { RootStack } from '@/components/navigation/RootStack';
+import { Deferred } from '@/components/ui/Deferred';
 import { QuestionSheet } from '@/components/ui/QuestionSheet';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastBar } from '@/components/ui/ToastBar';
@@ -23,7 +24,9 @@ export const AppShell = () => {
         </SheetHost>
         <ToastBar />
       </LockGate>
-      <PhoneUpkeep />
+      <Deferred>
+        <PhoneUpkeep />
+      </Deferred>
       {userId !== undefined && <AccountUpkeep key={userId} />}
     </Providers>
   );

@@ -2,7 +2,7 @@ import { DAY, shiftDate } from '@asara/contract/rules/time';
 import type { Community } from '@asara/contract/schemas/communities';
 import type { Service } from '@asara/contract/schemas/minyan';
 import type { CalendarDay } from '@asara/contract/schemas/zmanim';
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, type Query, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/api';
 import { communityKey } from '../communities/memberships';
 import { firstDayOf, lastDayOf } from './months';
@@ -30,6 +30,10 @@ export const monthDaysQuery = (api: Api, community: Community, month: string) =>
         to: lastDayOf(month),
       }),
   });
+
+/** The key holds every input of a month's times, so a refresh would download the same data. */
+export const isFreshMonthDays = (query: Query) =>
+  query.queryKey.at(-1) === 'days' && !query.isStaleByTime(DAY);
 
 async function readServices(
   api: Api,

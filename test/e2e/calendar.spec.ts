@@ -163,3 +163,16 @@ test('a swipe turns the month, and Today comes back', async ({ server, community
   await button(page, /^Today$/).click();
   await expect(button(page, 'Tuesday 12 January')).toHaveAttribute('aria-pressed', 'true');
 });
+
+test('a reconnection does not download fresh times again', async ({ server, community, phone }) => {
+  const page = await phone({ as: await server.addPerson(community) });
+  await expect(link(page, 'Tefillin from')).toContainText(/\d\d:\d\d/);
+  await goOffline(page);
+  await server.addService(community, { confirmed: 7 });
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await goOnline(page);
+  await expect(text(page, '3 more needed')).toBeVisible();
+  expect(requestedUrls.filter((url) => url.includes('/zmanim/range?from=2027-01'))).toEqual([]);
+});
