@@ -19,6 +19,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, springs } from '@/constants/theme';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useCoverScreens } from './SheetHost';
@@ -104,13 +105,16 @@ const Panel = ({ isOpen, onClose, title, message, children }: SheetProps) => {
 
 export const Sheet = (props: SheetProps) => {
   const { isOpen } = props;
+  const { prompts } = useRuntime();
   const [isDrawn, setIsDrawn] = useState(isOpen);
   if (isOpen && !isDrawn) setIsDrawn(true);
 
-  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would cover the sheet.
+  // Both would cover the sheet: KeyboardAvoidingView ignores a keyboard that is already open.
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    prompts.toast.set(null);
+  }, [isOpen, prompts]);
 
   useEffect(() => {
     if (isOpen || !isDrawn) return;
