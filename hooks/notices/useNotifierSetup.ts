@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { askPermissionOnce, pushRegistration } from '@/lib/notices/noticeQueries';
+import { askPermissionOnce, createPushRegistrationQuery } from '@/lib/notices/noticeQueries';
 import { forgetWhatWasDone } from '@/lib/notices/once';
 import { useNoticePermission } from './useNoticePermission';
 
@@ -23,7 +23,7 @@ export function useNotifierSetup() {
   }, [notifier, queries, t]);
 
   useQuery({
-    ...pushRegistration(api, push, permission === 'granted'),
+    ...createPushRegistrationQuery(api, device, permission === 'granted'),
     enabled: push !== undefined && permission !== undefined,
   });
 

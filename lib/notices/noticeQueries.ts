@@ -2,8 +2,8 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Api } from '../api/api';
+import type { Device } from '../device/device';
 import type { Notifier } from '../device/notifier';
-import type { PushService } from '../device/pushService';
 import { MEMORY_ONLY } from '../readCache';
 
 /** The cache keeps the result until sign-out. Nothing observes it, so nothing makes it again. */
@@ -27,14 +27,19 @@ export async function askPermission(queries: QueryClient, notifier: Notifier) {
 export const askPermissionOnce = (queries: QueryClient, notifier: Notifier) =>
   oncePerSignIn(queries, 'permissionAsked', () => askPermission(queries, notifier));
 
-/** A phone that may show no notification gives its token up, so that the server emails instead. */
-export const pushRegistration = (api: Api, push: PushService | undefined, isAllowed: boolean) =>
+/** Deletes the device token when the permission is missing, so that the server emails instead. */
+export const createPushRegistrationQuery = (
+  api: Api,
+  { push, notifier }: Device,
+  isAllowed: boolean,
+) =>
   queryOptions({
     ...MEMORY_ONLY,
     staleTime: 0,
     queryKey: ['pushRegistration', isAllowed],
     async queryFn({ client }) {
-      if (push && isAllowed) {
+      // A refresh also runs this query with an outdated `isAllowed`, whose POST would race the DELETE.
+      if (push && (await notifier.permission()) === 'granted') {
         const offered = await oncePerSignIn(client, 'pushToken', async () => randomUUID());
         await api.post('/devices', { token: await push.register(offered), platform: Platform.OS });
       } else {
