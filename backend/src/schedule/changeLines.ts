@@ -13,8 +13,10 @@ import { attendance, services } from '../minyan/tables';
 import { refuseIfDuplicate } from '../minyan/timing';
 import { Refusal } from '../refusal';
 import type { Place } from '../zmanim/sunTimes';
+import { rejectFutureDuplicate } from './duplicateLines';
 import { getLine, listActiveLines, lockLine, requireActiveLine } from './findLines';
 import { isLocationMissing } from './occurrences';
+import { restoreStandingAnswers } from './standingAttendance';
 import { syncServices } from './syncServices';
 import { scheduleLines, standingAnswers, type LineRow } from './tables';
 
@@ -33,6 +35,7 @@ async function applyLine(tx: Db, line: LineRow, input: ScheduleLineEdit, now: Da
   const scheduledIds = await syncServices(tx, community, [line], now);
   if (input.refuseDuplicate) {
     for (const id of scheduledIds) await refuseIfDuplicate(tx, await lockService(tx, id, now));
+    if (input.time || input.weekdays) await rejectFutureDuplicate(tx, community, line, now);
   }
   await announceServices(tx, line.communityId);
 }
@@ -84,6 +87,8 @@ export function editLine(store: Store, caller: Caller, id: string, edit: Schedul
       .where(
         and(eq(standingAnswers.lineId, id), notInArray(standingAnswers.weekday, line.weekdays)),
       );
+    const addedWeekdays = line.weekdays.filter((weekday) => !storedLine.weekdays.includes(weekday));
+    await restoreStandingAnswers(tx, id, addedWeekdays, now);
     await applyLine(tx, line, edit, now);
     return line;
   });

@@ -84,12 +84,17 @@ export function planUpdates(line: LineRow, input: PlanInput): ServiceUpdate[] {
     .flatMap((service) => planUpdate(line, service, input) ?? []);
 }
 
+type PrayerAndStart = Pick<ServiceFields, 'type' | 'name' | 'startsAt'>;
+
+export const isDuplicateService = (a: PrayerAndStart, b: PrayerAndStart) =>
+  a.type === b.type &&
+  a.name.toLowerCase() === b.name.toLowerCase() &&
+  Math.abs(a.startsAt.getTime() - b.startsAt.getTime()) < DUPLICATE_WINDOW;
+
 const isOneOffDuplicate = (service: ServiceRow, expected: ServiceFields) =>
   service.lineId === null &&
   service.status !== 'cancelled' &&
-  service.type === expected.type &&
-  service.name.toLowerCase() === expected.name.toLowerCase() &&
-  Math.abs(service.startsAt.getTime() - expected.startsAt.getTime()) < DUPLICATE_WINDOW;
+  isDuplicateService(service, expected);
 
 function listMissingServices(line: LineRow, range: DateRange, input: PlanInput): ServiceFields[] {
   const filledDates = new Set(

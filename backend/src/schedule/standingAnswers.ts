@@ -1,4 +1,5 @@
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { ALL_WEEKDAYS } from '@asara/contract/rules/schedule';
+import { and, eq, exists, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { requireSeat, seatsOfUser, type Caller } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
 import type { Store } from '../context';
@@ -105,7 +106,9 @@ export function setStandingAnswer(
     // Read under the lock, because a removal may have committed since the request was authenticated.
     const seats = await seatsOfUser(tx, caller.userId);
     const { personId } = requireSeat({ ...caller, seats }, line.communityId);
-    const otherWeekdays = line.weekdays.filter((weekday) => !weekdays.includes(weekday));
+    // Ending the answer also covers dropped weekdays, whose cancelled services can be restored.
+    const affectedWeekdays = weekdays.length === 0 ? ALL_WEEKDAYS : line.weekdays;
+    const otherWeekdays = affectedWeekdays.filter((weekday) => !weekdays.includes(weekday));
     const addedIds = await addWeekdays(tx, { lineId, personId, weekdays }, now);
     const removedIds = await removeWeekdays(tx, { lineId, personId, weekdays: otherWeekdays }, now);
     await recountServices(tx, [...addedIds, ...removedIds], now);
@@ -114,11 +117,35 @@ export function setStandingAnswer(
   });
 }
 
+/** Prevents `restoreStandingAnswers` from recreating the standing answers of `personIds`. */
+async function deleteCancelledStandingAttendance(tx: Db, personIds: string[], now: Date) {
+  const cancelledService = tx
+    .select({ id: services.id })
+    .from(services)
+    .where(
+      and(
+        eq(services.id, attendance.serviceId),
+        eq(services.status, 'cancelled'),
+        gt(services.startsAt, now),
+      ),
+    );
+  await tx
+    .delete(attendance)
+    .where(
+      and(
+        inArray(attendance.personId, personIds),
+        eq(attendance.isStanding, true),
+        exists(cancelledService),
+      ),
+    );
+}
+
 /** The caller holds `lockCommunity`. */
 export async function deleteStandingAnswers(tx: Db, personIds: string[], now: Date) {
   const serviceIds: string[] = [];
   for (const answer of await listStandingAnswers(tx, personIds))
     serviceIds.push(...(await removeWeekdays(tx, answer, now)));
+  await deleteCancelledStandingAttendance(tx, personIds, now);
   await recountServices(tx, serviceIds, now);
 }
 
@@ -145,5 +172,6 @@ export async function mergeStandingAnswers(
     serviceIds.push(...(await addWeekdays(tx, { ...answer, personId: targetId }, now)));
     serviceIds.push(...(await removeWeekdays(tx, answer, now)));
   }
+  await deleteCancelledStandingAttendance(tx, sourceIds, now);
   await recountServices(tx, serviceIds, now);
 }

@@ -26,3 +26,23 @@ export async function insertStandingAttendance(
     returning service_id`);
   return rows.map((row) => row.service_id);
 }
+
+/**
+ * Recreates the standing answers of `weekdays` from the attendance that their cancelled future
+ * services still hold, so that dropping a weekday by mistake is reversible.
+ */
+export async function restoreStandingAnswers(
+  tx: Db,
+  lineId: string,
+  weekdays: number[],
+  now: Date,
+) {
+  if (weekdays.length === 0) return;
+  await tx.execute(sql`
+    insert into ${standingAnswers} (line_id, person_id, weekday)
+    select ${services.lineId}, ${attendance.personId}, ${serviceWeekday}
+    from ${services} join ${attendance} on ${attendance.serviceId} = ${services.id}
+    where ${services.lineId} = ${lineId} and ${services.startsAt} > ${now}
+      and ${attendance.isStanding} and ${serviceWeekday} = any(${sql.param(weekdays)})
+    on conflict do nothing`);
+}

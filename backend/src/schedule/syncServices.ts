@@ -1,18 +1,30 @@
-import { and, eq, gt, gte, inArray, or } from 'drizzle-orm';
+import { and, eq, exists, gt, gte, inArray, isNotNull, or } from 'drizzle-orm';
 import { lockCommunity } from '../communities/lockCommunity';
 import { readCommunity } from '../communities/readCommunity';
-import type { CommunityRow } from '../communities/tables';
+import { people, type CommunityRow } from '../communities/tables';
 import type { Db } from '../db/database';
 import { updateService } from '../minyan/changeService';
 import { recountServices } from '../minyan/count';
 import { insertServices } from '../minyan/createService';
-import { services } from '../minyan/tables';
+import { attendance, services } from '../minyan/tables';
 import { notifyScheduleChange } from './changeNotice';
 import { listActiveLines } from './findLines';
 import { getFillRange } from './occurrences';
 import { planAdditions, planUpdates, type ServiceUpdate } from './planLine';
 import { insertStandingAttendance } from './standingAttendance';
 import { scheduleLines, type LineRow } from './tables';
+
+/** A removal withdraws answers from open services only, so a restored service can still hold them. */
+async function deleteRemovedAttendees(tx: Db, serviceIds: string[]) {
+  if (serviceIds.length === 0) return;
+  const removedPerson = tx
+    .select({ id: people.id })
+    .from(people)
+    .where(and(eq(people.id, attendance.personId), isNotNull(people.removedAt)));
+  await tx
+    .delete(attendance)
+    .where(and(inArray(attendance.serviceId, serviceIds), exists(removedPerson)));
+}
 
 /**
  * Makes the services of `lines` match them, and queues at most one notice. Idempotent. The caller
@@ -44,6 +56,7 @@ export async function syncServices(tx: Db, community: CommunityRow, lines: LineR
   const insertedIds = newRows.length > 0 ? await insertServices(tx, newRows) : [];
 
   const restoredIds = getUpdatedIds('restored');
+  await deleteRemovedAttendees(tx, restoredIds);
   const addedIds = [...insertedIds, ...restoredIds, ...getUpdatedIds('linked')];
   const answeredIds = await insertStandingAttendance(tx, { serviceIds: addedIds }, now);
   await recountServices(tx, [...answeredIds, ...restoredIds], now);

@@ -60,6 +60,30 @@ test('refuseDuplicate rejects a line that duplicates another', async ({ official
   expect(body).toMatchObject({ error: 'duplicate_service', duplicate: { localTime: '07:00' } });
 });
 
+test('refuseDuplicate rejects a duplicate that starts beyond the fill range', async ({
+  official,
+}) => {
+  await addLine(official);
+  const { body } = await postLine(official, { startsOn: '2027-03-01', refuseDuplicate: true });
+  expect(body).toMatchObject({
+    error: 'duplicate_service',
+    duplicate: { localDate: '2027-03-01', localTime: '07:00' },
+  });
+});
+
+test('refuseDuplicate rejects a duplicate of a line that has not started', async ({ official }) => {
+  await addLine(official, { startsOn: '2027-03-01' });
+  expect((await postLine(official, { refuseDuplicate: true })).body.error).toBe(
+    'duplicate_service',
+  );
+});
+
+test('refuseDuplicate accepts a future line on other weekdays', async ({ official }) => {
+  await addLine(official, { weekdays: [1, 2] });
+  const fields = { weekdays: [3], startsOn: '2027-03-01', refuseDuplicate: true };
+  expect((await postLine(official, fields)).status).toBe(201);
+});
+
 test('a matching one-off service is linked instead of duplicated', async ({
   server,
   community,
