@@ -61,8 +61,8 @@ export const TefillinRow = ({ date, times, inIsrael, zoneNote, isCached }: Tefil
           {t(`calendar.tefillin.notes.${note}`)}
         </Text>
       )}
-      <View style={styles.line}>
-        <Text variant="caption" colour="quiet" style={styles.words}>
+      <View style={styles.basisRow}>
+        <Text variant="caption" colour="quiet" style={styles.basis}>
           {basis}
         </Text>
         {isCached && <Badge label={t('calendar.cached')} />}
@@ -75,4 +75,6 @@ const styles = StyleSheet.create({
   block: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
+  basisRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  basis: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

@@ -27,6 +27,8 @@ export const LineForm = (source: LineFormSource) => {
   const { formatLeadTime } = useScheduleFormat();
   const form = useLineForm(source, goBack);
   const { draft, errors, recurrence, updateDraft } = form;
+  // Rendered below the changed field: in the footer, it would cover the field during typing.
+  const moveBanner = <Banner icon="notifications-outline" message={t('schedule.form.willMove')} />;
 
   return (
     <Screen
@@ -37,9 +39,6 @@ export const LineForm = (source: LineFormSource) => {
       footer={
         <>
           <Problem message={errors.form} />
-          {form.movesServices && (
-            <Banner icon="notifications-outline" message={t('schedule.form.willMove')} />
-          )}
           <Button
             label={t(existing ? 'common.save' : 'schedule.form.create')}
             busy={form.isSaving}
@@ -63,12 +62,14 @@ export const LineForm = (source: LineFormSource) => {
       </Section>
       <TimeFields draft={draft} minutesError={errors.minutes} onChange={updateDraft} />
       {recurrence && <DatePreview community={community} recurrence={recurrence} />}
+      {form.isTimeChanged && moveBanner}
       <PlaceField
         place={draft.location}
         recent={form.recentLocations}
         problem={errors.location}
         onChange={(location) => updateDraft({ location })}
       />
+      {form.isLocationChanged && !form.isTimeChanged && moveBanner}
       <RowGroup title={t('schedule.form.options')} footnote={t('schedule.callOut.hint')}>
         <FestivalsRow
           isOn={draft.includesFestivals}

@@ -80,7 +80,8 @@ export function useLineForm({ community, existing }: LineFormSource, closeScreen
     recurrence,
     recentLocations,
     isSaving: mutation.isPending,
-    movesServices: !!(changes?.time ?? changes?.location),
+    isTimeChanged: !!changes?.time,
+    isLocationChanged: !!changes?.location,
     errors: {
       weekdays: weekdays.length > 0 ? undefined : t('schedule.form.daysMissing'),
       minutes: time ? undefined : t('schedule.form.minutesInvalid', { max: MAX_OFFSET_MINUTES }),
