@@ -1,6 +1,7 @@
 import { calendarNames } from '@asara/contract/rules/calendarNames';
 import { isRestDay, isShabbat } from '@asara/contract/rules/festivals';
 import type { Membership } from '@asara/contract/schemas/communities';
+import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServiceRow } from '@/components/minyan/ServiceRow';
@@ -33,8 +34,8 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
   const waiting = useWaiting('answer');
   const { now, zoneNote } = useCommunityTime(community);
   const { day, isCached, error, refetch } = useCalendarDay(community, date);
-  // The list of times lies below the fold, so it is drawn after the rest.
-  const unhurried = useDeferredValue(day);
+  // The list of times is below the fold, so it renders at a lower priority.
+  const deferredDay = useDeferredValue(day);
 
   const names = format.line(...namesOf(date));
   const portion = day?.portions
@@ -44,6 +45,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
     showService(service, membership, waiting, now),
   );
   const isLocated = community.latitude !== null;
+  const isUnfilled = services.isUnfilled(date);
 
   return (
     <>
@@ -92,7 +94,16 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
             )}
           />
         ))}
-        {listed.length === 0 &&
+        {isUnfilled && (
+          <Row
+            icon="repeat"
+            title={t('schedule.title')}
+            subtitle={t('calendar.unfilledHint')}
+            onPress={() => router.navigate('/schedule')}
+          />
+        )}
+        {!isUnfilled &&
+          listed.length === 0 &&
           (services.covers(date) ? (
             <Row title={t('calendar.noServices')} colour="quiet" />
           ) : (
@@ -103,12 +114,12 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
             />
           ))}
       </RowGroup>
-      {unhurried?.times && (
+      {deferredDay?.times && (
         <TimesOfDay
           title={format.line(t('calendar.timesOfDay'), zoneNote)}
           community={community}
-          date={unhurried.date}
-          times={unhurried.times}
+          date={deferredDay.date}
+          times={deferredDay.times}
         />
       )}
     </>

@@ -89,6 +89,22 @@ test('the line form shows an error beside each invalid field', async ({ official
   ]);
 });
 
+test('the notice about moved services does not cover the edited field', async ({
+  official,
+  phone,
+}) => {
+  const line = await addLine(official);
+  const page = await phone({ as: official, path: `/schedule/${line.id}` });
+  // The height that an open keyboard leaves on a small phone.
+  await page.setViewportSize({ width: 320, height: 360 });
+  await page.getByRole('listitem').first().waitFor();
+  const field = page.getByRole('textbox', { name: 'Where' });
+  await field.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await field.fill('Courtyard');
+  await text(page, 'Answers are kept.').waitFor();
+  await expect(field).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a regular gets one email that lists every moved date', async ({
   server,
   official,
@@ -146,6 +162,18 @@ test("the form of a line's service links to the line", async ({ official, phone 
   const page = await phone({ as: official, path: `/service/${id}/edit` });
   await button(page, 'All dates').click();
   await expect(page.getByRole('heading', { name: 'Regular service' })).toBeVisible();
+});
+
+test('a calendar day beyond the filled two weeks links to the schedule', async ({
+  official,
+  member,
+  phone,
+}) => {
+  await addLine(official);
+  const page = await phone({ as: member, path: '/calendar' });
+  await button(page, 'Wednesday 27 January').click();
+  await button(page, 'Regular services appear here two weeks ahead.').click();
+  await expect(page.getByRole('group', { name: 'Shacharit, Every day' })).toBeVisible();
 });
 
 test('a member sets a standing answer from a service', async ({ official, member, phone }) => {

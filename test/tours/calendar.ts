@@ -36,6 +36,9 @@ export async function tour({ server, phone, see, t }) {
   await choose(23);
   await seeWith('calendar.times.shabbatEnds', 'shabbat');
 
+  await choose(28);
+  await seeWith('calendar.unfilledHint', 'unfilled-day');
+
   await turn(3);
   await choose(22);
   await seeWith('calendar.tefillin.notes.yomTov', 'festival');

@@ -1,4 +1,5 @@
 import { callOutObstacle } from '@asara/contract/rules/callOuts';
+import { HORIZON_DAYS } from '@asara/contract/rules/schedule';
 import { DAY, MINUTE, SECOND } from '@asara/contract/rules/time';
 import { and, eq, gt, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import { readCommunity } from '../communities/readCommunity';
@@ -11,7 +12,6 @@ import { queueCallOut } from '../minyan/callOuts';
 import { lockService } from '../minyan/count';
 import { services } from '../minyan/tables';
 import { isRestTime } from '../zmanim/restTime';
-import { HORIZON_DAYS } from './occurrences';
 import { syncCommunitySchedule } from './syncServices';
 import { scheduleLines } from './tables';
 

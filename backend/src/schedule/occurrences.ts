@@ -1,12 +1,15 @@
 import { dayKindOf, festivalsOf, type Festival } from '@asara/contract/rules/festivals';
-import { isShabbatLine, type RoundingMode, type SunEvent } from '@asara/contract/rules/schedule';
+import {
+  HORIZON_DAYS,
+  isShabbatLine,
+  type RoundingMode,
+  type SunEvent,
+} from '@asara/contract/rules/schedule';
 import { daysBetween, MINUTE, shiftDate, weekdayOf } from '@asara/contract/rules/time';
 import type { LineTime, Recurrence } from '@asara/contract/schemas/schedule';
 import type { DateRange } from '@asara/contract/schemas/zmanim';
 import { instantIn, wallClockIn } from '../communities/zones';
 import { sunTimesOf, type Place } from '../zmanim/sunTimes';
-
-export const HORIZON_DAYS = 14;
 
 interface Occurrence {
   /** The date that the line's weekday refers to. A sun-relative start can fall after its midnight. */
@@ -59,7 +62,9 @@ function findFestivalAt({ type }: Recurrence, place: Place, date: string, starts
 
   const sun = sunTimesOf(place, date);
   const isAfterSunset = !!sun?.sunset && startsAt >= sun.sunset;
-  if (nextFestival && (type === 'maariv' || isAfterSunset)) return nextFestival;
+  // A Maariv before noon belongs to the previous night.
+  const isEveningMaariv = type === 'maariv' && startsAt >= instantIn(place.timezone, date, '12:00');
+  if (nextFestival && (isEveningMaariv || isAfterSunset)) return nextFestival;
   const isAfterNightfall = !!sun && startsAt >= sun.restEnds;
   return currentFestival && !isAfterNightfall ? currentFestival : null;
 }

@@ -13,6 +13,9 @@ export type RoundingMode = (typeof ROUNDING_MODES)[number];
 
 export const MAX_OFFSET_MINUTES = 240;
 
+/** How many days ahead the services of a line are created. */
+export const HORIZON_DAYS = 14;
+
 /** The default of `includesFestivals`: true only if every service of the line is on Shabbat. */
 export function isShabbatLine({ type, weekdays }: { type: ServiceType; weekdays: number[] }) {
   const isShabbatService = (weekday: number) =>

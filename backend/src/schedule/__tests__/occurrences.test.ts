@@ -88,6 +88,11 @@ test('Maariv is skipped on the eve of a festival and held after its nightfall', 
   expect(listSkippedDates(maariv, PESACH_WEEK)).toEqual(['2027-04-21', '2027-04-22']);
 });
 
+test('Maariv after midnight is held on the eve of a festival', () => {
+  const maariv = { type: 'maariv', time: createFixedTime('00:15') };
+  expect(listSkippedDates(maariv, PESACH_WEEK)).toEqual(['2027-04-22', '2027-04-23']);
+});
+
 test('Mincha before sunset is held on the eve of a festival', () => {
   const mincha = { type: 'mincha', time: BEFORE_SUNSET };
   expect(listSkippedDates(mincha, PESACH_WEEK)).toEqual(['2027-04-22', '2027-04-23']);
