@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { refetchInBackground } from '@/lib/backgroundRefetch';
 import { membershipsQuery } from '@/lib/communities/memberships';
 import { useConnection } from './useConnection';
 
@@ -33,7 +34,7 @@ export function useStayFresh() {
     const timer = setInterval(
       () => {
         void outbox.flush();
-        void queries.invalidateQueries(membershipsQuery(api), { cancelRefetch: false });
+        void refetchInBackground(queries, { queryKey: membershipsQuery(api).queryKey });
       },
       connection === 'online' ? CHECK_ROLES_EVERY : RETRY_EVERY,
     );

@@ -1,4 +1,4 @@
-import { useIsFetching } from '@tanstack/react-query';
+import { useIsFetching, type Query } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +7,17 @@ import { Spinner } from '@/components/ui/Spinner';
 import { radius, size, space } from '@/constants/theme';
 import { useConnection } from '@/hooks/useConnection';
 import { useLasting } from '@/hooks/useLasting';
+import { isBackgroundRefetch } from '@/lib/backgroundRefetch';
 
-/** Turns over cached data while the server is slow to replace it. The offline banner takes over. */
+/** Memory-only queries are excluded because they poll, sync or have their own loading state. */
+const isRefreshingCachedData = (query: Query) =>
+  query.state.data !== undefined && !query.meta?.memoryOnly && !isBackgroundRefetch(query);
+
+/** Shown over cached data during a slow refresh, until the timeout raises the offline banner. */
 export const SlowCallSpinner = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isRefreshing = useIsFetching({ predicate: ({ state }) => state.data !== undefined }) > 0;
+  const isRefreshing = useIsFetching({ predicate: isRefreshingCachedData }) > 0;
   const isSlow = useLasting(useConnection() === 'online' && isRefreshing);
   return (
     isSlow && (

@@ -2,7 +2,7 @@ import { SECOND } from '@asara/contract/rules/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { donationsQuery, giftQuery, rereadGiving } from '@/lib/giving/givingQueries';
+import { donationsQuery, giftQuery, refetchGiving } from '@/lib/giving/givingQueries';
 import { getCachedTransfer } from '@/lib/giving/transferCache';
 import { withdrawGift } from '@/lib/giving/unfinishedGifts';
 import { explain } from '@/lib/i18n';
@@ -20,7 +20,7 @@ export function useGift(id: string) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => withdrawGift(runtime, id),
     onSuccess({ status }) {
-      void rereadGiving(queries);
+      void refetchGiving(queries);
       if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });
     },
     onError: (withdrawalError) =>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { ApiError } from '@/lib/api/apiError';
 import { toRequest, type GiftDraft } from '@/lib/giving/giftDraft';
-import { rereadGiving } from '@/lib/giving/givingQueries';
+import { refetchGiving } from '@/lib/giving/givingQueries';
 import { sendGift } from '@/lib/giving/sendGift';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
@@ -31,7 +31,7 @@ export function useGive() {
     mutationFn: ({ draft, request, signal }: Submission) =>
       sendGift(runtime, request, { communityName: draft.community.name, signal }),
     async onSettled(result) {
-      const refetch = rereadGiving(runtime.queries);
+      const refetch = refetchGiving(runtime.queries);
       // Stay pending until the box includes the released coins.
       if (result?.gift.status === 'failed') await refetch;
     },

@@ -2,8 +2,10 @@ import type { Notice } from '@asara/contract/schemas/notices';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { aboutServices, applyCounts, readAgain } from '@/lib/live/liveChanges';
+import { refetchInBackground } from '@/lib/backgroundRefetch';
+import { aboutServices, applyCounts } from '@/lib/live/liveChanges';
 import { createLiveStream } from '@/lib/live/liveStream';
+import { FILTERS_BY_SCOPE } from '@/lib/live/refetchScopes';
 import { showNotice } from '@/lib/notices/showNotice';
 
 /** Holds the app's one stream open while the app is in front, signed in and online. */
@@ -18,15 +20,15 @@ export function useLiveStream(openNotice: (notice: Notice) => void) {
       (event) => {
         switch (event.type) {
           case 'ready':
-            void readAgain(queries, wasOpenBefore ? {} : aboutServices());
+            void refetchInBackground(queries, wasOpenBefore ? FILTERS_BY_SCOPE.all : aboutServices());
             wasOpenBefore = true;
             return;
           case 'counts':
             return applyCounts(queries, event);
           case 'services':
-            return readAgain(queries, aboutServices(event.communityId));
+            return refetchInBackground(queries, aboutServices(event.communityId));
           case 'refetch':
-            return readAgain(queries);
+            return refetchInBackground(queries, FILTERS_BY_SCOPE[event.scope]);
           case 'notice':
             return showNotice(runtime, event.notice, openNotice);
         }

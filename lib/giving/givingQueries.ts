@@ -7,6 +7,7 @@ import type {
 import type { Receipt } from '@asara/contract/schemas/receipts';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/api';
+import { refetchInBackground } from '../backgroundRefetch';
 import { MEMORY_ONLY } from '../readCache';
 import { cacheTransfer } from './transferCache';
 
@@ -46,9 +47,9 @@ export const acceptedMeansQuery = (api: Api) =>
     queryFn: () => api.get<AcceptedMeans[]>('/me/payment-means'),
   });
 
-/** Reads again all that a gift can change. */
-export const rereadGiving = (queries: QueryClient) =>
-  Promise.all(['giving', 'box'].map((key) => queries.invalidateQueries({ queryKey: [key] })));
+/** Refetches the queries that a gift can change. */
+export const refetchGiving = (queries: QueryClient) =>
+  Promise.all(['giving', 'box'].map((key) => refetchInBackground(queries, { queryKey: [key] })));
 
 export const isWithTheBank = (gift: Donation) => gift.status === 'pending' && gift.means === 'card';
 
@@ -64,7 +65,7 @@ export const giftQuery = (api: Api, id: string, askEvery: number) =>
         .getQueryData(donationsQuery(api).queryKey)
         ?.find((known) => known.id === id);
       cacheTransfer(client, gift);
-      if (listed && listed.status !== gift.status) void rereadGiving(client);
+      if (listed && listed.status !== gift.status) void refetchGiving(client);
       return gift;
     },
     refetchInterval: ({ state }) => !!state.data && isWithTheBank(state.data) && askEvery,

@@ -6,7 +6,7 @@ import { isRefusal } from '../api/apiError';
 import { currentLanguage, i18n } from '../i18n';
 import { MEMORY_ONLY } from '../readCache';
 import type { Runtime } from '../runtime';
-import { cacheGift, rereadGiving } from './givingQueries';
+import { cacheGift, refetchGiving } from './givingQueries';
 
 type Dependencies = Pick<Runtime, 'api' | 'queries' | 'prompts' | 'database' | 'transport'>;
 
@@ -65,7 +65,7 @@ export async function settleUnfinishedGifts(dependencies: Dependencies) {
   for (const { id, sentAt } of await listAbandonedGifts(dependencies)) {
     try {
       showGiftStatusToast(dependencies, await withdrawGift(dependencies, id));
-      void rereadGiving(dependencies.queries);
+      void refetchGiving(dependencies.queries);
     } catch (error) {
       const isRequestExpired = dependencies.transport.clock.now() - sentAt > MAX_REQUEST_DELAY;
       if (isRefusal(error) && isRequestExpired) await markFinished(dependencies, id);

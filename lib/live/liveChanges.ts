@@ -1,21 +1,8 @@
 import type { Service } from '@asara/contract/schemas/minyan';
 import type { CountsEvent } from '@asara/contract/schemas/notices';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+import { refetchInBackground } from '../backgroundRefetch';
 import { listKey, storeService } from '../minyan/serviceQueries';
-
-/** A read that is under way may predate the change, so another follows it. A burst shares that one. */
-export async function readAgain(queries: QueryClient, filters: QueryFilters = {}) {
-  const shared = { cancelRefetch: false };
-  await Promise.all(
-    queries
-      .getQueryCache()
-      .findAll(filters)
-      .map(async ({ queryKey, promise, state }) => {
-        if (state.fetchStatus === 'fetching') await Promise.allSettled([promise]);
-        await queries.invalidateQueries({ queryKey, exact: true }, shared);
-      }),
-  );
-}
 
 /** Every query about services, of one community or of all. */
 export const aboutServices = (communityId?: string): QueryFilters => ({
@@ -35,5 +22,5 @@ export function applyCounts(queries: QueryClient, event: CountsEvent) {
     ?.find(({ id }) => id === serviceId);
   if (known && known.revision >= revision) return;
   if (known?.revision === revision - 1) storeService(queries, { ...known, ...change, revision });
-  else void readAgain(queries, aboutServices(communityId));
+  else void refetchInBackground(queries, aboutServices(communityId));
 }

@@ -1,6 +1,7 @@
 import type { Service, ServiceDetail } from '@asara/contract/schemas/minyan';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/api';
+import { refetchInBackground } from '../backgroundRefetch';
 import { communityKey } from '../communities/memberships';
 import { MEMORY_ONLY } from '../readCache';
 
@@ -47,13 +48,17 @@ function storeInList(queries: QueryClient, { attendees: _names, ...service }: Se
     (list) => list && withService(list, service),
   );
   if (service.lastCallOutAt)
-    void queries.invalidateQueries({ queryKey: callOutsKey(service.communityId) });
+    void refetchInBackground(queries, { queryKey: callOutsKey(service.communityId) });
 }
 
-/** Takes in the server's newest word on one service. */
+/** Caches the latest revision of a service. */
 export function storeService(queries: QueryClient, service: Service) {
   storeInList(queries, service);
-  void queries.invalidateQueries({ queryKey: detailKey(service.id) });
+  const queryKey = detailKey(service.id);
+  const detail = queries.getQueryData<ServiceDetail>(queryKey);
+  // Only `attendees`, which members do not get, needs a request.
+  if (!detail || detail.attendees) void refetchInBackground(queries, { queryKey });
+  else if (detail.revision < service.revision) queries.setQueryData(queryKey, service);
 }
 
 /** Takes in the reply to an official's change, which has the names too. */

@@ -1,8 +1,9 @@
 import type { PreviewDate, Recurrence, ScheduleLine } from '@asara/contract/schemas/schedule';
 import { keepPreviousData, queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/api';
+import { refetchInBackground } from '../backgroundRefetch';
 import { communityKey } from '../communities/memberships';
-import { aboutServices, readAgain } from '../live/liveChanges';
+import { aboutServices } from '../live/liveChanges';
 import { listKey } from '../minyan/serviceQueries';
 import { MEMORY_ONLY } from '../readCache';
 
@@ -33,7 +34,7 @@ function updateCachedLines(
     getScheduleKey(communityId),
     (lines) => lines && update(lines),
   );
-  void readAgain(queries, aboutServices(communityId));
+  void refetchInBackground(queries, aboutServices(communityId));
 }
 
 /** Caches a saved line, and refetches the services that it may have changed. */

@@ -54,7 +54,7 @@ export async function refreshSession(
 
 export async function closeSession({ db }: Store, refreshToken: string) {
   const [closed] = await db.delete(sessions).where(heldBy(refreshToken)).returning();
-  if (closed) await announceRefetch(db, { userIds: [closed.userId] });
+  if (closed) await announceRefetch(db, { userIds: [closed.userId] }, 'memberships');
 }
 
 const seatsByToken = prepared((db) =>

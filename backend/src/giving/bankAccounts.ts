@@ -64,6 +64,6 @@ export async function setBankAccount(
     await auditMoney(tx, actor, { communityId }, store.clock.now(), (words) =>
       account ? words.accountSet(account.iban.slice(-4)) : words.accountRemoved,
     );
-    await announceRefetch(tx, { communityId });
+    await announceRefetch(tx, { communityId }, 'paymentMeans');
   });
 }

@@ -26,7 +26,7 @@ export function cancelPledge(store: Store, actor: Actor, id: string) {
 
     await tx.update(pledges).set({ cancelledAt: now }).where(eq(pledges.id, id));
     await auditMoney(tx, actor, pledge, now, (words, amount) => words.pledgeCancelled(amount));
-    await announceRefetch(tx, { personIds: [pledge.personId] });
+    await announceRefetch(tx, { personIds: [pledge.personId] }, 'pledges');
   });
 }
 

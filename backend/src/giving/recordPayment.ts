@@ -86,7 +86,7 @@ export async function recordPayment(
     await auditMoney(tx, actor, { ...payment, communityId }, now, (text, amount) =>
       text.paymentRecorded[means](amount),
     );
-    await announceRefetch(tx, { personIds: [personId] });
+    await announceRefetch(tx, { personIds: [personId] }, 'donations');
     return gifts;
   });
 }

@@ -70,6 +70,6 @@ export async function recordPledges(tx: Db, actor: Actor, input: PledgeBatch): P
     await queueNotice(tx, pledgeNotice, { communityId, to: [pledge.personId], payload, now });
     await auditMoney(tx, actor, pledge, now, (words, amount) => words.pledgeRecorded(amount));
   }
-  await announceRefetch(tx, { personIds: added.map(({ personId }) => personId) });
+  await announceRefetch(tx, { personIds: added.map(({ personId }) => personId) }, 'pledges');
   return added.length;
 }

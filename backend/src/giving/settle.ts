@@ -6,7 +6,7 @@ import { announceRefetch } from '../live/announce';
 import { donations, type DonationRow } from './tables';
 
 export async function announceGift(tx: Db, { personId }: DonationRow) {
-  await announceRefetch(tx, { personIds: [personId] });
+  await announceRefetch(tx, { personIds: [personId] }, 'donations');
 }
 
 /**

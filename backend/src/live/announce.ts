@@ -1,6 +1,6 @@
 import type { Ability } from '@asara/contract/rules/roles';
 import type { Service } from '@asara/contract/schemas/minyan';
-import type { CountsEvent } from '@asara/contract/schemas/notices';
+import type { CountsEvent, RefetchScope } from '@asara/contract/schemas/notices';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { addresses } from '../accounts/tables';
 import { people } from '../communities/tables';
@@ -23,7 +23,7 @@ export type Signal =
   | (CountsEvent & { answer: CountedAnswer | null })
   | { type: 'services'; communityId: string; to: Ability }
   | { type: 'notice'; communityId: string; noticeId: string }
-  | { type: 'refetch'; communityId?: string; personIds?: string[]; userIds?: string[] };
+  | { type: 'refetch'; scope: RefetchScope; communityId?: string; personIds?: string[]; userIds?: string[] };
 
 /**
  * For the `returning` of the update that raises a service's revision by one. `shared` is every
@@ -54,15 +54,15 @@ export const announceNotice = (tx: Db, communityId: string, noticeId: string) =>
 
 type Audience = { communityId: string } | { personIds: string[] } | { userIds: string[] };
 
-/** At commit, these people's streams check their sign-in and seats, and their apps read all again. */
-export async function announceRefetch(tx: Db, audience: Audience) {
-  if (!('personIds' in audience)) return signal(tx, { type: 'refetch', ...audience });
+/** At commit, the streams of `audience` revalidate their session, and their apps refetch `scope`. */
+export async function announceRefetch(tx: Db, audience: Audience, scope: RefetchScope = 'all') {
+  if (!('personIds' in audience)) return signal(tx, { type: 'refetch', scope, ...audience });
 
   for (let from = 0; from < audience.personIds.length; from += PEOPLE_PER_SIGNAL) {
     const ids = sql.param(audience.personIds.slice(from, from + PEOPLE_PER_SIGNAL));
-    // The rows find whoever held them until now, and the users whoever holds them from now on.
+    // `personIds` matches the rows' previous users, and `userIds` their current users.
     await tx.execute(sql`select pg_notify(${LIVE_CHANNEL}, json_build_object(
-      'type', 'refetch', 'personIds', ${ids}::uuid[], 'userIds', array(
+      'type', 'refetch', 'scope', ${scope}::text, 'personIds', ${ids}::uuid[], 'userIds', array(
         select ${addresses.userId} from ${people} join ${addresses} on ${addresses.email} = ${people.email}
         where ${people.id} = any(${ids}::uuid[]) and ${people.signsIn}
       )

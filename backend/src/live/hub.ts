@@ -43,12 +43,12 @@ export function createHub(context: Context, findKind: FindKind) {
 
   function onSignal(signal: Signal) {
     if (signal.type === 'refetch') {
-      const { communityId, personIds = [], userIds = [] } = signal;
+      const { scope, communityId, personIds = [], userIds = [] } = signal;
       const named = new Set([communityId, ...personIds, ...userIds]);
       const affected = streams
         .all()
         .filter(({ caller }) => idsOf(caller).some((id) => named.has(id)));
-      return recheckInTurn(affected, { type: 'refetch' });
+      return recheckInTurn(affected, { type: 'refetch', scope });
     }
 
     const seated = streams.seatedIn(signal.communityId);

@@ -67,7 +67,7 @@ export async function strikeReceipt(
   // A replacement's own mail says what it cancels.
   const mayHoldCopy = old.dispatchedAt !== null || old.replaces.length > 0;
   if (mayHoldCopy && !isReplaced) await queueReceiptNotice(tx, old, 'cancelled', now);
-  await announceRefetch(tx, { personIds: [old.personId] });
+  await announceRefetch(tx, { personIds: [old.personId] }, 'receipts');
 }
 
 /** The replacement covers the same gifts, with today's name, address and legal identity. */

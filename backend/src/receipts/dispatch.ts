@@ -45,7 +45,7 @@ export const dispatchReceipts: Job<object> = {
         .where(inArray(receipts.id, ids))
         .returning();
       for (const receipt of made) await queueReceiptNotice(tx, receipt, 'issued', now);
-      await announceRefetch(tx, { personIds: made.map(({ personId }) => personId) });
+      await announceRefetch(tx, { personIds: made.map(({ personId }) => personId) }, 'receipts');
       return true;
     });
     // After the commit, or the next job could find the claim still held and give up.

@@ -37,9 +37,13 @@ export interface CountsEvent {
   change: Partial<Service>;
 }
 
+/** The data that a `refetch` event invalidates. */
+export type RefetchScope =
+  'memberships' | 'donations' | 'pledges' | 'receipts' | 'paymentMeans' | 'all';
+
 export type LiveEvent =
   | { type: 'ready' }
   | CountsEvent
   | { type: 'services'; communityId: string }
-  | { type: 'refetch' }
+  | { type: 'refetch'; scope: RefetchScope }
   | { type: 'notice'; notice: Notice };

@@ -1,7 +1,8 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { listKey, servicesQuery } from '../../minyan/serviceQueries';
-import { aboutServices, applyCounts, readAgain } from '../liveChanges';
+import { refetchInBackground } from '../../backgroundRefetch';
+import { detailKey, listKey, servicesQuery } from '../../minyan/serviceQueries';
+import { aboutServices, applyCounts } from '../liveChanges';
 
 const at = (revision) => ({ id: 's', communityId: 'c', revision, confirmedCount: revision });
 
@@ -40,10 +41,24 @@ test('the next count is taken in, an old one is ignored, and a gap is read again
 
 test('changes during a read bring one more read, however many they are', async () => {
   const { queries, reads, shown } = watchList();
-  const changes = Array.from({ length: 10 }, () => readAgain(queries, aboutServices('c')));
+  const changes = Array.from({ length: 10 }, () => refetchInBackground(queries, aboutServices('c')));
   reads[0]([at(4)]);
   await expect.poll(() => reads.length).toBe(2);
   reads[1]([at(13)]);
   await Promise.all(changes);
   expect([shown(), reads.length]).toEqual([13, 2]);
+});
+
+test("a count updates a member's service detail without invalidating it", () => {
+  const { queries, hear } = watchList();
+  queries.setQueryData(detailKey('s'), at(3));
+  hear(4);
+  expect(queries.getQueryState(detailKey('s'))).toMatchObject({ data: at(4), isInvalidated: false });
+});
+
+test("a count invalidates an official's attendee list", () => {
+  const { queries, hear } = watchList();
+  queries.setQueryData(detailKey('s'), { ...at(3), attendees: [] });
+  hear(4);
+  expect(queries.getQueryState(detailKey('s')).isInvalidated).toBe(true);
 });

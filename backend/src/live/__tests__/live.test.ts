@@ -34,7 +34,7 @@ test('a count reaches its community, and only its cause learns whose answer it w
   expect(JSON.stringify(seen)).not.toMatch(new RegExp(`myState|${tapper.person.id}`));
 
   await announceRefetch(server.context.db, { userIds: [outsider.user.id] });
-  expect(await outside.next()).toEqual({ type: 'refetch' });
+  expect(await outside.next()).toEqual({ type: 'refetch', scope: 'all' });
 });
 
 test('a stream follows its memberships, and ends with the last', async ({ server, community }) => {
@@ -45,9 +45,9 @@ test('a stream follows its memberships, and ends with the last', async ({ server
 
   const newRow = await server.addPerson(second, { email: member.email });
   await announceRefetch(server.context.db, { personIds: [newRow.id] });
-  expect(await stream.next()).toEqual({ type: 'refetch' });
+  expect(await stream.next()).toEqual({ type: 'refetch', scope: 'all' });
   await remove(server, member.person);
-  expect(await stream.next()).toEqual({ type: 'refetch' });
+  expect(await stream.next()).toEqual({ type: 'refetch', scope: 'all' });
 
   await confirm(await server.addUser(community), here);
   await confirm(await server.addUser(second), there);
@@ -55,7 +55,7 @@ test('a stream follows its memberships, and ends with the last', async ({ server
 
   await remove(server, newRow);
   await stream.ended;
-  expect(stream.unread).toEqual([{ type: 'refetch' }]);
+  expect(stream.unread).toEqual([{ type: 'refetch', scope: 'all' }]);
 });
 
 test('a sign-in has one stream, which ends with it', async ({ server, community }) => {
@@ -123,7 +123,7 @@ test('a notice takes the stream only to its own people, where push does not reac
   expect((await told.next('notice')).notice.userId).toBe(member.user.id);
   await announceRefetch(server.context.db, { communityId: community.id });
   for (const stream of untold) {
-    await expect.poll(() => stream.unread).toContainEqual({ type: 'refetch' });
+    await expect.poll(() => stream.unread).toContainEqual({ type: 'refetch', scope: 'all' });
     expect(stream.unread.map(({ type }) => type)).not.toContain('notice');
   }
 });
