@@ -25,7 +25,10 @@ export function showService(
     return { ...service, answerWaiting: false, status: statusAt(service, now) };
 
   const mine = taps.reduce<OwnAnswer>(
-    ({ myKaddish }, tap) => ({ myState: tap.state, myKaddish: tap.kaddish ?? myKaddish }),
+    ({ myKaddish }, tap) => ({
+      myState: tap.state,
+      myKaddish: tap.state !== null && (tap.kaddish ?? myKaddish),
+    }),
     service,
   );
   const myShare = (holds: (answer: OwnAnswer) => boolean) =>

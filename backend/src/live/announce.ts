@@ -23,7 +23,13 @@ export type Signal =
   | (CountsEvent & { answer: CountedAnswer | null })
   | { type: 'services'; communityId: string; to: Ability }
   | { type: 'notice'; communityId: string; noticeId: string }
-  | { type: 'refetch'; scope: RefetchScope; communityId?: string; personIds?: string[]; userIds?: string[] };
+  | {
+      type: 'refetch';
+      scope: RefetchScope;
+      communityId?: string;
+      personIds?: string[];
+      userIds?: string[];
+    };
 
 /**
  * For the `returning` of the update that raises a service's revision by one. `shared` is every

@@ -38,7 +38,8 @@ async function sendDraft({ db }: Context, draft: Draft, streams: Stream[]) {
   for (const { caller, send } of streams) {
     const addressee = byUser.get(caller.userId);
     if (!addressee || (draft.kind.followsNotifySwitch && !addressee.notify)) continue;
-    send({ type: 'notice', notice: forPhone(draft, draft.write(addressee), caller.userId) });
+    const content = draft.write(addressee);
+    if (content) send({ type: 'notice', notice: forPhone(draft, content, caller.userId) });
   }
 }
 

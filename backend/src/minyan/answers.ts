@@ -12,7 +12,7 @@ import type { SharedService } from './serviceView';
 import { attendance, services } from './tables';
 
 interface Tap {
-  /** Null is "Undo". */
+  /** Null is "Undo", which also clears `kaddish`. */
   state: AnswerState | null;
   kaddish?: boolean;
   byOfficial?: boolean;
@@ -75,7 +75,7 @@ export async function recordTap(
       serviceId: service.id,
       personId,
       state: tap.state,
-      kaddish: tap.kaddish ?? null,
+      kaddish: tap.state === null ? false : (tap.kaddish ?? null),
       byOfficial: tap.byOfficial ?? false,
       tappedAt,
     }),

@@ -1,6 +1,16 @@
 import { can, ROLES, type Ability } from '@asara/contract/rules/roles';
 import type { Congregant } from '@asara/contract/schemas/minyan';
-import { and, arrayOverlaps, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
 import {
   oldestRowFirst,
   requireSeat,
@@ -73,6 +83,21 @@ export const comingTo = (db: Db, serviceIds: string[]) =>
     .selectDistinct({ id: attendance.personId })
     .from(attendance)
     .where(and(inArray(attendance.serviceId, serviceIds), saidComing));
+
+/** The ids of the people who have answered a service after `since`. */
+export async function listRespondentIds(db: Db, serviceId: string, since: Date) {
+  const rows = await db
+    .select({ id: attendance.personId })
+    .from(attendance)
+    .where(
+      and(
+        eq(attendance.serviceId, serviceId),
+        isNotNull(attendance.state),
+        gt(attendance.tappedAt, since),
+      ),
+    );
+  return rows.map(({ id }) => id);
+}
 
 const { compare } = new Intl.Collator('fr');
 export const byName = (a: Congregant, b: Congregant) => compare(a.name, b.name);

@@ -14,7 +14,7 @@ import { onlyRow, type Db } from '../db/database';
 import type { NoticeContent, NoticeKind } from '../notices/noticeKind';
 import { queueNotice } from '../notices/queueNotice';
 import { isRestTime } from '../zmanim/restTime';
-import { comingTo, officialsOf } from './congregation';
+import { comingTo, listRespondentIds, officialsOf } from './congregation';
 import { findService, type SharedService } from './serviceView';
 import { minyanText } from './text';
 
@@ -25,13 +25,16 @@ interface Facts {
 }
 
 interface ServiceNotice<Extra> extends Omit<NoticeKind, 'prepare'> {
-  stillHolds(service: SharedService, now: number): boolean;
+  isRelevant(facts: Facts & Extra, now: number): boolean;
+  /** The ids of the recipients to whom the notice no longer applies. */
+  listExcludedIds?(db: Db, service: SharedService): Promise<string[]>;
   write(facts: Facts & Extra, language: Language): Omit<NoticeContent, 'path'>;
 }
 
-/** Renders from the service's state at delivery, and is dropped once `stillHolds` is false. */
+/** Renders from the service's state at delivery, and is dropped once `isRelevant` is false. */
 function createServiceNoticeKind<Extra = object>({
-  stillHolds,
+  isRelevant,
+  listExcludedIds,
   write,
   ...kind
 }: ServiceNotice<Extra>): NoticeKind<{ serviceId: string; isAutomatic?: boolean } & Extra> {
@@ -42,15 +45,19 @@ function createServiceNoticeKind<Extra = object>({
       // A delivery retry can run after candle lighting, although the notice was queued before it.
       if (payload.isAutomatic && isRestTime(community, now)) return null;
       const service = await findService(db, payload.serviceId, now);
-      if (!service || !stillHolds(service, now.getTime())) return null;
+      if (!service) return null;
       const today = wallClockIn(community.timezone, now).date;
       const facts = { ...payload, service, today, communityName: community.name };
-      return ({ language }) => ({ ...write(facts, language), path: `/service/${service.id}` });
+      if (!isRelevant(facts, now.getTime())) return null;
+      const excludedIds = new Set(await listExcludedIds?.(db, service));
+      const path = `/service/${service.id}`;
+      return ({ personId, language }) =>
+        excludedIds.has(personId) ? null : { ...write(facts, language), path };
     },
   };
 }
 
-const isShort = ({ status }: SharedService) => status === 'scheduled';
+const isBelowTen = ({ service }: Facts) => service.status === 'scheduled';
 const isRetimed = (a: LocalStart, b: LocalStart) =>
   a.localDate !== b.localDate || a.localTime !== b.localTime;
 const bodyOf = ({ communityName, service }: Facts, ...sentences: string[]) =>
@@ -59,7 +66,10 @@ const bodyOf = ({ communityName, service }: Facts, ...sentences: string[]) =>
 export const callOutNotice = createServiceNoticeKind<{ words: string }>({
   name: 'call_out',
   followsNotifySwitch: true,
-  stillHolds: isShort,
+  collapseKey: 'serviceId',
+  isRelevant: isBelowTen,
+  listExcludedIds: async (db, { id, lastCallOutAt }) =>
+    lastCallOutAt ? listRespondentIds(db, id, new Date(lastCallOutAt)) : [],
   write: (facts, language) => ({
     ...callOutMessage(facts, language),
     answerServiceId: facts.service.id,
@@ -68,7 +78,10 @@ export const callOutNotice = createServiceNoticeKind<{ words: string }>({
 
 const movedNotice = createServiceNoticeKind<{ formerStart?: LocalStart; formerPlace?: string }>({
   name: 'service_moved',
-  stillHolds: ({ status }) => takesAnswers(status),
+  isRelevant({ service, formerStart = service, formerPlace = service.location }) {
+    const isReverted = !isRetimed(formerStart, service) && formerPlace === service.location;
+    return takesAnswers(service.status) && !isReverted;
+  },
   write(facts, language) {
     const { service, today, formerStart, formerPlace } = facts;
     const text = minyanText[language];
@@ -85,7 +98,7 @@ const movedNotice = createServiceNoticeKind<{ formerStart?: LocalStart; formerPl
 
 const cancelledNotice = createServiceNoticeKind({
   name: 'service_cancelled',
-  stillHolds: (service, now) => !isLocked(service, now),
+  isRelevant: ({ service }, now) => !isLocked(service, now),
   write: (facts, language) => ({
     title: minyanText[language].cancelled(serviceInWords(facts.service, facts.today, language)),
     body: bodyOf(facts, minyanText[language].willNotBeHeld),
@@ -94,7 +107,8 @@ const cancelledNotice = createServiceNoticeKind({
 
 const belowTenNotice = createServiceNoticeKind({
   name: 'below_ten',
-  stillHolds: isShort,
+  collapseKey: 'serviceId',
+  isRelevant: isBelowTen,
   write: (facts, language) => ({
     title: minyanText[language].belowTen(serviceInWords(facts.service, facts.today, language)),
     body: bodyOf(facts, minyanText[language].count(facts.service.confirmedCount)),

@@ -48,6 +48,7 @@ export function createCourier(context: Context, draft: Draft) {
     if ((removedAt && !alwaysMailed) || (followsNotifySwitch && !notify)) return 'dropped';
 
     const content = draft.write(addressee);
+    if (!content) return 'dropped';
     const pushToAll = async () =>
       userId !== null &&
       phones !== null &&

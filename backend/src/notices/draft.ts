@@ -1,5 +1,5 @@
 import type { Notice } from '@asara/contract/schemas/notices';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { communities } from '../communities/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -29,11 +29,26 @@ export interface Draft {
   write: NoticeWriter;
 }
 
+async function isSuperseded(db: Db, { name, collapseKey }: NoticeKind, notice: StoredNotice) {
+  if (!collapseKey) return false;
+  const newerCount = await db.$count(
+    notices,
+    and(
+      gt(notices.createdAt, notice.createdAt),
+      eq(notices.kind, name),
+      sql`${notices.payload} -> ${collapseKey}::text = ${JSON.stringify(notice.payload)}::jsonb -> ${collapseKey}::text`,
+    ),
+  );
+  return newerCount > 0;
+}
+
 export async function draftNotice(
   context: Context,
   kind: NoticeKind,
-  { id, payload, community }: StoredNotice,
+  notice: StoredNotice,
 ): Promise<Draft | null> {
+  if (await isSuperseded(context.db, kind, notice)) return null;
+  const { id, payload, community } = notice;
   const write = await kind.prepare(context, payload as never, community);
   return write && { id, communityId: community.id, kind, write };
 }

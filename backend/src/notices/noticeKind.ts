@@ -23,7 +23,8 @@ export interface NoticeContent {
     Pick<Mail, 'attachments'>;
 }
 
-export type NoticeWriter = (recipient: Recipient) => NoticeContent;
+/** Returns null if the notice no longer applies to `recipient`. */
+export type NoticeWriter = (recipient: Recipient) => NoticeContent | null;
 
 /** A sort of notice. Its feature lists it under `notices`, and queues it with `queueNotice`. */
 export interface NoticeKind<Payload = never> {
@@ -33,6 +34,8 @@ export interface NoticeKind<Payload = never> {
   followsNotifySwitch?: boolean;
   /** For documents: mailed even to those who get it by push, and to former members. */
   alwaysMailed?: boolean;
+  /** A payload field. A newer notice of this kind with the same value supersedes an unsent one. */
+  collapseKey?: string;
   /**
    * Reads what the notice is about, afresh for each batch of recipients. Null means that it is
    * stale, and drops whatever is still unsent.

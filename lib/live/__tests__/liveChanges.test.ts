@@ -41,7 +41,9 @@ test('the next count is taken in, an old one is ignored, and a gap is read again
 
 test('changes during a read bring one more read, however many they are', async () => {
   const { queries, reads, shown } = watchList();
-  const changes = Array.from({ length: 10 }, () => refetchInBackground(queries, aboutServices('c')));
+  const changes = Array.from({ length: 10 }, () =>
+    refetchInBackground(queries, aboutServices('c')),
+  );
   reads[0]([at(4)]);
   await expect.poll(() => reads.length).toBe(2);
   reads[1]([at(13)]);
@@ -53,7 +55,10 @@ test("a count updates a member's service detail without invalidating it", () => 
   const { queries, hear } = watchList();
   queries.setQueryData(detailKey('s'), at(3));
   hear(4);
-  expect(queries.getQueryState(detailKey('s'))).toMatchObject({ data: at(4), isInvalidated: false });
+  expect(queries.getQueryState(detailKey('s'))).toMatchObject({
+    data: at(4),
+    isInvalidated: false,
+  });
 });
 
 test("a count invalidates an official's attendee list", () => {

@@ -108,6 +108,23 @@ test('a stream that comes back gets the notices it missed, if they are still tru
   expect((await stream.next('notice')).notice.answerServiceId).toBe(missed.service.id);
 });
 
+test('a reconnected stream skips a call-out that its user has answered', async ({
+  server,
+  community,
+}) => {
+  const member = await server.addUser(community);
+  const since = server.clock.now().toISOString();
+  const answered = await callOut(server, community);
+  await server.mail.take(member.email);
+  server.clock.advance(MINUTE);
+  await confirm(member, answered.service);
+  const unanswered = await callOut(server, community);
+  await server.mail.take(member.email);
+
+  const stream = await openStream(server.url, member.token, { since });
+  expect((await stream.next('notice')).notice.answerServiceId).toBe(unanswered.service.id);
+});
+
 test('a notice takes the stream only to its own people, where push does not reach', async ({
   server,
   community,

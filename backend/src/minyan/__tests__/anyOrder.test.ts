@@ -50,7 +50,7 @@ function startGame({ clock }, official, members, service) {
     return [request, change() === false ? 400 : 200];
   }
   function record({ who, state, kaddish = answers[who].kaddish }, at) {
-    if (at >= answers[who].at) answers[who] = { state, kaddish, at };
+    if (at >= answers[who].at) answers[who] = { state, kaddish: state !== null && kaddish, at };
   }
   function send({ who, state, kaddish, at }) {
     const tappedAt = new Date(at).toISOString();

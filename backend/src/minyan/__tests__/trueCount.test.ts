@@ -92,6 +92,14 @@ test('everyone sees that Kaddish is said, and only officials by whom', async ({
   expect((await answer(mourner, service, 'declined')).body.kaddishCount).toBe(0);
 });
 
+test('undo clears the Kaddish mark', async ({ server, community }) => {
+  const service = await server.addService(community);
+  const member = await server.addUser(community);
+  await answer(member, service, 'confirmed', { kaddish: true });
+  await member.delete(`/services/${service.id}/attendance`);
+  expect((await answer(member, service, 'confirmed')).body.kaddishCount).toBe(0);
+});
+
 test('officials are told when a secured service falls below ten', async ({ server, community }) => {
   await server.addPerson(community, { name: 'Admin', roles: ['admin'] });
   await server.addPerson(community, { name: 'Gabbai', roles: ['official'], notify: false });
