@@ -18,7 +18,7 @@ export const PanelCard = ({ service, community }: ServiceProps) => {
   const format = useFormat();
   const { today } = useCommunityTime(community);
   const hint = useServiceWords().nameAndStart(service, today);
-  const cancel = useCancelService(service, today);
+  const { cancelService, isPending } = useCancelService(service, today);
 
   const footer = (
     <>
@@ -37,7 +37,8 @@ export const PanelCard = ({ service, community }: ServiceProps) => {
           variant="plain"
           label={t('admin.cancel.action')}
           hint={hint}
-          onPress={cancel}
+          busy={isPending}
+          onPress={cancelService}
         />
       </View>
     </>

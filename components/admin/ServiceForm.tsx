@@ -21,7 +21,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
   const { community, known, existing } = source;
   const { t } = useTranslation();
   const format = useFormat();
-  const { draft, repeat, today, updateDraft, errors, recipientCount, submitForm, isSaving } =
+  const { draft, repeat, today, updateDraft, errors, audienceText, submitForm, isSaving } =
     useServiceForm(source, goBack);
   const { recurrence } = repeat;
   const createLabel = t(recurrence ? 'schedule.form.create' : 'admin.form.create');
@@ -36,12 +36,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
       footer={
         <>
           <Problem message={errors.form} />
-          {recipientCount > 0 && (
-            <Banner
-              icon="notifications-outline"
-              message={t('admin.form.willTell', { count: recipientCount })}
-            />
-          )}
+          {!!audienceText && <Banner icon="notifications-outline" message={audienceText} />}
           <Button
             label={existing ? t('common.save') : createLabel}
             busy={isSaving}

@@ -29,8 +29,8 @@ export const NewServiceScreen = () => {
 
 export const EditServiceScreen = () => (
   <ManagedService>
-    {({ service, membership }) => (
-      <FormWithDefaults community={membership.community} existing={service} />
+    {({ service, membership, attendees }) => (
+      <FormWithDefaults community={membership.community} existing={service} attendees={attendees} />
     )}
   </ManagedService>
 );

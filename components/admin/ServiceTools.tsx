@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Spinner } from '@/components/ui/Spinner';
 import { space } from '@/constants/theme';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { useCallOut } from '@/hooks/minyan/useCallOut';
@@ -44,14 +45,15 @@ export const ServiceTools = ({ service, community }: ServiceProps) => {
 
 export const CancelServiceRow = ({ service, community }: ServiceProps) => {
   const { t } = useTranslation();
-  const cancel = useCancelService(service, useCommunityTime(community).today);
+  const { cancelService, isPending } = useCancelService(service, useCommunityTime(community).today);
   return (
     <RowGroup>
       <Row
         icon="close-circle-outline"
         colour="danger"
         title={t('admin.cancel.action')}
-        onPress={cancel}
+        trailing={isPending ? <Spinner /> : undefined}
+        onPress={cancelService}
       />
     </RowGroup>
   );

@@ -19,7 +19,7 @@ export const AttendeeRow = ({ serviceId, status, attendee }: AttendeeRowProps) =
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { personId, name, state, kaddish, byOfficial, updatedAt } = attendee;
+  const { personId, name, state, kaddish, byOfficial, hasEmail, updatedAt } = attendee;
   const answer = useAnswerOnBehalf(serviceId, personId);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -27,7 +27,10 @@ export const AttendeeRow = ({ serviceId, status, attendee }: AttendeeRowProps) =
       <Row
         initialsOf={name}
         title={name}
-        subtitle={byOfficial ? t('minyan.byOfficial') : undefined}
+        subtitle={format.line(
+          byOfficial && t('minyan.byOfficial'),
+          !hasEmail && t('minyan.noEmail'),
+        )}
         value={state === 'onTheWay' ? format.ago(updatedAt, now) : undefined}
         trailing={kaddish && isComing(state) ? <Badge label={t('minyan.kaddish')} /> : undefined}
         onPress={takesAnswers(status) ? () => setIsOpen(true) : undefined}

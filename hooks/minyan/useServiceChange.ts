@@ -1,4 +1,4 @@
-import { MAX_GUESTS, peopleComing } from '@asara/contract/rules/minyan';
+import { MAX_GUESTS } from '@asara/contract/rules/minyan';
 import type { AnswerOnBehalf, Service, ServiceDetail } from '@asara/contract/schemas/minyan';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
@@ -7,7 +7,8 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Api } from '@/lib/api/api';
 import { haptics } from '@/lib/haptics';
 import { explain } from '@/lib/i18n';
-import { storeServiceDetail } from '@/lib/minyan/serviceQueries';
+import { serviceDetailQuery, storeServiceDetail } from '@/lib/minyan/serviceQueries';
+import { useChangeAudience } from './useChangeAudience';
 import { useServiceWords } from './useServiceWords';
 
 /** An official's one-tap change to a service. Changes go in order, and a failure is told. */
@@ -46,24 +47,34 @@ export const useAnswerOnBehalf = (serviceId: string, personId: string) =>
   );
 
 export function useCancelService(service: Service, today: string) {
-  const { prompts } = useRuntime();
+  const { api, queries, prompts } = useRuntime();
   const { t } = useTranslation();
   const words = useServiceWords();
-  const cancel = useServiceChange<void>(service.id, (api) =>
+  const describeAudience = useChangeAudience();
+  const cancellation = useServiceChange<void>(service.id, () =>
     api.post(`/services/${service.id}/cancel`),
   );
-  const count = peopleComing(service);
 
-  return async () => {
-    const isSure = await prompts.ask({
+  async function confirmAndCancel({ attendees }: ServiceDetail) {
+    const audienceText = describeAudience(attendees) || t('admin.cancel.nobodyTold');
+    const isConfirmed = await prompts.ask({
       title: t('admin.cancel.title', { service: words.nameAndStart(service, today) }),
-      message: count > 0 ? t('admin.cancel.told', { count }) : t('admin.cancel.nobodyTold'),
+      message: `${audienceText} ${t('admin.cancel.irreversible')}`,
       yes: t('admin.cancel.yes'),
       no: t('admin.cancel.no'),
       destructive: true,
     });
-    // A failure has been told already.
-    if (isSure && (await cancel.mutateAsync().catch(() => null)))
+    // `useServiceChange` reports the error.
+    if (isConfirmed && (await cancellation.mutateAsync().catch(() => null)))
       prompts.tell({ tone: 'done', message: t('admin.cancel.done') });
+  }
+
+  const detailRequest = useMutation({
+    mutationFn: () => queries.fetchQuery(serviceDetailQuery(api, service.id)),
+    onError: (error) => prompts.tell({ tone: 'problem', message: explain(error) }),
+  });
+  return {
+    isPending: detailRequest.isPending || cancellation.isPending,
+    cancelService: () => detailRequest.mutate(undefined, { onSuccess: confirmAndCancel }),
   };
 }

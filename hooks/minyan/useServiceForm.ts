@@ -1,7 +1,6 @@
-import { peopleComing } from '@asara/contract/rules/minyan';
 import { wallClock } from '@asara/contract/rules/time';
 import type { Community } from '@asara/contract/schemas/communities';
-import type { HeldService, Service } from '@asara/contract/schemas/minyan';
+import type { Attendee, HeldService, Service } from '@asara/contract/schemas/minyan';
 import type { ScheduleLine } from '@asara/contract/schemas/schedule';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -15,6 +14,7 @@ import { useRepeat } from '../schedule/useRepeat';
 import { useSaveLine } from '../schedule/useSaveLine';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useNow } from '../useNow';
+import { useChangeAudience } from './useChangeAudience';
 import { useSaveService } from './useSaveService';
 import { useServiceWords } from './useServiceWords';
 
@@ -23,15 +23,17 @@ export interface ServiceFormSource {
   known: HeldService[];
   /** The service being edited. */
   existing?: Service;
+  attendees?: Attendee[];
 }
 
 export function useServiceForm(
-  { community, known, existing }: ServiceFormSource,
+  { community, known, existing, attendees }: ServiceFormSource,
   closeScreen: () => void,
 ) {
   const { t } = useTranslation();
   const { prompts } = useRuntime();
   const words = useServiceWords();
+  const describeAudience = useChangeAudience();
   const now = wallClock(community.utcOffsets, useNow());
   const [openedAt] = useState(now);
   const [edits, setEdits] = useState<Partial<ServiceDraft>>({});
@@ -89,7 +91,7 @@ export function useServiceForm(
     repeat,
     today: now.date,
     isSaving: serviceMutation.isPending || lineMutation.isPending,
-    recipientCount: existing && (isRetimed ?? changes?.location) ? peopleComing(existing) : 0,
+    audienceText: (isRetimed ?? changes?.location) ? describeAudience(attendees) : '',
     errors: {
       start,
       ...(wasSubmitted && { name, location }),

@@ -20,7 +20,10 @@ export function useLiveStream(openNotice: (notice: Notice) => void) {
       (event) => {
         switch (event.type) {
           case 'ready':
-            void refetchInBackground(queries, wasOpenBefore ? FILTERS_BY_SCOPE.all : aboutServices());
+            void refetchInBackground(
+              queries,
+              wasOpenBefore ? FILTERS_BY_SCOPE.all : aboutServices(),
+            );
             wasOpenBefore = true;
             return;
           case 'counts':

@@ -124,7 +124,7 @@ test("an edit and a cancellation reach a member's open screen", async ({
 
   await button(admin, 'Edit').click();
   await pick(admin, 'Time', '17:00');
-  await expect(text(admin, 'The 3 people who are coming will be told.')).toBeVisible();
+  await expect(text(admin, '3 people who are coming will be told.')).toBeVisible();
   await button(admin, 'Save').click();
   await expect(text(member, 'Today 17:00')).toBeVisible();
 

@@ -107,6 +107,7 @@ async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
       state: attendance.state,
       kaddish: attendance.kaddish,
       byOfficial: attendance.byOfficial,
+      hasEmail: sql<boolean>`${people.email} is not null`,
       tappedAt: attendance.tappedAt,
     })
     .from(attendance)

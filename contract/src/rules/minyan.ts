@@ -1,4 +1,3 @@
-import type { ServiceCounts } from '../schemas/minyan';
 import { MINUTE } from './time';
 
 export const MINYAN = 10;
@@ -42,9 +41,4 @@ export function stillNeeded(confirmedCount: number): number {
 
 export function isComing(state: AnswerState | null): boolean {
   return state === 'confirmed' || state === 'onTheWay';
-}
-
-/** Those who are told of a change. Guests have no address. */
-export function peopleComing(counts: ServiceCounts): number {
-  return counts.confirmedCount - counts.guestCount + counts.onTheWayCount + counts.uncountedCount;
 }

@@ -53,6 +53,7 @@ const attendee = congregant.extend({
   state: answerState,
   kaddish: z.boolean(),
   byOfficial: z.boolean().describe('An official gave the answer for this person'),
+  hasEmail: z.boolean().describe('A person without an email address gets no notice'),
   updatedAt: instant,
 });
 export type Attendee = z.infer<typeof attendee>;
