@@ -9,6 +9,9 @@ export type ServiceDraft = Pick<Service, (typeof FIELDS)[number]>;
 export const FIRST_TIMES = { shacharit: '07:30', mincha: '13:30', maariv: '20:00', other: '19:00' };
 const DAILY_PRAYERS = ['shacharit', 'mincha', 'maariv'] as const;
 const PLACES_OFFERED = 4;
+const DAYS_PER_WEEK = 7;
+
+type KnownService = HeldService & Partial<Pick<Service, 'lineId'>>;
 
 interface WallClock {
   date: string;
@@ -39,31 +42,51 @@ function usualOn(localDate: string, type: ServiceType, known: HeldService[]): He
   };
 }
 
-function nextMissing(type: ServiceType, known: HeldService[], now: WallClock): HeldService {
+function findNextSlot(
+  type: ServiceType,
+  known: KnownService[],
+  now: WallClock,
+  isTaken: (date: string) => boolean = () => false,
+): HeldService {
   for (let date = now.date; ; date = shiftDate(date, 1)) {
-    if (known.some((service) => service.type === type && service.localDate === date)) continue;
-    const usual = usualOn(date, type, known);
-    if (!hasPassed(usual, now)) return usual;
+    if (isTaken(date)) continue;
+    const slot = usualOn(date, type, known);
+    if (!hasPassed(slot, now)) return slot;
   }
 }
 
-function nextMissingPrayer(known: HeldService[], now: WallClock): ServiceType {
-  const held = DAILY_PRAYERS.filter((type) => known.some((service) => service.type === type));
-  return (held.length > 0 ? held : DAILY_PRAYERS)
-    .map((type) => nextMissing(type, known, now))
-    .reduce((first, other) => (startOf(other) < startOf(first) ? other : first)).type;
+/** Returns undefined if the weekly schedule holds the prayer on every weekday. */
+function findFreeSlot(type: ServiceType, known: KnownService[], now: WallClock) {
+  const services = known.filter((service) => service.type === type);
+  const takenDates = new Set(services.map(({ localDate }) => localDate));
+  // The schedule also covers the dates for which it has not generated services yet.
+  const scheduledWeekdays = new Set(
+    services.filter(({ lineId }) => lineId).map(({ localDate }) => weekdayOf(localDate)),
+  );
+  if (scheduledWeekdays.size === DAYS_PER_WEEK) return undefined;
+  const isTaken = (date: string) => takenDates.has(date) || scheduledWeekdays.has(weekdayOf(date));
+  return findNextSlot(type, known, now, isTaken);
+}
+
+function getDefaultType(known: KnownService[], now: WallClock): ServiceType {
+  const heldTypes = DAILY_PRAYERS.filter((type) => known.some((service) => service.type === type));
+  const types = heldTypes.length > 0 ? heldTypes : DAILY_PRAYERS;
+  const freeSlots = types.flatMap((type) => findFreeSlot(type, known, now) ?? []);
+  const slots =
+    freeSlots.length > 0 ? freeSlots : types.map((type) => findNextSlot(type, known, now));
+  return slots.reduce((first, other) => (startOf(other) < startOf(first) ? other : first)).type;
 }
 
 /** Fills in what the official has not chosen, from the community's recent and upcoming services. */
 export function completeDraft(
   chosen: Partial<ServiceDraft>,
-  known: HeldService[],
+  known: KnownService[],
   now: WallClock,
 ): ServiceDraft {
-  const type = chosen.type ?? nextMissingPrayer(known, now);
+  const type = chosen.type ?? getDefaultType(known, now);
   const usual = chosen.localDate
     ? usualOn(chosen.localDate, type, known)
-    : nextMissing(type, known, now);
+    : (findFreeSlot(type, known, now) ?? findNextSlot(type, known, now));
   return { name: '', note: '', ...usual, ...chosen };
 }
 

@@ -28,6 +28,19 @@ test('a prayer that the community never holds is not proposed', () => {
   );
 });
 
+const createScheduled = (days) =>
+  days.map((day) => ({ ...held('mincha', day, '16:45'), lineId: 'line' }));
+
+test('the default skips a weekday that the schedule will generate later', () => {
+  const known = [...createScheduled([12, 13, 14, 15, 17, 18]), held('mincha', 16, '16:45')];
+  expect(completeDraft({}, known, TUESDAY).localDate).toBe('2027-01-23');
+});
+
+test('the default is the next occurrence if the schedule covers every weekday', () => {
+  const known = createScheduled([12, 13, 14, 15, 16, 17, 18]);
+  expect(completeDraft({}, known, TUESDAY).localDate).toBe('2027-01-12');
+});
+
 test('a new community gets a time to come and no place', () => {
   expect(completeDraft({}, [], TUESDAY)).toMatchObject(held('maariv', '12', '20:00', ''));
 });
