@@ -1,4 +1,4 @@
-import { takesAnswers } from '@asara/contract/rules/minyan';
+import { takesAnswers, type AnswerState } from '@asara/contract/rules/minyan';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { radius, size, space } from '@/constants/theme';
 import { useAnswer } from '@/hooks/minyan/useAnswer';
+import { useDoubleTapGuard } from '@/hooks/minyan/useDoubleTapGuard';
 import type { ShownService } from '@/lib/minyan/shownService';
 import { MyAnswer } from './MyAnswer';
 
@@ -24,6 +25,13 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
   const { t } = useTranslation();
   const answer = useAnswer();
   const { myState, status } = service;
+  // An answer rearranges the buttons, so the second tap of a double tap would hit a different one.
+  const { isGuarding, startGuard } = useDoubleTapGuard();
+
+  function submitAnswer(state: AnswerState | null) {
+    startGuard();
+    return answer(service, state);
+  }
 
   if (!takesAnswers(status)) {
     return (
@@ -38,7 +46,7 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
     );
   }
   return (
-    <View style={styles.stack}>
+    <View collapsable={false} style={[styles.stack, isGuarding && styles.guarded]}>
       {myState && (
         <Card style={styles.given}>
           <MyAnswer state={myState} isWaiting={service.answerWaiting} />
@@ -46,7 +54,7 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
             compact
             variant="plain"
             label={t('minyan.undo')}
-            onPress={() => answer(service, null)}
+            onPress={() => submitAnswer(null)}
           />
         </Card>
       )}
@@ -54,7 +62,7 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
         <Button
           icon="checkmark"
           label={t('minyan.answers.confirmed')}
-          onPress={() => answer(service, 'confirmed')}
+          onPress={() => submitAnswer('confirmed')}
         />
       )}
       {!brief && (
@@ -65,7 +73,7 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
               variant="soft"
               icon={icon}
               label={t(`minyan.answers.${state}`)}
-              onPress={() => answer(service, state)}
+              onPress={() => submitAnswer(state)}
               style={styles.other}
             />
           ))}
@@ -77,6 +85,7 @@ export const AnswerButtons = ({ service, brief }: AnswerButtonsProps) => {
 
 const styles = StyleSheet.create({
   stack: { gap: 10 },
+  guarded: { pointerEvents: 'box-only' },
   given: {
     flexDirection: 'row',
     alignItems: 'center',

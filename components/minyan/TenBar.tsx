@@ -2,7 +2,7 @@ import { MINYAN } from '@asara/contract/rules/minyan';
 import type { Service } from '@asara/contract/schemas/minyan';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { radius } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useServiceWords } from '@/hooks/minyan/useServiceWords';
 import { Seats } from './Seats';
 
@@ -29,5 +29,5 @@ export const TenBar = ({ service }: TenBarProps) => (
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   part: { flex: 1, height: 8, borderRadius: radius.round },
-  count: { minWidth: 50, textAlign: 'right' },
+  count: { minWidth: 50, paddingStart: space.xs, textAlign: 'right' },
 });
