@@ -32,6 +32,12 @@ test('a mail scanner that loads every link records nothing, and the links still 
   expect(await pageAfter(answerLink, { state: 'undo' })).toContain('0 of 10 confirmed');
 });
 
+test('a reopened link shows the current answer', async ({ server, community }) => {
+  const { answerLink } = await mailedCallOut(server, community);
+  await submit(answerLink, { state: 'onTheWay' });
+  expect((await server.stranger.get(answerLink)).body).toContain('so far: “On my way”');
+});
+
 test('a link answers for its own person and service only', async ({ server, community }) => {
   const { person, service, answerLink, switchLink } = await mailedCallOut(server, community);
   const relative = await server.addPerson(community, { email: person.email, signsIn: false });

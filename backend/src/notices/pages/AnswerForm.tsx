@@ -51,6 +51,7 @@ export const AnswerForm = ({ holder, service, intended }: AnswerFormProps) => {
   const offered = [...new Set([main, ...ANSWER_STATES])];
   const form = (
     <form method="post">
+      {myState && <p>{text.currentAnswer(text.answers[myState])}</p>}
       {isNeeded && <p className="quiet">{text.stayCounted}</p>}
       {offered.map((state) => (
         <button
