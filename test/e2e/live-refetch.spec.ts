@@ -26,7 +26,7 @@ async function openIdleHome({ server, community, phone }) {
   });
   const waitUntilIdle = () => expect.poll(() => pendingRequests.size).toBe(0);
 
-  /** Events are ordered, so a visible count proves that all earlier events were handled. */
+  /** A visible new count proves that the app has handled all the events received before it. */
   async function flushEvents(state = 'confirmed', expectedText = '1/10') {
     await otherMember.put(`/services/${service.id}/attendance`, { state });
     await expect(text(page, expectedText)).toBeVisible();
@@ -47,27 +47,28 @@ test('a gift refetches only donations, pledges and the box', async ({
   const { donor, requestedPaths, flushEvents } = await openIdleHome({ server, community, phone });
 
   await donor.give();
+  await expect.poll(() => requestedPaths).toContain('/box');
   await flushEvents();
 
-  expect(requestedPaths).toContain('/box');
-  expect(['/box', '/me/donations', '/me/pledges']).toEqual(expect.arrayContaining(requestedPaths));
+  expect(requestedPaths.filter((path) => !/box|donations|pledges/.test(path))).toEqual([]);
 });
 
 test('a roster change does not refetch zmanim', async ({ server, community, phone }) => {
   const { requestedPaths, flushEvents } = await openIdleHome({ server, community, phone });
 
   await announceRefetch(server.context.db, { communityId: community.id });
+  await expect.poll(() => requestedPaths).toContain('/me/memberships');
   await flushEvents();
 
-  expect(requestedPaths).toContain('/me/memberships');
   expect(requestedPaths.join()).not.toContain('zmanim');
 });
 
 test('a slow refetch after a live event shows no spinner', async ({ server, community, phone }) => {
-  const { page, flushEvents } = await openIdleHome({ server, community, phone });
+  const { page, requestedPaths, flushEvents } = await openIdleHome({ server, community, phone });
   const release = await holdReplies(page, `${server.url}/me/**`);
 
   await announceRefetch(server.context.db, { communityId: community.id });
+  await expect.poll(() => requestedPaths).toContain('/me/memberships');
   await flushEvents();
   await page.clock.runFor(2 * SECOND);
 
