@@ -38,7 +38,7 @@ test('cancelling Give after paying still reports the payment', async ({ server, 
   await button(page, 'Give the box').waitFor();
   releaseResponse();
 
-  await expect(text(page, 'Your gift of €5.40 went through')).toBeVisible();
+  await expect(text(page, 'Your donation of €5.40 went through')).toBeVisible();
 });
 
 test('a transfer whose response is lost leaves the box as it was', async ({
@@ -89,7 +89,7 @@ test('a sign-in that expires during Give is not repeated as an error', async ({
 
   await button(page, 'Close').click();
 
-  await expect(text(page, 'Confirm your email again to give.')).toBeVisible();
+  await expect(text(page, 'Confirm your email to give.')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
 });
 

@@ -54,7 +54,7 @@ test('a box under €1 explains the minimum gift', async ({ server, community, p
   const user = await server.addUser(community);
   await fillBox(user, [coinOn('2027-01-12', 60)]);
   const page = await openGive(phone, user);
-  await expect(text(page, 'Your box holds €0.60. The smallest gift is €1.')).toBeVisible();
+  await expect(text(page, 'Your box holds €0.60. The smallest donation is €1.')).toBeVisible();
 });
 
 test('a coin that is not sent yet goes first', async ({ server, community, phone }) => {
@@ -100,7 +100,7 @@ for (const means of ['Card', 'Bank transfer']) {
   }) => {
     await addBankAccount(server, community);
     const page = await phone({ as: donor, path: '/giving' });
-    await button(page, 'Make a gift').click();
+    await button(page, 'Make a donation').click();
     await page.getByRole('radio', { name: means }).click();
     const loseReply = (route) => route.fetch().then(() => route.abort());
     await page.route(`${server.url}/donations`, loseReply, { times: 1 });
@@ -185,7 +185,7 @@ test.describe('with no payment provider', () => {
 
   test('a community with no account cannot be given to', async ({ donor, phone }) => {
     const page = await openGive(phone, donor);
-    await expect(text(page, 'does not take gifts in the app yet')).toBeVisible();
+    await expect(text(page, 'does not take donations in the app yet')).toBeVisible();
     await expect(submit(page)).toBeDisabled();
   });
 
@@ -209,7 +209,7 @@ test.describe('with no payment provider', () => {
     }
     await button(page, 'Close').first().click();
     await button(page, '€5.40 is on its way').click();
-    await button(page, 'Withdraw this gift').click();
+    await button(page, 'Withdraw this donation').click();
     await button(sheet(page), 'Withdraw').click();
     await expect(text(page, '€5.40 went back to your box.')).toBeVisible();
 

@@ -33,7 +33,7 @@ async function followLink(browser, mail) {
 test('a malformed address is caught on the phone', async ({ phone }) => {
   const page = await phone();
   await askForCode(page, 'noam@example');
-  await expect(page.getByRole('alert')).toContainText('Enter a whole email address');
+  await expect(page.getByRole('alert')).toContainText('Enter a full email address');
 });
 
 test('a pasted code fills the boxes', async ({ server, phone }) => {

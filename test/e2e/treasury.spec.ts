@@ -89,7 +89,7 @@ test.describe('on a phone', () => {
     const row = getRow(page, 1);
     await row.getByLabel('Person').fill('Noam Arbel');
     await page.getByRole('option', { name: 'Add as a new visitor' }).tap();
-    await row.getByLabel('New visitor’s email').fill('noam@example.org');
+    await row.getByLabel("New visitor's email").fill('noam@example.org');
     await row.getByLabel('Amount').fill('26');
     await submitPledges(page);
     expect((await server.mail.take('noam@example.org')).text).toContain('€26.00');

@@ -56,7 +56,7 @@ async function towardPledge(tx: Db, seat: Seat, pledgeId: string, amountCents: n
   requireOpen(pledge);
   const { min, max } = pledgePaymentRange(payableCents(pledge));
   if (amountCents > max)
-    throw new Refusal(409, 'pledge_exceeded', 'This is more than is left to pay of the pledge.');
+    throw new Refusal(409, 'pledge_exceeded', 'This is more than is left to pay on the pledge.');
   if (amountCents < min) throw invalidField('amountCents', `Must be at least ${min}`);
   return { pledgeId, personId: pledge.personId, eligible: pledge.eligible };
 }

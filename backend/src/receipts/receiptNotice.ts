@@ -14,7 +14,8 @@ const text = defineText({
   en: {
     issued: {
       title: (year: number) => `Your receipt for ${year}`,
-      body: (community: string) => `${community} thanks you for your gifts. Your receipt is ready.`,
+      body: (community: string) =>
+        `${community} thanks you for your donations. Your receipt is ready.`,
       detail: (number: string) => `Receipt ${number} is attached. Keep it with your records.`,
     },
     cancelled: {

@@ -11,7 +11,7 @@ export const scheduleText = defineText({
   },
   fr: {
     title: 'Les horaires de la semaine ont changé',
-    prayerTitle: (name) => `${name} : le programme a changé`,
+    prayerTitle: (name) => `${name} : les horaires ont changé`,
     moved: (services) => `Désormais : ${services}.`,
     restored: (services) => `Aura finalement lieu : ${services}.`,
     cancelled: (services) => `Annulation : ${services}.`,

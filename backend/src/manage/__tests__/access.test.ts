@@ -171,7 +171,7 @@ test("an official's menu has only the minyan pages, and a lost role holds at onc
     roles: 'member',
   });
   expect((await browser.get('/week')).status).toBe(403);
-  expect((await browser.get('/manage')).text).toContain('not an administrator or official');
+  expect((await browser.get('/manage')).text).toContain('not an admin or official');
 });
 
 test("another community's person, and any odd address, is a page that does not exist", async ({

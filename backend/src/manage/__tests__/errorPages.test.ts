@@ -11,7 +11,7 @@ test("a failed query renders the 500 page in the visitor's language", async ({
   const pages = await manageAs(server, community, admin, 'fr');
   expect(await pages.get('/log')).toMatchObject({
     status: 500,
-    text: expect.stringContaining('Une erreur est survenue'),
+    text: expect.stringContaining('Un problème est survenu'),
   });
 });
 

@@ -2,7 +2,7 @@ import { defineText } from '@asara/contract/rules/language';
 
 export const accessText = defineText({
   en: {
-    lead: 'For the administrators and officials of a community.',
+    lead: 'For the admins and officials of a community.',
     email: 'The email your community knows',
     sendCode: 'Send me a code',
     checkMail: 'Check your email',
@@ -13,7 +13,7 @@ export const accessText = defineText({
     otherAddress: 'Use another address',
     choose: 'Choose a community',
     noCommunity:
-      'You are not an administrator or official of any community. An administrator of yours can give you that role.',
+      'You are not an admin or official of any community. An admin of your community can give you that role.',
     problems: {
       unknown_email: "This address isn't registered with any community yet",
       resend_too_soon: 'A code was sent less than a minute ago. Use that one, or wait a moment.',

@@ -7,7 +7,7 @@ export const communityText = defineText({
     languageHint: 'For people who have not chosen their own in the app.',
     place: 'Where it is',
     placeHint:
-      'The times of the day are worked out from this. In a maps app, press and hold the synagogue to see its two numbers.',
+      'The times of the day are worked out from this. In a maps app, press and hold the synagogue to see its coordinates.',
     example: (figure: string) => `Such as ${figure}`,
     israelHint: 'Festivals last one day, and the weekly reading follows Israel.',
     customs: 'Customs',
@@ -36,7 +36,7 @@ export const communityText = defineText({
     languageHint: 'Pour les personnes qui n’ont pas choisi la leur dans l’application.',
     place: 'Emplacement',
     placeHint:
-      'Les horaires du jour en découlent. Dans une application de cartes, appuyez longuement sur la synagogue pour voir ses deux nombres.',
+      'Les horaires du jour en découlent. Dans une application de cartes, appuyez longuement sur la synagogue pour voir ses coordonnées.',
     example: (figure) => `Par exemple ${figure.replace('.', ',')}`,
     israelHint: 'Les fêtes durent un jour, et la paracha suit le cycle d’Israël.',
     customs: 'Coutumes',

@@ -41,7 +41,7 @@ export const frameText = defineText({
       },
       forbidden: {
         title: 'This page is not open to you',
-        message: 'Your role in this community does not allow it. An administrator can change that.',
+        message: 'Your role in this community does not allow it. An admin can change that.',
       },
       other_site: {
         title: 'This came from another site',
@@ -84,15 +84,15 @@ export const frameText = defineText({
     problems: {
       required: 'Remplissez ce champ.',
       invalid: 'Cette valeur n’est pas valide.',
-      email: 'Saisissez une adresse comme nom@example.org.',
+      email: 'Saisissez une adresse comme nom@exemple.fr.',
       date: 'Choisissez une date.',
       number: 'Saisissez un nombre.',
       amount: 'Saisissez un montant comme 18 ou 52,50.',
-      refused: 'Cela n’a pas pu être fait. Rechargez la page pour voir où en sont les choses.',
+      refused: 'L’opération n’a pas abouti. Rechargez la page pour voir où en sont les choses.',
       unavailable:
         'Asara est momentanément indisponible. Votre saisie est conservée : réessayez dans un instant.',
       server_error:
-        'Une erreur est survenue de notre côté. Votre saisie est conservée : veuillez réessayer.',
+        'Un problème est survenu de notre côté. Votre saisie est conservée : veuillez réessayer.',
     },
     tooLong: (limit) => `${limit} caractères au maximum.`,
     atMost: (limit) => `Le maximum est ${limit}.`,
@@ -103,7 +103,7 @@ export const frameText = defineText({
         message: 'Le lien est peut-être ancien ou incomplet.',
       },
       forbidden: {
-        title: 'Cette page ne vous est pas ouverte',
+        title: 'Vous n’avez pas accès à cette page',
         message:
           'Votre rôle dans cette communauté ne le permet pas. Un administrateur peut le changer.',
       },
@@ -116,7 +116,7 @@ export const frameText = defineText({
         message: 'Fermez cet écran, puis rouvrez l’espace de gestion depuis l’application.',
       },
       invalid_request: {
-        title: 'Cela n’a pas pu être fait',
+        title: 'L’opération n’a pas abouti',
         message: 'Rien n’a été modifié. Revenez en arrière, rechargez la page et réessayez.',
       },
       too_large: {
@@ -128,8 +128,8 @@ export const frameText = defineText({
         message: 'Réessayez dans un instant.',
       },
       server_error: {
-        title: 'Une erreur est survenue',
-        message: 'Elle vient de chez nous. Veuillez réessayer.',
+        title: 'Un problème est survenu',
+        message: 'Il vient de chez nous. Veuillez réessayer.',
       },
     },
   },

@@ -57,7 +57,7 @@ export const importPagesText = defineText({
   },
   fr: {
     title: 'Importer des personnes',
-    lead: 'Apportez la liste que vous avez déjà. Vous verrez ce qu’elle change avant tout enregistrement.',
+    lead: 'Partez de la liste que vous avez déjà. Vous verrez ce qu’elle change avant tout enregistrement.',
     file: 'Votre liste',
     fileHint: (megabytes, rows) =>
       `Excel (.xlsx) ou CSV, jusqu’à ${megabytes} Mo et ${rows} lignes.`,

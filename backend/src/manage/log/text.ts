@@ -22,13 +22,13 @@ export const logText = defineText({
   },
   fr: {
     title: 'Journal',
-    lead: 'Qui a modifié les rôles, les personnes et les comptes, et quand. Nul ne peut le retoucher.',
+    lead: 'Qui a modifié les rôles, les personnes et les finances, et quand. Nul ne peut le retoucher.',
     filter: 'Type de modification',
     topics: {
       all: 'Tout',
       people: 'Personnes',
       roles: 'Rôles',
-      money: 'Argent',
+      money: 'Finances',
       community: 'Communauté',
     },
     change: 'Modification',

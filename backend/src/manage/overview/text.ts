@@ -11,7 +11,7 @@ export const overviewText = defineText({
     noneHeld: 'No past service yet',
     chart: 'How often each service reached ten',
     chartLead: (weeks: number) =>
-      `By answers in the app, over the last ${weeks} weeks. Brass marks less than half the time.`,
+      `By answers in the app, over the last ${weeks} weeks. Gold marks a service that reached ten less than half the time.`,
     chartEmpty: 'Once services have been held, this shows which days need help.',
     setup: 'Set up your community',
     progress: (done: number, all: number) => `${done} of ${all} steps done`,
@@ -56,7 +56,7 @@ export const overviewText = defineText({
       },
       services: { title: 'Créez le premier office', why: 'Dans l’application, onglet Admin.' },
       helper: {
-        title: 'Nommez un responsable ou un second admin',
+        title: 'Nommez un responsable ou un second administrateur',
         why: 'Pour que les appels partent même en votre absence.',
       },
     },

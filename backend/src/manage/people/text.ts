@@ -101,7 +101,7 @@ export const peopleText = defineText({
       member: 'Répond pour les offices et reçoit les appels',
       donor: 'Voit les offices et ses propres dons, sans recevoir d’appels',
       official: 'Gère le minyan : offices, noms et appels',
-      admin: 'Gère tout, y compris les personnes et l’argent',
+      admin: 'Gère tout, y compris les personnes et les finances',
     },
     countsHint: 'Sa présence compte parmi les dix.',
     saveAndAdd: 'Enregistrer et continuer d’ajouter',
@@ -133,7 +133,7 @@ export const peopleText = defineText({
     problems: {
       no_role: 'Choisissez au moins un rôle.',
       last_admin:
-        'Une communauté doit garder un admin qui peut se connecter. Nommez d’abord un autre admin.',
+        'Une communauté doit garder un administrateur qui peut se connecter. Nommez-en d’abord un autre.',
     },
   },
 });

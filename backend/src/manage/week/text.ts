@@ -50,7 +50,7 @@ export const weekText = defineText({
     more: (count) => `et ${count} de plus, dans l’application`,
     emptyTitle: 'Aucun office cette semaine',
     empty:
-      'Les offices et le programme de la semaine se règlent dans l’application : onglet Admin, ou « Gérer le minyan ».',
+      'Les offices et les horaires de la semaine se règlent dans l’application : onglet Admin, ou « Gérer le minyan ».',
     footnote: 'Annoncez votre venue dans l’application Asara, et aidez-nous à être dix.',
   },
 });

@@ -112,7 +112,7 @@ export const importText = defineText({
     closedEmail:
       'Cet e-mail était celui d’une autre personne. Autorisez la connexion depuis la fiche.',
     namesake: (email) =>
-      `Une autre personne porte ce nom (${email ?? 'sans e-mail'}). Vérifiez qu’elles sont bien deux.`,
+      `Une autre personne porte ce nom (${email ?? 'sans e-mail'}). Vérifiez qu’il ne s’agit pas d’un doublon.`,
     payerEmail: 'Le payeur est une autre personne : son e-mail n’est pas repris.',
     severalEmails: 'Plusieurs e-mails sont indiqués. Le premier est retenu.',
     unknownRole: (cell) =>

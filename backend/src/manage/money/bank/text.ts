@@ -8,7 +8,7 @@ export const bankText = defineText({
     setUpWhy: 'Donors can then give by transfer from the app.',
     edit: 'Change',
     holder: 'Account holder',
-    holderHint: 'Exactly as the bank knows it. The donor’s bank may check the name.',
+    holderHint: "Exactly as the bank knows it. The donor's bank may check the name.",
     iban: 'IBAN',
     bic: 'BIC',
     saved: 'The bank account is saved.',
@@ -18,7 +18,7 @@ export const bankText = defineText({
     confirmRemove: 'Remove the account',
     removed: 'The bank account is removed.',
     problems: {
-      invalid_iban: 'This is not a valid IBAN. Check each character against the bank’s document.',
+      invalid_iban: "This is not a valid IBAN. Check each character against the bank's document.",
       invalid_bic: 'This is not a valid BIC. It has 8 or 11 characters.',
     },
   },

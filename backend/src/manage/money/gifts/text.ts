@@ -2,10 +2,10 @@ import { defineText } from '@asara/contract/rules/language';
 
 export const giftText = defineText({
   en: {
-    title: 'Gifts received',
-    fileName: 'gifts',
+    title: 'Donations received',
+    fileName: 'donations',
     searchLabel: 'Name or reference',
-    empty: 'No gift has been received in this period.',
+    empty: 'No donation has been received in this period.',
     receivedOn: 'Date received',
     means: 'Paid by',
     reference: 'Reference',
@@ -29,29 +29,31 @@ export const giftText = defineText({
       whoPaid: 'Cash, a cheque or a transfer. Start with the person who paid.',
       next: 'Continue',
       pledges: 'Pledges that it pays',
-      pledgesHint: 'The oldest is paid first. Anything beyond them is recorded as a plain gift.',
+      pledgesHint:
+        'The oldest is paid first. Anything beyond them is recorded as a plain donation.',
       noReceipt: 'no receipt',
       reference: 'Cheque number or reference',
-      eligibleHint: 'Untick for dues, seats and gifts from a company.',
+      eligibleHint: 'Untick for dues, seats and donations from a company.',
       announced:
         'This person has announced a transfer. If this is the same money, confirm it instead:',
       saveAndNext: 'Save and record another',
       recorded: (amount: string, name: string) => `${amount} from ${name} recorded.`,
-      surplus: (amount: string) => `${amount} of it is beyond the pledges, and is a plain gift.`,
+      surplus: (amount: string) =>
+        `${amount} of it is beyond the pledges, and is a plain donation.`,
     },
     detail: {
-      title: (amount: string) => `Gift of ${amount}`,
+      title: (amount: string) => `Donation of ${amount}`,
       parts: (amount: string) => `Part of a payment of ${amount}`,
       edit: 'Change',
       onReceipt:
-        'This gift is on a receipt. To change its date or whether it earns one, cancel the receipt first.',
+        'This donation is on a receipt. To change its date or whether it earns one, cancel the receipt first.',
       saved: 'Saved.',
       reverseTitle: 'Reverse a mistake',
       reverseLead:
-        'For a wrong entry or a bounced cheque. The gift stays on record but no longer counts. No money is sent back.',
+        'For a wrong entry or a bounced cheque. The donation stays on record but no longer counts. No money is sent back.',
       reopensPledge: 'Its pledge is due again, unless cancelled.',
-      refillsBox: 'Its coins go back into the donor’s charity box.',
-      cancelsReceipt: 'Its receipt is cancelled, and replaced if it covers other gifts.',
+      refillsBox: "Its coins go back into the donor's charity box.",
+      cancelsReceipt: 'Its receipt is cancelled, and replaced if it covers other donations.',
       reason: 'Reason',
       reverse: (amount: string) => `Reverse ${amount}`,
       reversal: 'Reversal',
@@ -93,7 +95,7 @@ export const giftText = defineText({
     statuses: {
       pending: 'Attendu',
       paid: 'Encaissé',
-      failed: 'Échoué',
+      failed: 'Échec',
       declined: 'Refusé',
       withdrawn: 'Retiré',
       expired: 'Jamais reçu',
@@ -121,7 +123,7 @@ export const giftText = defineText({
       onReceipt:
         'Ce don figure sur un reçu. Pour changer sa date ou son droit à un reçu, annulez d’abord le reçu.',
       saved: 'Enregistré.',
-      reverseTitle: 'Annuler une erreur',
+      reverseTitle: 'Corriger une erreur',
       reverseLead:
         'Pour une saisie erronée ou un chèque impayé. Le don reste visible mais ne compte plus. Aucun remboursement n’est effectué.',
       reopensPledge: 'Sa promesse est de nouveau à régler, sauf si elle est annulée.',

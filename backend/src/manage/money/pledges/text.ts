@@ -38,15 +38,15 @@ export const pledgeText = defineText({
     lastReminder: 'Last reminder',
     cancel: 'Cancel the pledge',
     cancelEffect: (amount: string) =>
-      `The ${amount} left will no longer be asked for. What was paid stays a gift. This cannot be undone.`,
+      `The ${amount} left will no longer be asked for. What was paid stays a donation. This cannot be undone.`,
     confirmCancel: 'Yes, cancel it',
     cancelled: 'The pledge is cancelled.',
   },
   fr: {
     title: 'Promesses',
     fileName: 'promesses',
-    views: { open: 'En cours', overdue: 'En retard', all: 'Toutes' },
-    statuses: { open: 'En cours', overdue: 'En retard', paid: 'Réglée', cancelled: 'Annulée' },
+    views: { open: 'À régler', overdue: 'En retard', all: 'Toutes' },
+    statuses: { open: 'À régler', overdue: 'En retard', paid: 'Réglée', cancelled: 'Annulée' },
     searchLabel: 'Nom ou occasion',
     empty: {
       open: 'Aucune promesse n’attend de règlement.',
