@@ -55,9 +55,9 @@ test('a reversal requires a reason', async ({ donor, gift, postToGift }) => {
 
 test('a reversal submitted twice is logged once', async ({ gift, postToGift, readMoneyLog }) => {
   await Promise.all([postToGift(gift, 'reverse', REVERSAL), postToGift(gift, 'reverse', REVERSAL)]);
-  expect((await readMoneyLog()).match(/Reversed a gift of €50.00: Cheque bounced/g)).toHaveLength(
-    1,
-  );
+  expect(
+    (await readMoneyLog()).match(/Reversed a donation of €50.00: Cheque bounced/g),
+  ).toHaveLength(1);
 });
 
 test('a reversal reopens the pledge', async ({ donor, splitPayment, postToGift }) => {
@@ -87,7 +87,7 @@ test('reversing a split payment replaces its receipt once', async ({
 
 test('a pending gift cannot be reversed', async ({ transfer, postToGift }) => {
   const { text } = await postToGift(transfer, 'reverse', REVERSAL);
-  expect(text).toContain('This gift does not count as paid');
+  expect(text).toContain('This donation does not count as paid');
 });
 
 test('a date change applies to all parts of a payment', async ({
@@ -119,9 +119,9 @@ test('rejects a date change while another part is on a receipt', async ({
 test('logs each changed field', async ({ gift, postToGift, readMoneyLog }) => {
   await postToGift(gift, 'edit', { receivedOn: '2026-12-31', note: 'Seat' });
   const log = await readMoneyLog();
-  expect(log).toMatch(/Changed the date of a gift of €50.00 from 21 Sept? 2026 to 31 Dec 2026/);
-  expect(log).toContain('Marked a gift of €50.00 as earning no receipt');
-  expect(log).toContain('Changed the note on a gift of €50.00');
+  expect(log).toMatch(/Changed the date of a donation of €50.00 from 21 Sept? 2026 to 31 Dec 2026/);
+  expect(log).toContain('Marked a donation of €50.00 as earning no receipt');
+  expect(log).toContain('Changed the note on a donation of €50.00');
 });
 
 test("returns 404 for another community's gift", async ({ server, postToGift }) => {
