@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { SHARED_SERVICE_PATH } from '@asara/contract/rules/callOuts';
 import { button, chip, openTab, sheet, text } from '../support/gestures';
 
 export async function tour({ server, phone, see, t }) {
@@ -28,6 +30,8 @@ export async function tour({ server, phone, see, t }) {
   await see(browserTab, 'mail');
   await browserTab.goto(links[0]);
   await see(browserTab, 'link-page');
+  await browserTab.goto(`${server.url}${SHARED_SERVICE_PATH}/${randomUUID()}`);
+  await see(browserTab, 'shared-service-page');
   await browserTab.close();
 
   await codeField.fill(code);

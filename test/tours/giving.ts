@@ -29,7 +29,7 @@ export async function tour({ server, phone, see, t }) {
   await selectOption(t('giving.means.transfer'));
   await see(page, 'pay-pledge');
   await submit();
-  await captureWhenVisible('IBAN', 'transfer');
+  await captureWhenVisible(t('giving.transfer.details'), 'transfer');
   await button(page, t('giving.withdraw.transfer.label')).scrollIntoViewIfNeeded();
   await see(page, 'transfer-code');
   await button(page, t('giving.withdraw.transfer.label')).click();

@@ -51,13 +51,15 @@ async function inABrowser({ server, phone, see }) {
   await show('sign-in');
   await page.fill('[name=email]', ADMIN);
   await send('code');
-  await page.fill('[name=digits]', (await server.mail.take(ADMIN)).code);
+  await page.goto((await server.mail.take(ADMIN)).links[0]);
+  await show('link');
   await send('choose');
   await press(`[href$="${COMMUNITIES.antwerp.id}"]`, 'setup');
 
   await visit('', 'overview');
   await visit('/week', 'week');
   await visit('/community', 'community');
+  await visit('/people/new', 'person-new');
   await visit('/people/import', 'import');
   const buffer = createWorkbook({
     Membres: LIST.split('\n').map((line) => line.split(';')),
