@@ -47,16 +47,16 @@ export const overviewText = defineText({
     progress: (done, all) => `${done} ${done > 1 ? 'étapes faites' : 'étape faite'} sur ${all}`,
     steps: {
       people: {
-        title: 'Ajoutez vos membres',
+        title: 'Ajouter vos membres',
         why: 'Importez votre liste. Chaque personne qui a un e-mail pourra se connecter à l’application.',
       },
       place: {
-        title: 'Indiquez où se trouve la communauté',
+        title: 'Indiquer où se trouve la communauté',
         why: 'Les heures des téfilines et de l’allumage en dépendent.',
       },
-      services: { title: 'Créez le premier office', why: 'Dans l’application, onglet Admin.' },
+      services: { title: 'Créer le premier office', why: 'Dans l’application, onglet Admin.' },
       helper: {
-        title: 'Nommez un responsable ou un second administrateur',
+        title: 'Nommer un responsable ou un second administrateur',
         why: 'Pour que les appels partent même en votre absence.',
       },
     },

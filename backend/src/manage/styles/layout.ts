@@ -39,7 +39,8 @@ h1::first-letter, h2::first-letter { text-transform: uppercase; }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr)); gap: 16px; }
 .card .columns { grid-template-columns: repeat(auto-fit, minmax(min(100%, 190px), 1fr)); }
 
-@media (max-width: 639px) { .actions, .actions > * { flex: 1 1 auto; } }
+@media (max-width: 639px) { .actions, .actions > *, .title:has(h1) > :first-child { flex: 1 1 auto; } }
+@media (min-width: 400px) and (max-width: 679px) { .menu { grid-template-columns: repeat(auto-fit, minmax(22%, 1fr)); } }
 @media (min-width: 900px) {
   .frame { grid-template: 1fr / 264px minmax(0, 1fr);
     background: linear-gradient(to right, var(--card) 263px, var(--line) 263px 264px, transparent 264px); }
