@@ -46,6 +46,8 @@ const light = {
     activeTab: palettes.light.blue,
     openSeat: '#141A2624',
     scrim: '#0A132480',
+    fieldBorder: '#868B96',
+    switchThumb: '#FFFFFF',
   },
   skies: {
     shacharit: ['#B5BCE0', '#F7D8C3'],
@@ -72,6 +74,8 @@ const dark: Theme = {
     activeTab: palettes.dark.brass,
     openSeat: '#8DBBF230',
     scrim: '#000000A6',
+    fieldBorder: '#687793',
+    switchThumb: '#FFFFFF',
   },
   skies: {
     shacharit: ['#2B2F62', '#35273F'],

@@ -15,7 +15,7 @@ interface CodeBoxesProps {
 export const CodeBoxes = ({ digits, onChange, isWrong }: CodeBoxesProps) => {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const restingBorder = isWrong ? colors.danger : colors.line;
+  const restingBorder = isWrong ? colors.danger : colors.fieldBorder;
   return (
     <View>
       <View aria-hidden style={styles.boxes}>

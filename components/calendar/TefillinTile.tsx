@@ -25,7 +25,7 @@ export const TefillinTile = () => {
       !times.tefillinTime && t('calendar.tefillin.noneToday'),
       note
         ? t(`calendar.tefillin.briefNotes.${note}`)
-        : times.sunrise && t('calendar.sunriseAt', { time: times.sunrise }),
+        : times.sunrise && `${t('calendar.times.sunrise')} ${times.sunrise}`,
       zoneNote,
       isCached && t('calendar.cached'),
     );

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     top: -2,
-    start: 0,
+    end: -2,
     width: 15,
     height: 15,
     borderWidth: 2,

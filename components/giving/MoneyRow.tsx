@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 
-const ROOM_FOR_BADGE_BESIDE = 380;
-const ROOM_FOR_ICON = 340;
+const MIN_WIDTH_FOR_INLINE_BADGE = 380;
 
 interface MoneyRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'onPress'> {
   cents: number;
@@ -16,11 +15,10 @@ interface MoneyRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | '
   isVoid?: boolean;
 }
 
-export const MoneyRow = ({ cents, badge, isVoid, icon, ...row }: MoneyRowProps) => {
+export const MoneyRow = ({ cents, badge, isVoid, ...row }: MoneyRowProps) => {
   const { euros } = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
-  const isTight = room < ROOM_FOR_BADGE_BESIDE || cents >= 1000_00;
+  const isTight = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE || cents >= 1000_00;
   const amount = (
     <View style={isTight ? styles.stacked : styles.inLine}>
       <Text variant="figure" colour={isVoid ? 'quiet' : 'text'} style={isVoid && styles.struck}>
@@ -29,7 +27,7 @@ export const MoneyRow = ({ cents, badge, isVoid, icon, ...row }: MoneyRowProps) 
       {badge && <Badge {...badge} />}
     </View>
   );
-  return <Row {...row} icon={room < ROOM_FOR_ICON ? undefined : icon} trailing={amount} />;
+  return <Row {...row} trailing={amount} />;
 };
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from '@/components/ui/Announcement';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -32,21 +33,25 @@ export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps
   const words = useServiceWords();
   const format = useFormat();
   const isShort = service.status === 'scheduled';
+  const label = `${words.name(service)} ${service.localTime}`;
   return (
-    <Card role="group" aria-label={`${words.name(service)} ${service.localTime}`}>
+    <Card role="group" aria-label={label}>
+      <Announcement key={service.id} text={`${label}. ${words.spokenCount(service)}`} />
       <Touchable
         role="link"
         onPress={() => router.push(`/service/${service.id}`)}
         style={styles.summary}
       >
-        <View style={styles.line}>
-          <View style={styles.words}>
-            <Text variant="strong">{words.name(service)}</Text>
-            <Text variant="small" colour="quiet">
-              {format.line(day, service.location, service.kaddishCount > 0 && t('minyan.kaddish'))}
+        <View>
+          <View style={styles.line}>
+            <Text variant="strong" style={styles.name}>
+              {words.name(service)}
             </Text>
+            <Text variant="heading">{service.localTime}</Text>
           </View>
-          <Text variant="heading">{service.localTime}</Text>
+          <Text variant="small" colour="quiet">
+            {format.line(day, service.location, service.kaddishCount > 0 && t('minyan.kaddish'))}
+          </Text>
         </View>
         <TenBar service={service} />
       </Touchable>
@@ -71,7 +76,7 @@ export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps
 const styles = StyleSheet.create({
   summary: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 14, paddingBottom: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  name: { flex: 1 },
   foot: {
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Announcement } from '@/components/ui/Announcement';
 import { Banner } from '@/components/ui/Banner';
 import { useConnection } from '@/hooks/useConnection';
 
@@ -10,14 +11,24 @@ interface ConnectionBannerProps {
 export const ConnectionBanner = ({ offlineMessage }: ConnectionBannerProps) => {
   const { t } = useTranslation();
   const connection = useConnection();
-  if (connection === 'online') return null;
-  if (connection === 'offline')
-    return <Banner icon="cloud-offline-outline" message={offlineMessage ?? t('common.offline')} />;
+  const messages = {
+    online: undefined,
+    offline: offlineMessage ?? t('common.offline'),
+    expired: t('account.expired.banner'),
+  };
   return (
-    <Banner
-      icon="key-outline"
-      message={t('account.expired.banner')}
-      action={{ label: t('account.expired.action'), onPress: () => router.push('/verify') }}
-    />
+    <>
+      <Announcement text={messages[connection]} />
+      {connection === 'offline' && (
+        <Banner icon="cloud-offline-outline" message={messages.offline} />
+      )}
+      {connection === 'expired' && (
+        <Banner
+          icon="key-outline"
+          message={messages.expired}
+          action={{ label: t('account.expired.action'), onPress: () => router.push('/verify') }}
+        />
+      )}
+    </>
   );
 };

@@ -20,9 +20,10 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 export const TopBar = ({ leave, onLeave = goBack, barAction, foldedTitle }: TopBarProps) => {
   const { t } = useTranslation();
+  const sideStyle = [styles.side, leave && styles.withButton];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {leave && (
           <Button
             compact
@@ -40,7 +41,7 @@ export const TopBar = ({ leave, onLeave = goBack, barAction, foldedTitle }: TopB
           </Text>
         </Pop>
       )}
-      <View style={[styles.side, styles.end]}>{barAction}</View>
+      <View style={[sideStyle, styles.end]}>{barAction}</View>
     </View>
   );
 };
@@ -53,7 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     gap: space.xs,
   },
-  side: { flexGrow: 1, minWidth: 96, flexDirection: 'row' },
+  side: { flexGrow: 1, flexDirection: 'row' },
+  withButton: { minWidth: 96 },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

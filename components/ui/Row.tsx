@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, type Colour } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Tile } from './Tile';
 import { Touchable } from './Touchable';
+
+/** Below this window width, divided by the font scale, the text needs the tile's space. */
+const MIN_WIDTH_FOR_TILE = 330;
 
 export interface RowProps {
   title: string;
@@ -32,13 +35,15 @@ export const Row = ({
   chosen,
   onPress,
 }: RowProps) => {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTile = !!(icon || initialsOf) && width / fontScale >= MIN_WIDTH_FOR_TILE;
   const isChoice = chosen !== undefined;
   const mark = isChoice
     ? chosen && <Icon name="checkmark" size={22} />
     : onPress && <Icon name="chevron-forward" size={18} colour="quiet" />;
   const content = (
     <>
-      {!!(icon || initialsOf) && <Tile icon={icon} initialsOf={initialsOf} colour={colour} />}
+      {hasTile && <Tile icon={icon} initialsOf={initialsOf} colour={colour} />}
       <View style={styles.words}>
         <View style={styles.shrinking}>
           <Text variant={chosen ? 'strong' : 'body'} colour={colour}>

@@ -5,7 +5,7 @@ import { haptics } from '@/lib/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const RIM = 3;
+const RIM = 2;
 
 interface SegmentedProps<Choice> {
   /** What is being chosen, for screen readers. */
@@ -24,7 +24,7 @@ export const Segmented = <Choice extends string>({
   labelOf,
   onChoose,
 }: SegmentedProps<Choice>) => {
-  const { colors } = useTheme();
+  const { colors, raised } = useTheme();
   const choose = (choice: Choice) => {
     haptics.choose();
     onChoose(choice);
@@ -33,7 +33,7 @@ export const Segmented = <Choice extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.line }]}
+      style={[styles.track, raised, { backgroundColor: colors.card }]}
     >
       {choices.map((choice) => {
         const isChosen = choice === chosen;
@@ -43,11 +43,11 @@ export const Segmented = <Choice extends string>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => choose(choice)}
-            style={[styles.segment, isChosen && { backgroundColor: colors.card }]}
+            style={[styles.segment, isChosen && { backgroundColor: colors.blue }]}
           >
             <Text
               variant={isChosen ? 'label' : 'small'}
-              colour={isChosen ? 'blue' : 'text'}
+              colour={isChosen ? 'onBlue' : 'text'}
               centred
             >
               {labelOf(choice)}

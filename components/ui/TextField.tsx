@@ -13,7 +13,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export const TextField = ({ label, problem, ...input }: TextFieldProps) => {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const calmBorder = isFocused ? colors.blue : colors.line;
+  const borderColor = isFocused ? colors.blue : colors.fieldBorder;
   return (
     <View style={styles.field}>
       <Text variant="overline" colour="quiet" aria-hidden style={styles.label}>
@@ -35,7 +35,7 @@ export const TextField = ({ label, problem, ...input }: TextFieldProps) => {
           {
             color: colors.text,
             backgroundColor: colors.card,
-            borderColor: problem ? colors.danger : calmBorder,
+            borderColor: problem ? colors.danger : borderColor,
           },
         ]}
         {...input}

@@ -18,6 +18,9 @@ const ICONS = {
   problem: { name: 'alert-circle', colour: 'danger' },
 } as const;
 
+/** Added to the tab bar's height, it clears a footer button whose label wraps to two lines. */
+const CLEARANCE = 36;
+
 /** Long enough for a slow reader. */
 const readingTime = ({ message, action }: Toast) => (action ? 8000 : 3000) + message.length * 70;
 
@@ -44,7 +47,7 @@ export const ToastBar = () => {
       <View
         aria-live="polite"
         collapsable={false}
-        style={[!toast?.action && styles.untouchable, { marginBottom: bottomInset + space.gutter }]}
+        style={[!toast?.action && styles.untouchable, { marginBottom: bottomInset + CLEARANCE }]}
       >
         {toast && (
           <Pop key={toast.message} from={0.92}>
