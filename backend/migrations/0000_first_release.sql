@@ -381,6 +381,7 @@ CREATE INDEX "services_by_start" ON "services" USING btree ("community_id","star
 CREATE INDEX "services_by_creator" ON "services" USING btree ("created_by") WHERE created_by is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services_one_per_line_date" ON "services" USING btree ("line_id","line_date");--> statement-breakpoint
 CREATE INDEX "services_pending_auto_call_out" ON "services" USING btree ("starts_at") WHERE line_id is not null and auto_call_out_checked_at is null;--> statement-breakpoint
+CREATE INDEX "deliveries_by_person" ON "deliveries" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "notices_due" ON "notices" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "notices_by_age" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "issuers_by_community" ON "issuers" USING btree ("community_id","id");--> statement-breakpoint

@@ -12,18 +12,21 @@ import { requireSeat, type Caller } from '../accounts/caller';
 import { communities, people } from '../communities/tables';
 import type { Store } from '../context';
 import { prepared, type Db } from '../db/database';
+import { prepareFlatSelect } from '../db/flatSelect';
 import { notFound } from '../refusal';
 import { answeringRow, byName } from './congregation';
 import { asOf, serviceColumns } from './serviceView';
 import { attendance, services } from './tables';
 
-const servicesWithMyAnswer = (db: Db) =>
+const columnsWithMyAnswer = {
+  ...serviceColumns,
+  myState: attendance.state,
+  myKaddish: sql<boolean>`${attendance.kaddish} is true`,
+};
+
+const selectServicesWithMyAnswer = (db: Db) =>
   db
-    .select({
-      ...serviceColumns,
-      myState: attendance.state,
-      myKaddish: sql<boolean>`${attendance.kaddish} is true`,
-    })
+    .select(columnsWithMyAnswer)
     .from(services)
     .innerJoin(communities, eq(communities.id, services.communityId))
     .leftJoin(
@@ -34,8 +37,8 @@ const servicesWithMyAnswer = (db: Db) =>
       ),
     );
 
-const servicesInWindow = prepared((db) =>
-  servicesWithMyAnswer(db)
+const servicesInWindow = prepared((db) => {
+  const select = selectServicesWithMyAnswer(db)
     .where(
       and(
         eq(services.communityId, sql.placeholder('communityId')),
@@ -44,25 +47,25 @@ const servicesInWindow = prepared((db) =>
       ),
     )
     .orderBy(services.startsAt, services.id)
-    .limit(sql.placeholder('limit'))
-    .prepare('services_in_window'),
-);
+    .limit(sql.placeholder('limit'));
+  return prepareFlatSelect('services_in_window', columnsWithMyAnswer, select);
+});
 
 const serviceById = prepared((db) =>
-  servicesWithMyAnswer(db)
+  selectServicesWithMyAnswer(db)
     .where(eq(services.id, sql.placeholder('id')))
     .prepare('service_by_id'),
 );
 
 export async function listServices(
-  { db, clock }: Store,
+  { db, pool, clock }: Store,
   caller: Caller,
   communityId: string,
   window: ServiceWindow,
 ): Promise<Service[]> {
   const { personId } = requireSeat(caller, communityId);
   const now = clock.now();
-  const rows = await servicesInWindow(db).execute({
+  const rows = await servicesInWindow(db).execute(pool, {
     communityId,
     personIds: [personId],
     from: new Date(window.from ?? now.getTime() - LOCK_DELAY + 1).toISOString(),

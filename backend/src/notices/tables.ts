@@ -45,7 +45,10 @@ export const deliveries = pgTable(
       .notNull()
       .default(sql`'epoch'`),
   },
-  (table) => [primaryKey({ name: 'deliveries_pkey', columns: [table.noticeId, table.personId] })],
+  (table) => [
+    primaryKey({ name: 'deliveries_pkey', columns: [table.noticeId, table.personId] }),
+    index('deliveries_by_person').on(table.personId),
+  ],
 );
 
 /** A phone's push token. It belongs to one sign-in, and goes with it. */

@@ -18,36 +18,23 @@ import { listStandingAnswers } from '../schedule/standingAnswers';
 const EVERYTHING = { limit: Number.MAX_SAFE_INTEGER };
 
 function readRosterEntries(db: Db, personIds: string[]) {
-  const {
-    communityId,
-    name,
-    email,
-    phone,
-    street,
-    postalCode,
-    city,
-    country,
-    roles,
-    notify,
-    countsTowardMinyan,
-  } = people;
   return db
     .select({
-      communityId,
+      communityId: people.communityId,
       community: communities.name,
-      name,
-      email,
-      phone,
-      street,
-      postalCode,
-      city,
-      country,
-      roles,
-      notify,
-      countsTowardMinyan,
+      name: people.name,
+      email: people.email,
+      phone: people.phone,
+      street: people.street,
+      postalCode: people.postalCode,
+      city: people.city,
+      country: people.country,
+      roles: people.roles,
+      notify: people.notify,
+      countsTowardMinyan: people.countsTowardMinyan,
     })
     .from(people)
-    .innerJoin(communities, eq(communities.id, communityId))
+    .innerJoin(communities, eq(communities.id, people.communityId))
     .where(inArray(people.id, personIds));
 }
 
