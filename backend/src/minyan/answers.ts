@@ -58,7 +58,7 @@ export function requireOpen({ status }: SharedService) {
     throw new Refusal(409, 'attendance_locked', 'Answers closed 30 minutes after the start.');
 }
 
-/** Records a person's tap on a locked service, unless a later tap of theirs is already there. */
+/** Upserts `tap` on a locked service, unless a later tap is stored. The caller checks the status. */
 export async function recordTap(
   tx: Db,
   service: SharedService,
@@ -66,7 +66,6 @@ export async function recordTap(
   tap: Tap,
   now: Date,
 ): Promise<Service> {
-  requireOpen(service);
   const tappedAt = new Date(
     Math.min(now.getTime(), tap.tappedAt ? Date.parse(tap.tappedAt) : Infinity),
   );
@@ -93,6 +92,7 @@ export function answerService(
   return store.transaction(async (tx) => {
     const service = await lockService(tx, serviceId, now);
     const { personId } = requireSeat(caller, service.communityId);
+    requireOpen(service);
     return recordTap(tx, service, personId, tap, now);
   });
 }
@@ -105,9 +105,11 @@ async function answeringRowAt(tx: Db, { communityId }: SharedService, personId: 
 
 /** For a person who has proved who they are by a link in an email. */
 export function answerAsPerson(store: Store, id: string, personId: string, tap: Tap) {
-  return asOfficial(store, OPERATOR, id, async (tx, service, now) =>
-    recordTap(tx, service, await answeringRowAt(tx, service, personId), tap, now),
-  );
+  return asOfficial(store, OPERATOR, id, async (tx, service, now) => {
+    const rowId = await answeringRowAt(tx, service, personId);
+    requireOpen(service);
+    return recordTap(tx, service, rowId, tap, now);
+  });
 }
 
 export async function answerOnBehalfOf(
@@ -118,6 +120,7 @@ export async function answerOnBehalfOf(
 ) {
   await asOfficial(store, caller, id, async (tx, service, now) => {
     const rowId = await answeringRowAt(tx, service, personId);
+    requireOpen(service);
     const byOfficial = caller.seats.every((seat) => seat.personId !== rowId);
     await recordTap(tx, service, rowId, { ...tap, byOfficial }, now);
   });

@@ -1,4 +1,4 @@
-import { LOCK_DELAY, takesAnswers } from '@asara/contract/rules/minyan';
+import { LOCK_DELAY } from '@asara/contract/rules/minyan';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { seatsOfUser } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
@@ -8,7 +8,10 @@ import { recordTap } from './answers';
 import { lockService, recount } from './count';
 import { attendance, services } from './tables';
 
-/** Locks the open services that these people have answered, always in the order of their ids. */
+/**
+ * Locks, in id order, the upcoming services that `personIds` have answered. Cancelled ones are
+ * included because the schedule can restore them.
+ */
 async function lockAnsweredServices(tx: Db, personIds: string[], now: Date) {
   const answered = await tx
     .selectDistinct({ id: services.id })
@@ -23,7 +26,7 @@ async function lockAnsweredServices(tx: Db, personIds: string[], now: Date) {
     .orderBy(services.id);
   const locked = [];
   for (const { id } of answered) locked.push(await lockService(tx, id, now));
-  return locked.filter((service) => takesAnswers(service.status));
+  return locked;
 }
 
 const takeAnswers = (tx: Db, serviceId: string, personIds: string[]) =>

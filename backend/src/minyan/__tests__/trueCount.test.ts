@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { answerAsPerson } from '../answers';
+import { countUserOnce } from '../rosterChanges';
 import { addAnswer, addSecondRow, answer, queuedNotices, test } from './officialTest';
 
 const answerFor = (official, service, person, state) =>
@@ -60,6 +61,28 @@ test('a user with two rows counts once, however the answer comes', async ({
   });
   const { body } = await official.get(`/communities/${community.id}/congregation`);
   expect(body.map(({ personId }) => personId)).toEqual([member.person.id, official.person.id]);
+});
+
+test("a second row's answer to a cancelled service moves to the older row", async ({
+  server,
+  community,
+  official,
+}) => {
+  const service = await server.addService(community);
+  const member = await addAnswer(server, service, 'confirmed');
+  const newerRow = await addSecondRow(server, member);
+  const now = server.clock.now();
+  await server.rows(
+    `insert into attendance (service_id, person_id, state, tapped_at) values ($1, $2, 'confirmed', $3)`,
+    [service.id, newerRow.id, now],
+  );
+  await official.post(`/services/${service.id}/cancel`);
+
+  await server.context.transaction((tx) => countUserOnce(tx, member.user.id, now));
+
+  expect(await server.rows('select person_id from attendance')).toEqual([
+    { person_id: member.person.id },
+  ]);
 });
 
 test('people who do not count toward the ten are counted apart', async ({ server, community }) => {
