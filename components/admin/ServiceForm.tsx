@@ -21,11 +21,15 @@ export const ServiceForm = (source: ServiceFormSource) => {
   const { community, known, existing } = source;
   const { t } = useTranslation();
   const format = useFormat();
-  const { draft, repeat, today, updateDraft, errors, audienceText, submitForm, isSaving } =
-    useServiceForm(source, goBack);
+  const form = useServiceForm(source, goBack);
+  const { draft, repeat, today, updateDraft, errors, audienceText, submitForm, isSaving } = form;
   const { recurrence } = repeat;
   const createLabel = t(recurrence ? 'schedule.form.create' : 'admin.form.create');
   const sunHint = useSunHint(community, draft.type, draft.localDate);
+  // Rendered below the changed field: in the footer, it would cover the field during typing.
+  const audienceBanner = !!audienceText && (
+    <Banner icon="notifications-outline" message={audienceText} />
+  );
 
   return (
     <Screen
@@ -36,7 +40,6 @@ export const ServiceForm = (source: ServiceFormSource) => {
       footer={
         <>
           <Problem message={errors.form} />
-          {!!audienceText && <Banner icon="notifications-outline" message={audienceText} />}
           <Button
             label={existing ? t('common.save') : createLabel}
             busy={isSaving}
@@ -88,6 +91,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
         )}
       </RowGroup>
       <Problem message={errors.start} />
+      {form.isRetimed && audienceBanner}
       {recurrence && <DatePreview community={community} recurrence={recurrence} />}
       <PlaceField
         place={draft.location}
@@ -95,6 +99,7 @@ export const ServiceForm = (source: ServiceFormSource) => {
         problem={errors.location}
         onChange={(location) => updateDraft({ location })}
       />
+      {form.isRelocated && !form.isRetimed && audienceBanner}
       <NoteField note={draft.note} onChange={(note) => updateDraft({ note })} />
     </Screen>
   );

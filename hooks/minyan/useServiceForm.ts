@@ -91,7 +91,9 @@ export function useServiceForm(
     repeat,
     today: now.date,
     isSaving: serviceMutation.isPending || lineMutation.isPending,
-    audienceText: (isRetimed ?? changes?.location) ? describeAudience(attendees) : '',
+    audienceText: describeAudience(attendees),
+    isRetimed: isRetimed !== undefined,
+    isRelocated: changes?.location !== undefined,
     errors: {
       start,
       ...(wasSubmitted && { name, location }),
