@@ -33,10 +33,10 @@ export async function tour({ server, phone, language, see }) {
   await getRow(1).getByLabel(pledges.occasion).fill('Maftir');
   await getRow(2).getByRole('combobox', { name: text.person }).fill('Benichou');
   await getRow(2).getByLabel(text.amount).fill('26');
-  await clickByRole('button', text.recordPledges);
+  await clickByRole('button', pledges.submit);
   await page.getByRole('radio', { name: text.picker.addVisitor }).check();
   await capturePage('pledge-errors');
-  await clickByRole('button', text.recordPledges);
+  await clickByRole('button', pledges.submit);
   await see(page, 'pledges');
   await clickByRole('link', 'David Lévy');
   await main.getByText(pledges.cancel).click();

@@ -61,7 +61,7 @@ export function editGift(store: Store, actor: Actor, giftId: string, edit: GiftE
       validateReceivedOn(receivedOn, gift.timezone, now);
       parts.forEach(requireNoReceipt);
       await tx.update(donations).set({ receivedOn }).where(isInPaymentOf(gift));
-      await auditMoney(tx, actor, gift, now, (text, amount) =>
+      await auditMoney(tx, actor, { ...gift, amountCents: sumCents(parts) }, now, (text, amount) =>
         text.dateChanged(amount, String(gift.receivedOn), receivedOn),
       );
     }

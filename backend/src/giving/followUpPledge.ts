@@ -2,18 +2,17 @@ import { payableCents } from '@asara/contract/rules/giving';
 import { DAY, SECOND } from '@asara/contract/rules/time';
 import { eq } from 'drizzle-orm';
 import { authorize, type Actor } from '../accounts/caller';
-import { people } from '../communities/tables';
 import type { Store } from '../context';
-import { onlyRow } from '../db/database';
 import { announceRefetch } from '../live/announce';
 import { queueNotice } from '../notices/queueNotice';
 import { Refusal } from '../refusal';
+import { readPerson } from '../roster/readPeople';
 import { auditMoney } from './auditMoney';
 import { lockPledge, requireOpen } from './pledgeBalance';
 import { pledgeNotice } from './pledgeNotice';
 import { pledges } from './tables';
 
-const BETWEEN_REMINDERS = DAY;
+const MIN_REMINDER_INTERVAL = DAY;
 
 /** What was paid of it stays a gift. */
 export function cancelPledge(store: Store, actor: Actor, id: string) {
@@ -39,14 +38,16 @@ export function remindOfPledge(store: Store, actor: Actor, id: string) {
     requireOpen(pledge);
     if (!payableCents(pledge))
       throw new Refusal(409, 'payment_on_its_way', 'The rest of this pledge is on its way.');
-    const wait = (remindedAt?.getTime() ?? 0) + BETWEEN_REMINDERS - now.getTime();
-    if (wait > 0) {
+    const remainingMs = (remindedAt?.getTime() ?? 0) + MIN_REMINDER_INTERVAL - now.getTime();
+    if (remainingMs > 0) {
       throw new Refusal(409, 'reminded_recently', 'A reminder went less than a day ago.', {
-        retryAfterSeconds: Math.ceil(wait / SECOND),
+        retryAfterSeconds: Math.ceil(remainingMs / SECOND),
       });
     }
-    const { email } = onlyRow(await tx.select().from(people).where(eq(people.id, personId)));
-    if (!email) throw new Refusal(409, 'no_email', 'This person has no email address.');
+    const { email, removedAt } = await readPerson(tx, communityId, personId);
+    if (!email) throw new Refusal(409, 'no_email', `Person ${personId} has no email address.`);
+    // Pledge notices to removed people are dropped at delivery.
+    if (removedAt) throw new Refusal(409, 'person_removed', `Person ${personId} is removed.`);
 
     await tx.update(pledges).set({ remindedAt: now }).where(eq(pledges.id, id));
     const payload = { pledgeId: id, reason: 'reminder' } as const;

@@ -12,7 +12,8 @@ import { readPerson } from '../roster/readPeople';
 import { auditMoney } from './auditMoney';
 import { lockPledge, requireOpen, type PledgeBalance } from './pledgeBalance';
 import { validateReceivedOn } from './receivedOn';
-import { donations } from './tables';
+import { sumCents } from './sumCents';
+import { donations, type DonationRow } from './tables';
 
 /** Locks in id order, which prevents deadlocks, and returns the pledges oldest first. */
 async function lockPledges(tx: Db, pledgeIds: string[]) {
@@ -44,9 +45,25 @@ function allocatePayment(payment: NewPayment, pledges: PledgeBalance[]) {
   return allocations;
 }
 
+/** Whether `gifts`, which are stored under `payment.id`, still record exactly `payment`. */
+function isSamePayment(payment: NewPayment, gifts: DonationRow[]) {
+  const sharedFields = ['personId', 'means', 'receivedOn', 'paymentRef', 'note'] as const;
+  const isEveryPledgePaid = payment.pledgeIds.every((pledgeId) =>
+    gifts.some((gift) => gift.pledgeId === pledgeId),
+  );
+  // A redrawn form omits the pledges that this payment closed, so `pledgeIds` may lack some.
+  const isSameAllocation = ({ pledgeId, eligible }: DonationRow) =>
+    pledgeId ? payment.eligible || !eligible : isEveryPledgePaid && eligible === payment.eligible;
+  const isSameGift = (gift: DonationRow) =>
+    gift.status === 'paid' &&
+    isSameAllocation(gift) &&
+    sharedFields.every((field) => gift[field] === payment[field]);
+  return sumCents(gifts) === payment.amountCents && gifts.every(isSameGift);
+}
+
 /**
  * Records money received outside the app as paid gifts, one per allocation, and returns them.
- * Idempotent on `payment.id`. A removed person may still pay.
+ * Idempotent on `payment.id`, which other content cannot reuse. A removed person may still pay.
  */
 export async function recordPayment(
   store: Store,
@@ -66,7 +83,10 @@ export async function recordPayment(
     // Serializes concurrent duplicates, so that the second one finds the rows of the first.
     await lockReceiptBook(tx, communityId);
     const existing = await tx.select().from(donations).where(eq(donations.paymentId, paymentId));
-    if (existing.length > 0) return existing;
+    if (existing.length > 0) {
+      if (isSamePayment(payment, existing)) return existing;
+      throw new Refusal(409, 'id_taken', `Payment ${paymentId} exists with other content.`);
+    }
 
     const rows = allocatePayment(payment, pledges).map((allocation) => ({
       ...allocation,

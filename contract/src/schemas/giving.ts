@@ -104,7 +104,8 @@ const bankCode = line(60).overwrite((text) => text.replace(/[\s-]/g, '').toUpper
 
 export const bankAccount = z.object({
   holder: line(70).min(1),
-  iban: bankCode,
+  // Bank documents print the label in front of the number, so it is often pasted too.
+  iban: bankCode.overwrite((text) => text.replace(/^IBAN:?/, '')),
   bic: bankCode.default(''),
 });
 export type BankAccount = z.infer<typeof bankAccount>;

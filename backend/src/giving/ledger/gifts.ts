@@ -7,7 +7,7 @@ import { receiptLines, receipts } from '../../receipts/tables';
 import { notFound } from '../../refusal';
 import { isInPaymentOf } from '../findGift';
 import { donations, pledges } from '../tables';
-import { matchSearch } from './search';
+import { matchGiftSearch } from './search';
 
 export interface GiftFilter {
   communityId: string;
@@ -48,9 +48,7 @@ const matchReceived = ({ communityId, year, personId, pledgeId }: GiftFilter) =>
 export function queryGifts({ db }: Store, actor: Actor, filter: GiftFilter) {
   authorize(actor, filter.communityId, 'administer');
   return selectLedgerGifts(db)
-    .where(
-      and(matchReceived(filter), matchSearch(filter, donations.personId, donations.paymentRef)),
-    )
+    .where(and(matchReceived(filter), matchGiftSearch(filter)))
     .orderBy(desc(donations.receivedOn), desc(donations.createdAt), donations.id);
 }
 
@@ -73,7 +71,7 @@ export function queryTransfers({ db }: Store, actor: Actor, filter: TransferFilt
           ? eq(donations.status, 'pending')
           : inArray(donations.failure, ['withdrawn', 'expired']),
         personId ? eq(donations.personId, personId) : undefined,
-        matchSearch(filter, donations.personId, donations.paymentRef),
+        matchGiftSearch(filter),
       ),
     )
     .orderBy(desc(donations.createdAt), donations.id);

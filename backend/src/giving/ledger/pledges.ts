@@ -6,7 +6,7 @@ import { onlyRow, type Db } from '../../db/database';
 import { notFound } from '../../refusal';
 import { pledgeColumns, withBalance } from '../pledgeBalance';
 import { donations, pledges } from '../tables';
-import { matchSearch } from './search';
+import { matchPledgeSearch } from './search';
 
 export const PLEDGE_VIEWS = ['open', 'overdue', 'all'] as const;
 
@@ -61,7 +61,7 @@ export function queryPledges({ db }: Store, actor: Actor, filter: PledgeFilter) 
         view === 'all' ? undefined : isOpen,
         view === 'overdue' ? lt(pledges.dueDate, today) : undefined,
         personId ? eq(pledges.personId, personId) : undefined,
-        matchSearch(filter, pledges.personId, pledges.occasion),
+        matchPledgeSearch(filter),
       ),
     )
     .orderBy(desc(pledges.pledgedOn), people.foldedName, desc(pledges.id));

@@ -1,15 +1,23 @@
-import { and, or, sql, type Column } from 'drizzle-orm';
+import { and, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { people } from '../../communities/tables';
 import { folded } from '../../db/folded';
+import { donations, pledges } from '../tables';
+
+interface SearchFilter {
+  communityId: string;
+  search?: string;
+}
+
+const foldWord = (word: string) => folded(sql`${word}::text`);
 
 /**
- * Every word of `search` is in the person's name or in `textColumn`. The subquery lets PostgreSQL
- * filter rows before any join.
+ * Every word of `search` is in the person's name or satisfies `matchWord`. The subquery lets
+ * PostgreSQL filter rows before any join.
  */
-export const matchSearch = (
-  { communityId, search }: { communityId: string; search?: string },
+const matchSearch = (
+  { communityId, search }: SearchFilter,
   personIdColumn: Column,
-  textColumn: Column,
+  matchWord: (word: string) => SQL,
 ) =>
   and(
     ...(search?.match(/\S+/g) ?? []).map((word) =>
@@ -17,9 +25,30 @@ export const matchSearch = (
         sql`${personIdColumn} in (
           select person.id from ${people} person
           where person.community_id = ${communityId}
-            and strpos(person.folded_name, ${folded(sql`${word}::text`)}) > 0
+            and strpos(person.folded_name, ${foldWord(word)}) > 0
         )`,
-        sql`strpos(lower(${textColumn}), lower(${word})) > 0`,
+        matchWord(word),
       ),
     ),
+  );
+
+export const matchGiftSearch = (filter: SearchFilter) =>
+  matchSearch(
+    filter,
+    donations.personId,
+    (word) => sql`strpos(lower(${donations.paymentRef}), lower(${word})) > 0`,
+  );
+
+/** Folding is expensive, so it runs once per distinct occasion instead of once per pledge. */
+export const matchPledgeSearch = (filter: SearchFilter) =>
+  matchSearch(
+    filter,
+    pledges.personId,
+    (word) => sql`${pledges.occasion} in (
+      with occasions as materialized (
+        select distinct pledge.occasion as label from ${pledges} pledge
+        where pledge.community_id = ${filter.communityId}
+      )
+      select label from occasions where strpos(${folded(sql`label`)}, ${foldWord(word)}) > 0
+    )`,
   );

@@ -43,6 +43,9 @@ export const moneyText = defineText({
     },
     problems: {
       unknown_person: 'Choose the person, or add them as a new visitor.',
+      id_taken:
+        'This form was already saved, so these changes were not. To correct the first entry, cancel it. Saving again adds everything below as a new entry.',
+      person_removed: 'This person was removed from the community, so no reminder can be sent.',
       date_in_future: 'This date is after today.',
       amount_too_large: 'The most that can be recorded at once is €1,000,000.',
       due_before_pledge: 'This is before the date of the pledge.',
@@ -100,6 +103,10 @@ export const moneyText = defineText({
     },
     problems: {
       unknown_person: 'Choisissez la personne, ou ajoutez-la comme nouveau visiteur.',
+      id_taken:
+        'Ce formulaire a déjà été enregistré\u00a0: ces changements ne l’ont pas été. Pour corriger la première saisie, annulez-la. Enregistrer à nouveau ajoute tout ce qui suit comme une nouvelle saisie.',
+      person_removed:
+        'Cette personne a été retirée de la communauté\u00a0: aucun rappel ne peut lui être envoyé.',
       date_in_future: 'Cette date est dans le futur.',
       amount_too_large: 'Une saisie ne peut pas dépasser 1\u00a0000\u00a0000\u00a0€.',
       due_before_pledge: 'Cette date précède celle de la promesse.',

@@ -130,3 +130,12 @@ test("returns 404 for another community's gift", async ({ server, postToGift }) 
   const gift = await books.addGift(await server.addPerson(otherCommunity), 18_00);
   expect((await postToGift(gift, 'reverse', REVERSAL)).status).toBe(404);
 });
+
+test('logs the total of a payment whose date changes', async ({
+  splitPayment,
+  postToGift,
+  readMoneyLog,
+}) => {
+  await postToGift(splitPayment[0], 'edit', NEW_DATE);
+  expect(await readMoneyLog()).toContain('Changed the date of a gift of €200.00');
+});

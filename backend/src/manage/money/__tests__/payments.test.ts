@@ -130,3 +130,40 @@ test("returns 404 for another community's person", async ({ server, pages }) => 
   const { id } = await server.addPerson(await server.addCommunity());
   expect((await pages.post(`/money/people/${id}/payment`, createPaymentForm())).status).toBe(404);
 });
+
+test.for([{ amount: '25' }, { receivedOn: '2027-01-10' }, { means: 'cash' }, { eligible: '' }])(
+  'rejects a saved form that is resubmitted with %o',
+  async (changes, { donor, submitPayment }) => {
+    const form = createPaymentForm();
+    await submitPayment(form);
+    expect((await submitPayment({ ...form, ...changes })).text).toContain('was already saved');
+    expect(await donor.gifts()).toHaveLength(1);
+  },
+);
+
+test('rejects a saved form that is resubmitted with a pledge ticked', async ({
+  server,
+  donor,
+  submitPayment,
+}) => {
+  const { id } = await addPledge(server, donor.person);
+  const form = createPaymentForm();
+  await submitPayment(form);
+  expect((await submitPayment({ ...form, pledgeIds: id })).text).toContain('was already saved');
+});
+
+test('does not report a reversed payment as recorded', async ({ books, donor, submitPayment }) => {
+  const form = createPaymentForm();
+  await submitPayment(form);
+  await books.reverse((await donor.gifts())[0]);
+  expect((await submitPayment(form)).text).toContain('was already saved');
+});
+
+test('records a rejected resubmission when it is saved again', async ({ donor, submitPayment }) => {
+  const form = createPaymentForm();
+  await submitPayment(form);
+  const { html } = await submitPayment({ ...form, amount: '25' });
+  const [, formId] = /name="formId" value="([^"]+)"/.exec(html);
+  await submitPayment({ formId, amount: '25' });
+  expect(await donor.gifts()).toHaveLength(2);
+});

@@ -135,3 +135,28 @@ test('explains why a second reminder is not sent', async ({ server, pages, donor
   expect(text).toContain('A reminder went less than a day ago.');
   expect(await server.rows('select id from notices')).toHaveLength(1);
 });
+
+test('rejects a saved batch that is resubmitted with another due date', async ({
+  pages,
+  donor,
+}) => {
+  const form = createPledgeForm([LEA, LEA]);
+  await pages.post(PATH, form);
+  const { text } = await pages.post(PATH, { ...form, dueDate: '2027-02-01' });
+  expect(text).toContain('This form was already saved');
+  expect(await donor.pledges()).toHaveLength(2);
+});
+
+test('records only the row that is added to a saved batch', async ({ pages, donor }) => {
+  const form = createPledgeForm([LEA]);
+  await pages.post(PATH, form);
+  await pages.post(PATH, createPledgeForm([LEA, LEA], { formId: form.formId }));
+  expect(await donor.pledges()).toHaveLength(2);
+});
+
+test('rejects a reminder for a removed person', async ({ server, community, pages }) => {
+  const person = await server.addPerson(community, { removedAt: server.clock.now() });
+  const { id } = await addPledge(server, person);
+  const { text } = await pages.post(`/money/pledges/${id}/remind`);
+  expect(text).toContain('was removed from the community, so no reminder can be sent');
+});

@@ -128,3 +128,13 @@ test('a pledge search matches words of the name and the occasion', async ({
   const { text } = await pages.get('/money/pledges?search=maftir+benard');
   expect(text.match(/(Léa Bénard|Noam Arbel) \w+/g)).toEqual(['Léa Bénard Maftir']);
 });
+
+test('a pledge search ignores the accents of the occasion', async ({ server, pages, donor }) => {
+  await addPledge(server, donor.person, { occasion: 'Montée' });
+  expect((await pages.get('/money/pledges?search=montee')).text).toContain('Léa Bénard Montée');
+});
+
+test('accepts an IBAN pasted with its label', async ({ server, pages }) => {
+  await pages.post('/money/bank-account', { ...ACCOUNT, iban: `IBAN : ${ACCOUNT.iban}` });
+  expect(await server.rows('select holder, iban from bank_accounts')).toEqual([ACCOUNT]);
+});

@@ -11,6 +11,7 @@ import { readPerson } from '../../../roster/readPeople';
 import { filledWith, idOfSubmission, submit } from '../../frame/form';
 import { typed } from '../../frame/typed';
 import type { Visit } from '../../frame/visit';
+import { renewFormId } from '../renewFormId';
 import { amountField } from '../schemas';
 import { moneyText } from '../text';
 import { PaymentPage } from './PaymentPage';
@@ -65,14 +66,12 @@ export async function savePayment(visit: Visit) {
     schema: paymentForm,
     problems: moneyText[language].problems,
     async save({ formId, recordsAnother, amount, ...fields }) {
-      const content = { ...fields, personId, amountCents: amount };
-      // A redrawn form omits the pledges that this payment closed, so `pledgeIds` is not in the id.
-      const paymentId = idOfSubmission(formId, { ...content, pledgeIds: undefined });
-      const payment = { ...content, id: paymentId };
+      const paymentId = idOfSubmission(formId, personId);
+      const payment = { ...fields, id: paymentId, personId, amountCents: amount };
       const gifts = await recordPayment(context, caller, community.id, payment);
       const nextPath = recordsAnother ? '/money/payment' : `/money/people/${personId}`;
       return visit.redirect(nextPath, describePayment(visit, name, gifts));
     },
-    redraw: (form) => <PaymentPage {...payer} form={form} />,
+    redraw: (form, error) => <PaymentPage {...payer} form={renewFormId(form, error)} />,
   });
 }

@@ -79,7 +79,7 @@ export const BatchPage = ({ form }: { form: PickerFormState }) => {
           ))}
         </datalist>
         <Actions>
-          <Submit label={recordPledges} />
+          <Submit label={text.submit} />
           {rowCount < MAX_ROW_COUNT && (
             <Submit look="soft" icon="plus" name="addsRows" value="yes" label={text.addLines} />
           )}

@@ -5,6 +5,7 @@ import { sumCents } from '../../../giving/sumCents';
 import { filledWith, idOfSubmission, submit, type FormState } from '../../frame/form';
 import type { Visit } from '../../frame/visit';
 import { addCandidates, getOrAddPersonId, requireSelection } from '../picker/resolvePerson';
+import { renewFormId } from '../renewFormId';
 import { moneyText } from '../text';
 import { BatchPage } from './BatchPage';
 import {
@@ -39,8 +40,9 @@ async function recordBatch(visit: Visit, { formId, pledgedOn, dueDate, rows }: B
       if (!row) continue;
       const { amount: amountCents, occasion, eligible } = row;
       const personId = await getOrAddPersonId(tx, visit, formId, row);
-      const pledge = { personId, amountCents, occasion, eligible, pledgedOn, dueDate };
-      batch.push({ ...pledge, id: idOfSubmission(formId, [index, pledge]) });
+      // Independent of the content, so an edited resubmission fails instead of adding a duplicate.
+      const id = idOfSubmission(formId, [community.id, index]);
+      batch.push({ id, personId, amountCents, occasion, eligible, pledgedOn, dueDate });
     }
     await recordPledges(tx, caller, { communityId: community.id, batch, now: context.clock.now() });
     return batch;
@@ -66,7 +68,8 @@ export function saveBatch(visit: Visit) {
       const total = visit.format.euros(sumCents(batch));
       return visit.redirect('/money/pledges', text.recorded(batch.length, total));
     },
-    async redraw(form) {
+    async redraw(submitted, error) {
+      const form = renewFormId(submitted, error);
       const errors = removeBatchIndexes(form.errors);
       const prefixes = listRowPrefixes(countRows(values));
       return <BatchPage form={await addCandidates(visit, { ...form, errors }, prefixes)} />;

@@ -20,9 +20,10 @@ export const pledgeText = defineText({
     pending: 'On its way',
     left: (amount: string) => `${amount} left`,
     formLead:
-      'One line for each pledge. Empty lines are skipped. Everyone with an email address is told.',
+      'One line for each pledge. Untick “Tax receipt” for dues and seats. Everyone with an email address is told.',
     line: (number: number) => `Pledge ${number}`,
     receipt: 'Tax receipt',
+    submit: 'Record pledges',
     addLines: 'Add more lines',
     noLines: 'Fill in at least one line.',
     occasions: ['Aliyah', 'Maftir', 'Hagbaha', 'Petiha', 'Kiddush', 'Yahrzeit', 'Seat', 'Dues'],
@@ -61,9 +62,10 @@ export const pledgeText = defineText({
     pending: 'En route',
     left: (amount) => `reste ${amount}`,
     formLead:
-      'Une ligne par promesse. Les lignes vides sont ignorées. Chaque personne qui a une adresse e-mail est prévenue.',
+      'Une ligne par promesse. Décochez «\u00a0Reçu fiscal\u00a0» pour les cotisations et les places. Chaque personne qui a une adresse e-mail est prévenue.',
     line: (number) => `Promesse ${number}`,
     receipt: 'Reçu fiscal',
+    submit: 'Enregistrer les promesses',
     addLines: 'Ajouter des lignes',
     noLines: 'Remplissez au moins une ligne.',
     occasions: [
