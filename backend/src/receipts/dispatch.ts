@@ -9,46 +9,53 @@ import { enqueue, type Job } from '../jobs/job';
 import { announceRefetch } from '../live/announce';
 import { Refusal } from '../refusal';
 import { auditText } from './auditText';
-import { makeFiles } from './files';
+import { listMissingSheets, renderFiles, storeFiles } from './files';
 import { requireReceipt } from './findReceipt';
 import { receiptNumber } from './numbering';
 import { queueReceiptNotice } from './receiptNotice';
 import { receipts } from './tables';
 
-const BATCH = 10;
+const BATCH_SIZE = 20;
 
-/** Newest run first, so that one receipt never waits behind another community's thousand. */
-async function nextBatch(db: Db) {
-  const rows = await db
-    .select({ id: receipts.id })
+/** Newest run first, so that a single receipt is not queued behind a large run. */
+const getNextBatch = (db: Db) =>
+  db
+    .select({ id: receipts.id, communityId: receipts.communityId, personId: receipts.personId })
     .from(receipts)
     .where(isNull(receipts.dispatchedAt))
     .orderBy(desc(receipts.issuedAt), receipts.serial)
-    .limit(BATCH);
-  return rows.map(({ id }) => id);
+    .limit(BATCH_SIZE);
+type Batch = Awaited<ReturnType<typeof getNextBatch>>;
+
+async function notifyDonors(tx: Db, batch: Batch, now: Date) {
+  for (const receipt of batch) await queueReceiptNotice(tx, receipt, 'issued', now);
+  await announceRefetch(tx, { personIds: batch.map(({ personId }) => personId) }, 'receipts');
 }
 
-/** Makes a batch of files, queues their mail, then queues itself. Its tick resumes a killed run. */
+async function dispatchBatch(tx: Db, batch: Batch, now: Date) {
+  const ids = batch.map(({ id }) => id);
+  // The notices are written while the PDF process renders. They take effect at commit.
+  const rendering = renderFiles(await listMissingSheets(tx, ids));
+  const notifying = notifyDonors(tx, batch, now);
+  // Both must settle before an error is thrown, or queries would follow the rollback.
+  await Promise.allSettled([rendering, notifying]);
+  await notifying;
+  await storeFiles(tx, await rendering);
+  await tx.update(receipts).set({ dispatchedAt: now }).where(inArray(receipts.id, ids));
+}
+
+/** Dispatches one batch, then enqueues itself. The periodic run resumes after a crash. */
 export const dispatchReceipts: Job<object> = {
   name: 'dispatch_receipts',
   every: 10 * SECOND,
   async run({ db, transaction, clock }) {
-    if ((await nextBatch(db)).length === 0) return;
+    if ((await getNextBatch(db)).length === 0) return;
     const wasClaimed = await transaction(async (tx) => {
       if (!(await claim(tx, dispatchReceipts.name))) return false;
-      const ids = await nextBatch(tx);
-      await makeFiles(tx, ids);
-      const now = clock.now();
-      const made = await tx
-        .update(receipts)
-        .set({ dispatchedAt: now })
-        .where(inArray(receipts.id, ids))
-        .returning();
-      for (const receipt of made) await queueReceiptNotice(tx, receipt, 'issued', now);
-      await announceRefetch(tx, { personIds: made.map(({ personId }) => personId) }, 'receipts');
+      await dispatchBatch(tx, await getNextBatch(tx), clock.now());
       return true;
     });
-    // After the commit, or the next job could find the claim still held and give up.
+    // After the commit, or the next job could find the claim still held and exit.
     if (wasClaimed) await enqueue(db, dispatchReceipts, {}, dispatchReceipts.name);
   },
 };

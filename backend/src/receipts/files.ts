@@ -1,45 +1,52 @@
 import { defineText } from '@asara/contract/rules/language';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { requireSeat, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
-import { onlyRow, type Db } from '../db/database';
+import { onlyRow, prepared, type Db } from '../db/database';
 import { personIdsOf } from '../giving/paging';
 import { Refusal } from '../refusal';
-import { linesOf, requireReceipt } from './findReceipt';
+import { listReceiptPayments, requireReceipt } from './findReceipt';
 import { receiptNumber } from './numbering';
 import { sharedPress } from './pdf/press';
-import { writeSheet } from './pdf/sheet';
+import { writeSheet, type Sheet } from './pdf/sheet';
 import { issuers, receiptFiles, receipts, type ReceiptRow } from './tables';
 
 const fileStem = defineText({ en: 'receipt', fr: 'recu' });
 
-/** Makes the files that these receipts still lack. If two servers draw one, the first stands. */
-export async function makeFiles(db: Db, ids: string[]) {
-  const unmade = await db
+/** The content of each receipt in `ids` that has no stored file. */
+export async function listMissingSheets(db: Db, ids: string[]) {
+  const rows = await db
     .select({ receipt: receipts, issuer: issuers })
     .from(receipts)
     .innerJoin(issuers, eq(issuers.id, receipts.issuerId))
     .leftJoin(receiptFiles, eq(receiptFiles.receiptId, receipts.id))
     .where(and(inArray(receipts.id, ids), isNull(receiptFiles.receiptId)))
-    // One order for all, or two overlapping inserts could wait on each other.
+    // A consistent insert order prevents a deadlock between overlapping `storeFiles` calls.
     .orderBy(receipts.id);
-  if (unmade.length === 0) return;
+  if (rows.length === 0) return [];
 
-  const unmadeIds = unmade.map(({ receipt }) => receipt.id);
-  const lines = await linesOf(db, unmadeIds);
-  const sheets = unmade.map((row) =>
-    writeSheet({ ...row, lines: lines.filter((line) => line.receiptId === row.receipt.id) }),
-  );
-  const pdfs = await sharedPress.run('draw', sheets);
-  await db
-    .insert(receiptFiles)
-    .values(unmadeIds.map((receiptId, index) => ({ receiptId, pdf: pdfs[index] as Buffer })))
-    .onConflictDoNothing();
+  const payments = await listReceiptPayments(db, ids);
+  return rows.map(({ receipt, issuer }) => {
+    const lines = payments.filter(({ receiptId }) => receiptId === receipt.id);
+    return { receiptId: receipt.id, sheet: writeSheet({ receipt, issuer, lines }) };
+  });
 }
 
-/** In the order of their numbers. Nobody waits for a run to reach the receipt that they ask for. */
+export async function renderFiles(missing: { receiptId: string; sheet: Sheet }[]) {
+  if (missing.length === 0) return [];
+  const sheets = missing.map(({ sheet }) => sheet);
+  const pdfs = await sharedPress.run('draw', sheets);
+  return missing.map(({ receiptId }, index) => ({ receiptId, pdf: pdfs[index] as Buffer }));
+}
+
+/** If two servers render the same receipt, the first stored file is kept. */
+export async function storeFiles(db: Db, files: { receiptId: string; pdf: Buffer }[]) {
+  if (files.length > 0) await db.insert(receiptFiles).values(files).onConflictDoNothing();
+}
+
+/** Ordered by serial. Missing files are rendered on demand, without waiting for the job. */
 export async function readFiles(db: Db, ids: string[]) {
-  await makeFiles(db, ids);
+  await storeFiles(db, await renderFiles(await listMissingSheets(db, ids)));
   const rows = await db
     .select({ pdf: receiptFiles.pdf })
     .from(receiptFiles)
@@ -49,11 +56,22 @@ export async function readFiles(db: Db, ids: string[]) {
   return rows.map(({ pdf }) => pdf);
 }
 
-export const fileOf = async (db: Db, receipt: ReceiptRow) => ({
-  filename: `${fileStem[receipt.language]}-${receiptNumber(receipt)}.pdf`,
-  contentType: 'application/pdf',
-  content: onlyRow(await readFiles(db, [receipt.id])),
-});
+const fileByReceiptId = prepared((db) =>
+  db
+    .select({ pdf: receiptFiles.pdf })
+    .from(receiptFiles)
+    .where(eq(receiptFiles.receiptId, sql.placeholder('id')))
+    .prepare('receipt_file_by_id'),
+);
+
+export async function getReceiptFile(db: Db, receipt: ReceiptRow) {
+  const [stored] = await fileByReceiptId(db).execute({ id: receipt.id });
+  return {
+    filename: `${fileStem[receipt.language]}-${receiptNumber(receipt)}.pdf`,
+    contentType: 'application/pdf',
+    content: stored?.pdf ?? onlyRow(await readFiles(db, [receipt.id])),
+  };
+}
 
 /** For its donor while it stands, and for the community's admins. */
 export async function openReceipt({ db }: Store, caller: Caller, id: string) {
@@ -61,5 +79,5 @@ export async function openReceipt({ db }: Store, caller: Caller, id: string) {
   if (!personIdsOf(caller).includes(receipt.personId))
     requireSeat(caller, receipt.communityId, 'administer');
   else if (receipt.cancelledAt) throw new Refusal(404, 'not_found', 'This receipt was cancelled.');
-  return fileOf(db, receipt);
+  return getReceiptFile(db, receipt);
 }

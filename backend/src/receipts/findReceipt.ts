@@ -1,17 +1,38 @@
-import { eq, sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { eq, sql, sum } from 'drizzle-orm';
+import { prepared, type Db } from '../db/database';
+import { donations } from '../giving/tables';
 import { notFound } from '../refusal';
 import { receiptLines, receipts } from './tables';
 
+const receiptById = prepared((db) =>
+  db
+    .select()
+    .from(receipts)
+    .where(eq(receipts.id, sql.placeholder('id')))
+    .prepare('receipt_by_id'),
+);
+
 export async function requireReceipt(db: Db, id: string) {
-  const [receipt] = await db.select().from(receipts).where(eq(receipts.id, id));
+  const [receipt] = await receiptById(db).execute({ id });
   if (!receipt) throw notFound('receipt');
   return receipt;
 }
 
-export const linesOf = (db: Db, receiptIds: string[]) =>
-  db
-    .select()
+/** One row per payment: a cheque that was split across pledges is still one cheque to its donor. */
+export function listReceiptPayments(db: Db, receiptIds: string[]) {
+  const { receiptId, receivedOn, means } = receiptLines;
+  const paymentId = sql`coalesce(${donations.paymentId}, ${donations.id})`;
+  return db
+    .select({
+      receiptId,
+      receivedOn,
+      means,
+      amountCents: sum(receiptLines.amountCents).mapWith(Number),
+      donationId: sql<string>`min(${donations.id}::text)`,
+    })
     .from(receiptLines)
-    .where(sql`${receiptLines.receiptId} = any(${sql.param(receiptIds)})`)
-    .orderBy(receiptLines.receivedOn, receiptLines.donationId);
+    .innerJoin(donations, eq(donations.id, receiptLines.donationId))
+    .where(sql`${receiptId} = any(${sql.param(receiptIds)})`)
+    .groupBy(receiptId, receivedOn, means, paymentId)
+    .orderBy(receivedOn, paymentId);
+}

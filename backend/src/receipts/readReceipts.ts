@@ -6,7 +6,7 @@ import { onlyRow } from '../db/database';
 import { pageOf } from '../db/paging';
 import { donations } from '../giving/tables';
 import { notFound } from '../refusal';
-import { linesOf, requireReceipt } from './findReceipt';
+import { listReceiptPayments, requireReceipt } from './findReceipt';
 import { isOfYear, receiptNumber } from './numbering';
 import { receipts } from './tables';
 
@@ -73,12 +73,14 @@ export async function readReceipt(store: Store, actor: Actor, communityId: strin
   const { db } = store;
   const receipt = await requireReceipt(db, id);
   if (receipt.communityId !== communityId) throw notFound('receipt');
-  const { rows: siblings } = await listReceipts(store, actor, communityId, receipt);
-  const { email } = onlyRow(await db.select().from(people).where(eq(people.id, receipt.personId)));
+  // Not filtered by year: a corrected `receivedOn` can move a gift to another year's receipt.
+  const { personId } = receipt;
+  const { rows: siblings } = await listReceipts(store, actor, communityId, { personId });
+  const { email } = onlyRow(await db.select().from(people).where(eq(people.id, personId)));
   return {
     ...receipt,
     email,
-    lines: await linesOf(db, [id]),
+    lines: await listReceiptPayments(db, [id]),
     replacement: siblings.find(({ replaces }) => replaces.includes(receiptNumber(receipt))),
   };
 }

@@ -3,7 +3,7 @@ import { formatEuros } from '@asara/contract/rules/money';
 import type { Db } from '../db/database';
 import type { NoticeKind } from '../notices/noticeKind';
 import { queueNotice } from '../notices/queueNotice';
-import { fileOf } from './files';
+import { getReceiptFile } from './files';
 import { requireReceipt } from './findReceipt';
 import { receiptNumber } from './numbering';
 import type { ReceiptRow } from './tables';
@@ -51,7 +51,7 @@ export const receiptNotice: NoticeKind<{ receiptId: string; news: News }> = {
   async prepare({ db }, { receiptId, news }, community) {
     const receipt = await requireReceipt(db, receiptId);
     if (news === 'issued' && receipt.cancelledAt) return null;
-    const file = news === 'issued' && (await fileOf(db, receipt));
+    const file = news === 'issued' && (await getReceiptFile(db, receipt));
 
     return ({ language }) => {
       const words = text[language];
@@ -75,7 +75,7 @@ export const receiptNotice: NoticeKind<{ receiptId: string; news: News }> = {
 
 export const queueReceiptNotice = (
   tx: Db,
-  { id, communityId, personId }: ReceiptRow,
+  { id, communityId, personId }: Pick<ReceiptRow, 'id' | 'communityId' | 'personId'>,
   news: News,
   now: Date,
 ) =>

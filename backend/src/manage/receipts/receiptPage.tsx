@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { cancelReceipt } from '../../receipts/cancelReceipt';
 import { resendReceipt } from '../../receipts/dispatch';
 import { addressLines } from '../../receipts/donorDetails';
-import { fileOf } from '../../receipts/files';
+import { getReceiptFile } from '../../receipts/files';
 import { receiptNumber } from '../../receipts/numbering';
 import { sheetText } from '../../receipts/pdf/text';
 import { readReceipt, type ReceiptDetail } from '../../receipts/readReceipts';
@@ -16,7 +16,7 @@ import { Choices, Field } from '../ui/fields';
 import { Form } from '../ui/Form';
 import { Note } from '../ui/Note';
 import { Page } from '../ui/Page';
-import { Table } from '../ui/Table';
+import { RowLink, Table } from '../ui/Table';
 import { receiptsText } from './text';
 
 const cancellation = z.object({ reason: line(200).min(1), replace: z.stringbool() });
@@ -58,7 +58,7 @@ const Details = ({ receipt, resendForm }: ReceiptProps) => {
 };
 
 const Gifts = ({ receipt }: ReceiptProps) => {
-  const { language, format } = useVisit();
+  const { language, format, href } = useVisit();
   const text = receiptsText[language];
   return (
     <Card title={text.receipt.gifts}>
@@ -66,7 +66,12 @@ const Gifts = ({ receipt }: ReceiptProps) => {
         label={text.receipt.gifts}
         rows={receipt.lines}
         columns={[
-          { header: text.receipt.receivedOn, cell: ({ receivedOn }) => format.date(receivedOn) },
+          {
+            header: text.receipt.receivedOn,
+            cell: ({ donationId, receivedOn }) => (
+              <RowLink href={href(`/money/gifts/${donationId}`)}>{format.date(receivedOn)}</RowLink>
+            ),
+          },
           { header: text.receipt.means, cell: ({ means }) => sheetText[language].means[means] },
           {
             header: text.amount,
@@ -139,7 +144,7 @@ const receiptOf = ({ context, caller, community, idParam }: Visit) =>
 export const receiptPage = async (visit: Visit) => <ReceiptPage receipt={await receiptOf(visit)} />;
 
 export async function sendReceiptFile(visit: Visit) {
-  const { filename, content } = await fileOf(visit.context.db, await receiptOf(visit));
+  const { filename, content } = await getReceiptFile(visit.context.db, await receiptOf(visit));
   return visit.sendFile(filename, content);
 }
 

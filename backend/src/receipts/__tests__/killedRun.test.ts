@@ -4,7 +4,7 @@ import { startServerProcess } from '@/test/support/serverProcess';
 import { test as base } from './receiptsTest';
 
 const test = base.extend({ serverOptions: { jobs: false, clock: createTestClock(new Date()) } });
-const DONORS = 35;
+const DONORS = 45;
 const patiently = { timeout: 90_000, interval: 20 };
 
 test(
