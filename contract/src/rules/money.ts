@@ -17,12 +17,16 @@ const GROUPED = [
   /^(\d{1,3}(?:,\d{3}){1,2})\.(\d{1,2})$/,
   /^(\d{1,3}(?:\.\d{3}){1,2}),(\d{1,2})$/,
 ];
+/** French usage, as in "52€50". */
+const EURO_SIGN_AS_SEPARATOR = /^(\d{1,9})\s?€\s?(\d{2})$/;
 
-/** Cents from what a person typed, or null. "1,234" could mean two amounts, so it is null too. */
-export function parseEuros(typed: string): number | null {
-  const figure = typed.replace(/^\s*€|(€|euros?|eur)\s*$/gi, '').trim();
-  const match = [PLAIN, ...GROUPED].map((form) => form.exec(figure)).find(Boolean);
-  if (!match || !/\d/.test(figure)) return null;
+/** Parses `input` into cents. Returns null if it is invalid, or ambiguous like "1,234". */
+export function parseEuros(input: string): number | null {
+  const amount = input.replace(/^\s*€|(€|euros?|eur)\s*$/gi, '').trim();
+  const match = [PLAIN, ...GROUPED, EURO_SIGN_AS_SEPARATOR]
+    .map((pattern) => pattern.exec(amount))
+    .find(Boolean);
+  if (!match || !/\d/.test(amount)) return null;
   const [, euros = '', cents = ''] = match;
   return Number(euros.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0'));
 }
