@@ -5,7 +5,7 @@ import {
 } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { answerFromNotice, followUp } from '@/lib/notices/answerFromNotice';
+import { answerFromNotice, createFollowUpNotice } from '@/lib/notices/answerFromNotice';
 import type { Runtime } from '@/lib/runtime';
 import { toTap } from './notificationTap';
 
@@ -28,7 +28,7 @@ export function registerBackgroundAnswers(runtime: Runtime) {
     // The outbox tells of a refused answer in a toast, which nobody would see from here.
     const toast = prompts.toast.get();
     if (toast && toast !== earlierToast) {
-      await device.notifier.show(followUp(tap.notice, { body: toast.message }));
+      await device.notifier.show(createFollowUpNotice(tap.notice, { body: toast.message }));
     }
   });
   void registerTaskAsync(TASK);

@@ -8,7 +8,7 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import type { Biometrics } from '@/lib/device/biometrics';
-import { PhoneVeil } from './PhoneVeil';
+import { PhonePrivacyOverlay } from './PhonePrivacyOverlay';
 
 const FULL_BLUR = 1;
 
@@ -30,5 +30,5 @@ export const biometrics: Biometrics = {
   },
   // From modules/uptime, because performance.now() stands still while the phone sleeps.
   uptime: () => requireNativeModule<{ now(): number }>('Uptime').now(),
-  Veil: PhoneVeil,
+  PrivacyOverlay: PhonePrivacyOverlay,
 };

@@ -1,6 +1,6 @@
 // Hermes has no plural rules, and French counts zero as singular.
 import 'intl-pluralrules';
-import { firstSpoken, type Language } from '@asara/contract/rules/language';
+import { findSupportedLanguage, type Language } from '@asara/contract/rules/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { en } from '@/constants/locales/en';
@@ -27,13 +27,13 @@ export const currentLanguage = () => i18n.language as Language;
 export function applyLanguage(choice: Settings['language']) {
   const language =
     choice === 'system'
-      ? (firstSpoken(getLocales().map((locale) => locale.languageTag)) ?? 'en')
+      ? (findSupportedLanguage(getLocales().map((locale) => locale.languageTag)) ?? 'en')
       : choice;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
 /** An error in the user's words, from the line that `errors` has for its code. */
-export function explain(error: unknown): string {
+export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('errors.unexpected');
   const { retryAfterSeconds = 0, triesLeft } = error.reply;
   return i18n.t(`errors.${error.code}`, {

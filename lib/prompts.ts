@@ -24,7 +24,7 @@ export function createPrompts() {
   return {
     toast,
     question,
-    tell: (next: Toast) => toast.set(next),
+    showToast: (next: Toast) => toast.set(next),
     /** Asks in a sheet. Dismissing it is a no. */
     ask(next: Question): Promise<boolean> {
       question.get()?.answer(false);

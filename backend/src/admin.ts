@@ -2,7 +2,7 @@ import { communityCreate } from './commands/communityCreate';
 import { membersExport, membersImport } from './commands/members';
 import { systemClock } from './context';
 import { openMigratedDatabase } from './migrate';
-import { Refusal } from './refusal';
+import { RequestError } from './requestError';
 import { OperatorError, readDatabaseUrl } from './settings';
 
 const commands = [communityCreate, membersImport, membersExport];
@@ -22,7 +22,7 @@ async function runCommand([name, ...args]: string[]) {
 }
 
 await runCommand(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
-  const isMistake = error instanceof OperatorError || error instanceof Refusal;
+  const isMistake = error instanceof OperatorError || error instanceof RequestError;
   if (!error.code?.startsWith('ERR_PARSE_ARGS') && !isMistake) throw error;
   console.error(error.message);
   process.exitCode = 1;

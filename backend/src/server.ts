@@ -6,14 +6,14 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Context, ServerParts } from './context';
-import { describeFault } from './faults';
+import { sanitizeError } from './internalErrors';
 import { features } from './features';
 import { addApi } from './http/api';
 import { replyWithError } from './http/errors';
 import type { Routes } from './http/feature';
 import { addPages } from './http/pages';
 import { startWorker } from './jobs/worker';
-import { notFound } from './refusal';
+import { notFound } from './requestError';
 
 const BODY_LIMIT = 100 * 1024;
 
@@ -35,7 +35,7 @@ export function createServer(parts: ServerParts, options: ServerOptions = {}) {
     logger: {
       stream: options.logTo,
       serializers: {
-        err: (error) => ({ type: error.name, message: '', stack: '', fault: describeFault(error) }),
+        err: (error) => ({ type: error.name, message: '', stack: '', fault: sanitizeError(error) }),
       },
     },
     childLoggerFactory: (logger) => logger,

@@ -8,16 +8,16 @@ import { Problem } from '@/components/ui/Problem';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import type { useProveAddress } from '@/hooks/account/useProveAddress';
+import type { useVerifyAddress } from '@/hooks/account/useVerifyAddress';
 import { useClock } from '@/hooks/useNow';
 import { errorCode } from '@/lib/api/apiError';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import type { AwaitedCode } from '@/lib/settings';
 import { CodeBoxes } from './CodeBoxes';
 
 interface CodeFormProps {
   awaited: AwaitedCode;
-  prove: ReturnType<typeof useProveAddress>;
+  prove: ReturnType<typeof useVerifyAddress>;
 }
 
 const minutesAndSeconds = (seconds: number) =>
@@ -38,7 +38,7 @@ export const CodeForm = ({ awaited: { email, purpose, sentAt }, prove }: CodeFor
     onSuccess() {
       setDigits('');
       prove.reset();
-      prompts.tell({ tone: 'done', message: t('account.code.resent') });
+      prompts.showToast({ tone: 'done', message: t('account.code.resent') });
     },
   });
 
@@ -59,7 +59,7 @@ export const CodeForm = ({ awaited: { email, purpose, sentAt }, prove }: CodeFor
     <>
       <Text colour="quiet">{t('account.code.sentTo', { email })}</Text>
       <CodeBoxes digits={digits} onChange={enter} isWrong={prove.isError && digits === ''} />
-      <Problem message={error ? explain(error) : expiry} />
+      <Problem message={error ? getErrorMessage(error) : expiry} />
       {wasNotChecked(prove.error) && (
         <Button label={t('common.tryAgain')} onPress={() => enter(digits)} />
       )}

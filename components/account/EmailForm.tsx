@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useRuntime, useSetting } from '@/contexts/RuntimeContext';
-import { useStanding } from '@/hooks/account/useStanding';
+import { useAccountStatus } from '@/hooks/account/useAccountStatus';
 import { errorCode, localError } from '@/lib/api/apiError';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import type { AwaitedCode } from '@/lib/settings';
 
 interface EmailFormProps {
@@ -20,7 +20,7 @@ interface EmailFormProps {
 export const EmailForm = ({ purpose, defaultEmail = '' }: EmailFormProps) => {
   const { t } = useTranslation();
   const { signIn, settings } = useRuntime();
-  const hasMembership = useStanding() === 'member';
+  const hasMembership = useAccountStatus() === 'member';
   const awaitedCode = useSetting('awaitedCode');
   const pendingEmail = awaitedCode?.purpose === purpose ? awaitedCode.email : undefined;
   const [input, setInput] = useState(pendingEmail ?? defaultEmail);
@@ -49,7 +49,7 @@ export const EmailForm = ({ purpose, defaultEmail = '' }: EmailFormProps) => {
         value={input}
         onChangeText={changeInput}
         onSubmitEditing={() => request.mutate()}
-        problem={request.error ? explain(request.error) : undefined}
+        problem={request.error ? getErrorMessage(request.error) : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

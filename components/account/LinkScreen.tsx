@@ -7,9 +7,9 @@ import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
-import { useProveAddress } from '@/hooks/account/useProveAddress';
-import { isRefusal } from '@/lib/api/apiError';
-import { explain } from '@/lib/i18n';
+import { useVerifyAddress } from '@/hooks/account/useVerifyAddress';
+import { isPermanentError } from '@/lib/api/apiError';
+import { getErrorMessage } from '@/lib/i18n';
 
 /** Where the mail's "Open Asara" button lands. */
 export const LinkScreen = () => {
@@ -17,7 +17,7 @@ export const LinkScreen = () => {
   const link = useLocalSearchParams();
   const email = normalizeEmail(String(link.email ?? ''));
   const code = String(link.code ?? '');
-  const { mutate, error, isSuccess } = useProveAddress();
+  const { mutate, error, isSuccess } = useVerifyAddress();
   const [hasGivenUp, setHasGivenUp] = useState(false);
 
   useEffect(() => mutate({ email, code }), [email, code, mutate]);
@@ -30,13 +30,13 @@ export const LinkScreen = () => {
           <EmptyState
             icon="link-outline"
             title={t('account.link.failed')}
-            message={explain(error)}
+            message={getErrorMessage(error)}
           />
-          {!isRefusal(error) && (
+          {!isPermanentError(error) && (
             <Button label={t('common.tryAgain')} onPress={() => mutate({ email, code })} />
           )}
           <Button
-            variant={isRefusal(error) ? 'main' : 'plain'}
+            variant={isPermanentError(error) ? 'main' : 'plain'}
             label={t('account.link.goOn')}
             onPress={() => setHasGivenUp(true)}
           />

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { congregationQuery } from '@/lib/minyan/officialQueries';
 import { searchByName } from '@/lib/minyan/searchByName';
 import { CongregantRow } from './CongregantRow';
@@ -22,7 +22,7 @@ interface CongregationProps extends ServiceProps {
 
 const Congregation = ({ service, community, attendees }: CongregationProps) => {
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const { today } = useCommunityTime(community);
   const congregation = useQuery(congregationQuery(useRuntime().api, community.id));
   const [typed, setTyped] = useState('');

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useNow } from '@/hooks/useNow';
 import { CallOutForm } from './CallOutForm';
 import type { ServiceProps } from './serviceProps';
@@ -28,7 +28,7 @@ const obstacleInWords = (obstacle: CallOutObstacle, t: TFunction) =>
 /** Opens the preview of a call-out, or says why none can go. */
 export const CallOutButton = ({ service, community }: ServiceProps) => {
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const [isOpen, setIsOpen] = useState(false);
   const obstacle = callOutObstacle(service, useNow(service.lastCallOutAt ? SECOND : MINUTE));
   const whyNot = obstacle ? obstacleInWords(obstacle, t) : undefined;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCallOut } from '@/hooks/minyan/useCallOut';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { callOutPreviewQuery } from '@/lib/minyan/officialQueries';
 import { MessagePreview } from './MessagePreview';
 import type { ServiceProps } from './serviceProps';
@@ -47,7 +47,7 @@ export const CallOutForm = ({ service, community, whyNot, onClose }: CallOutForm
         maxLength={CALL_OUT_WORDS_LIMIT}
         enterKeyHint="done"
       />
-      <Problem message={error ? explain(error) : undefined} />
+      <Problem message={error ? getErrorMessage(error) : undefined} />
       <Button
         icon="megaphone-outline"
         label={obstacle ?? sendLabel}

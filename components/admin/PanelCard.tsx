@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { useCancelService } from '@/hooks/minyan/useServiceChange';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { CallOutButton } from './CallOutButton';
 import { CallOutOutcome } from './CallOutOutcome';
@@ -17,7 +17,7 @@ export const PanelCard = ({ service, community }: ServiceProps) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useCommunityTime(community);
-  const hint = useServiceWords().nameAndStart(service, today);
+  const hint = useServiceLabels().nameAndStart(service, today);
   const { cancelService, isPending } = useCancelService(service, today);
 
   const footer = (

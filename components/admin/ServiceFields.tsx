@@ -3,7 +3,7 @@ import type { Service } from '@asara/contract/schemas/minyan';
 import { useTranslation } from 'react-i18next';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 
 type Prayer = Pick<Service, 'type' | 'name'>;
 
@@ -14,7 +14,7 @@ interface PrayerFieldsProps extends Prayer {
 
 export const PrayerFields = ({ type, name, nameError, onChange }: PrayerFieldsProps) => {
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   return (
     <>
       <Segmented

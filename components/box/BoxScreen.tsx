@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useBox, usePhoneDate } from '@/hooks/box/useBox';
-import { useLasting } from '@/hooks/useLasting';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { boxSyncQuery } from '@/lib/box/box';
 import { CoinAmountRow } from './CoinAmountRow';
 import { GiveTheBox } from './GiveTheBox';
@@ -22,7 +22,7 @@ const BoxContents = () => {
   const ledger = useBox();
   const today = usePhoneDate();
   const day = ledger.on(today);
-  const isStillUnread = useLasting(!ledger.isKnown);
+  const isStillUnread = useDelayedFlag(!ledger.isKnown);
 
   return (
     <>

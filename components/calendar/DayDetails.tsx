@@ -13,9 +13,9 @@ import { useHebrewDate } from '@/hooks/calendar/useHebrewDate';
 import type { MonthServices } from '@/hooks/calendar/useMonthServices';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { useFormat } from '@/hooks/useFormat';
-import { useWaiting } from '@/hooks/useWaiting';
-import { showService } from '@/lib/minyan/shownService';
-import { AwaitedRow } from './AwaitedRow';
+import { usePendingWrites } from '@/hooks/usePendingWrites';
+import { applyLocalState } from '@/lib/minyan/displayedService';
+import { PlaceholderRow } from './PlaceholderRow';
 import { TefillinRow } from './TefillinRow';
 import { TimesOfDay } from './TimesOfDay';
 
@@ -31,7 +31,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
   const format = useFormat();
   const hebrewDate = useHebrewDate();
   const namesOf = useDayNames(community.inIsrael);
-  const waiting = useWaiting('answer');
+  const waiting = usePendingWrites('answer');
   const { now, zoneNote } = useCommunityTime(community);
   const { day, isCached, error, refetch } = useCalendarDay(community, date);
   // The list of times is below the fold, so it renders at a lower priority.
@@ -42,7 +42,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
     .map((name) => calendarNames[format.language].portions[name])
     .join(' – ');
   const listed = (services.byDate[date] ?? []).map((service) =>
-    showService(service, membership, waiting, now),
+    applyLocalState(service, membership, waiting, now),
   );
   const isLocated = community.latitude !== null;
   const isUnfilled = services.isUnfilled(date);
@@ -73,7 +73,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
           />
         )}
         {isLocated && !day && (
-          <AwaitedRow error={error} failure={t('calendar.timesNotLoaded')} onRetry={refetch} />
+          <PlaceholderRow error={error} failure={t('calendar.timesNotLoaded')} onRetry={refetch} />
         )}
         {day?.times && (
           <TefillinRow
@@ -107,7 +107,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
           (services.covers(date) ? (
             <Row title={t('calendar.noServices')} colour="quiet" />
           ) : (
-            <AwaitedRow
+            <PlaceholderRow
               error={services.error}
               failure={t('calendar.servicesNotLoaded')}
               onRetry={services.refetch}

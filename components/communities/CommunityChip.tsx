@@ -1,4 +1,4 @@
-import { leadingRole } from '@asara/contract/rules/roles';
+import { getHighestRole } from '@asara/contract/rules/roles';
 import type { Membership } from '@asara/contract/schemas/communities';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ export const CommunityChip = ({ membership, isActive }: CommunityChipProps) => {
   const { settings } = useRuntime();
   const isShort = useIsShortSoon(membership);
   const { id, name } = membership.community;
-  const role = t(`common.roles.${leadingRole(membership.roles)}`);
+  const role = t(`common.roles.${getHighestRole(membership.roles)}`);
 
   const activateCommunity = () => {
     haptics.choose();

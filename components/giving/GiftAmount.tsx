@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { GiftChoices } from '@/hooks/giving/useGiftDraft';
 import { useFormat } from '@/hooks/useFormat';
-import { amountChoices, restCents, type GiftDraft } from '@/lib/giving/giftDraft';
+import { amountChoices, getRemainderCents, type GiftDraft } from '@/lib/giving/giftDraft';
 
 interface GiftAmountProps {
   draft: GiftDraft;
@@ -18,8 +18,8 @@ export const GiftAmount = ({ draft, onChoose }: GiftAmountProps) => {
   const { t } = useTranslation();
   const { euros } = useFormat();
   const { purpose, amountCents, keepsRest = false } = draft;
-  const rest = { amount: euros(restCents(draft)) };
-  const hasRest = restCents(draft) > 0;
+  const rest = { amount: euros(getRemainderCents(draft)) };
+  const hasRest = getRemainderCents(draft) > 0;
 
   function getCaption() {
     if (purpose.kind === 'plain') return undefined;

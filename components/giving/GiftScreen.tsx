@@ -5,7 +5,7 @@ import { goBack } from '@/components/screen/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { useGift } from '@/hooks/giving/useGift';
-import { GiftStanding } from './GiftStanding';
+import { GiftStatus } from './GiftStatus';
 import { TransferDetails } from './TransferDetails';
 
 /** Where Give leads, and where a gift can be looked up later: "Receipt pending" once it is paid. */
@@ -22,7 +22,7 @@ export const GiftScreen = () => {
       sky={gift.data?.status === 'paid' ? 'mincha' : 'other'}
       footer={isNew ? <Button label={t('common.done')} onPress={goBack} /> : undefined}
     >
-      <Loaded query={gift}>{(loaded) => <GiftStanding gift={loaded} />}</Loaded>
+      <Loaded query={gift}>{(loaded) => <GiftStatus gift={loaded} />}</Loaded>
       {isPending && gift.data?.means === 'transfer' && (
         <TransferDetails query={transfer} amountCents={gift.data.amountCents} />
       )}

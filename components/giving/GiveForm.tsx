@@ -14,9 +14,9 @@ import { useGiftDraft, type GiftChoices } from '@/hooks/giving/useGiftDraft';
 import type { Giving } from '@/hooks/giving/useGive';
 import { useConnection } from '@/hooks/useConnection';
 import { useFormat } from '@/hooks/useFormat';
-import { restCents, type GiftPurpose } from '@/lib/giving/giftDraft';
+import { getRemainderCents, type GiftPurpose } from '@/lib/giving/giftDraft';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { GiftAmount } from './GiftAmount';
 import { MEANS_ICONS } from './GiftRow';
 
@@ -46,14 +46,17 @@ export const GiveForm = ({ purpose, giving, choices, onChoose }: GiveFormProps) 
   const submitForm = async () => {
     Keyboard.dismiss();
     const hasUndecidedRest =
-      purpose.kind === 'box' && restCents(draft) > 0 && draft.keepsRest === undefined;
+      purpose.kind === 'box' && getRemainderCents(draft) > 0 && draft.keepsRest === undefined;
     if (!hasUndecidedRest) return giving.submitDraft(draft);
 
     // A second tap must not answer the open question by replacing it.
     if (prompts.question.get()) return;
     // The keyboard or a small screen can hide the switch, and the rest would be discarded unseen.
     const shouldEmptyBox = await prompts.ask(
-      t('giving.give.restQuestion', { amount: euros(restCents(draft)), returnObjects: true }),
+      t('giving.give.restQuestion', {
+        amount: euros(getRemainderCents(draft)),
+        returnObjects: true,
+      }),
     );
     onChoose({ keepsRest: !shouldEmptyBox });
     giving.submitDraft({ ...draft, keepsRest: !shouldEmptyBox });
@@ -65,7 +68,8 @@ export const GiveForm = ({ purpose, giving, choices, onChoose }: GiveFormProps) 
     <>
       <Problem
         message={
-          giving.errorMessage ?? (loadError && !disabledReason ? explain(loadError) : undefined)
+          giving.errorMessage ??
+          (loadError && !disabledReason ? getErrorMessage(loadError) : undefined)
         }
       />
       <Button

@@ -29,9 +29,9 @@ const CopyRow = ({ field, value, shown = value }: CopyRowProps) => {
   const { prompts } = useRuntime();
   const copy = async () => {
     if (!(await setStringAsync(value)))
-      return prompts.tell({ message: t('errors.unexpected'), tone: 'problem' });
+      return prompts.showToast({ message: t('errors.unexpected'), tone: 'problem' });
     haptics.choose();
-    prompts.tell({ message: t('giving.transfer.copied', { value: shown }), tone: 'done' });
+    prompts.showToast({ message: t('giving.transfer.copied', { value: shown }), tone: 'done' });
   };
   return (
     <Touchable onPress={copy} accessibilityHint={t('giving.transfer.copyHint')} style={styles.row}>

@@ -10,10 +10,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/constants/theme';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { useFormat } from '@/hooks/useFormat';
-import type { ShownService } from '@/lib/minyan/shownService';
+import type { DisplayedService } from '@/lib/minyan/displayedService';
 
 interface NextServicesProps {
-  services: ShownService[];
+  services: DisplayedService[];
   membership: Membership;
 }
 

@@ -7,15 +7,15 @@ import { LockCover } from './LockCover';
 import { LockScreen } from './LockScreen';
 
 export const LockGate = ({ children }: PropsWithChildren) => {
-  const { Veil } = useRuntime().device.biometrics;
+  const { PrivacyOverlay } = useRuntime().device.biometrics;
   const lock = useLock();
   const phase = useStore(lock.phase);
   const isHidden = phase !== 'open';
   return (
     <>
-      <Veil isDown={isHidden}>
+      <PrivacyOverlay isActive={isHidden}>
         <LockedContext value={isHidden}>{phase !== 'sealed' && children}</LockedContext>
-      </Veil>
+      </PrivacyOverlay>
       {isHidden && (
         <View style={StyleSheet.absoluteFill}>
           {phase === 'covered' ? <LockCover title="Asara" /> : <LockScreen lock={lock} />}

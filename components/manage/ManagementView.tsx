@@ -10,7 +10,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useManagementArea } from '@/hooks/manage/useManagementArea';
 import { useConnection } from '@/hooks/useConnection';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 interface ManagementViewProps {
   communityId: string;
@@ -44,7 +44,7 @@ export const ManagementView = ({ communityId, onRetry }: ManagementViewProps) =>
           <EmptyState
             icon="alert-circle-outline"
             title={t('common.couldNotLoad')}
-            message={error ? explain(error) : reason}
+            message={error ? getErrorMessage(error) : reason}
             action={{ label: t('common.tryAgain'), onPress: onRetry }}
           />
         )}

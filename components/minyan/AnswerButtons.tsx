@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { radius, size, space } from '@/constants/theme';
 import { useAnswer } from '@/hooks/minyan/useAnswer';
 import { useDoubleTapGuard } from '@/hooks/minyan/useDoubleTapGuard';
-import type { ShownService } from '@/lib/minyan/shownService';
+import type { DisplayedService } from '@/lib/minyan/displayedService';
 import { MyAnswer } from './MyAnswer';
 
 const OTHER_ANSWERS = [
@@ -16,7 +16,7 @@ const OTHER_ANSWERS = [
 ] as const;
 
 interface AnswerButtonsProps {
-  service: ShownService;
+  service: DisplayedService;
   /** Leaves out "On my way" and "Can't come". */
   brief?: boolean;
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { useAnswer } from '@/hooks/minyan/useAnswer';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
-import type { ShownService } from '@/lib/minyan/shownService';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
+import type { DisplayedService } from '@/lib/minyan/displayedService';
 import { MyAnswer } from './MyAnswer';
 import { ServiceCard } from './ServiceCard';
 
 interface MinyanEntryProps {
-  service: ShownService;
+  service: DisplayedService;
   /** Given for the first service of each day. */
   dayTitle?: string;
 }
@@ -17,7 +17,7 @@ interface MinyanEntryProps {
 export const MinyanEntry = ({ service, dayTitle }: MinyanEntryProps) => {
   const { t } = useTranslation();
   const answer = useAnswer();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   return (
     <Section title={dayTitle}>
       <ServiceCard service={service}>

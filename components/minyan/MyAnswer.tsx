@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLasting } from '@/hooks/useLasting';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 
 const LOOKS = {
   confirmed: { name: 'checkmark-circle', colour: 'secured' },
@@ -18,7 +18,7 @@ interface MyAnswerProps {
 
 export const MyAnswer = ({ state, isWaiting }: MyAnswerProps) => {
   const { t } = useTranslation();
-  const showsWait = useLasting(isWaiting);
+  const showsWait = useDelayedFlag(isWaiting);
   const { name, colour } = LOOKS[state];
   return (
     <View style={styles.answer}>

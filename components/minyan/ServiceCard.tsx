@@ -8,11 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { TenBar } from './TenBar';
 
-const STANDING_COLOURS = {
+const STATUS_COLOURS = {
   scheduled: 'quiet',
   secured: 'secured',
   cancelled: 'danger',
@@ -30,7 +30,7 @@ interface ServiceCardProps {
 
 export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps) => {
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const format = useFormat();
   const isShort = service.status === 'scheduled';
   const label = `${words.name(service)} ${service.localTime}`;
@@ -57,7 +57,7 @@ export const ServiceCard = ({ service, day, footer, children }: ServiceCardProps
       </Touchable>
       <View style={[styles.line, styles.foot]}>
         <View collapsable={false} aria-live="polite" style={styles.standing}>
-          <Text variant={isShort ? 'small' : 'label'} colour={STANDING_COLOURS[service.status]}>
+          <Text variant={isShort ? 'small' : 'label'} colour={STATUS_COLOURS[service.status]}>
             {words.standing(service)}
           </Text>
           {isShort && service.onTheWayCount > 0 && (

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { TenRing } from './TenRing';
 
@@ -21,7 +21,7 @@ interface ServiceHeroProps {
 export const ServiceHero = ({ service, membership }: ServiceHeroProps) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const { now, today, zoneNote } = useCommunityTime(membership.community);
 
   const minutes = Math.ceil((Date.parse(service.startsAt) - now) / MINUTE);

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { TenBar } from './TenBar';
 
 interface ServiceRowProps {
@@ -15,7 +15,7 @@ interface ServiceRowProps {
 
 /** A service in one line of a `RowGroup`. */
 export const ServiceRow = ({ service, when }: ServiceRowProps) => {
-  const words = useServiceWords();
+  const words = useServiceLabels();
   return (
     <Touchable role="link" onPress={() => router.push(`/service/${service.id}`)} style={styles.row}>
       <View style={styles.words}>

@@ -3,7 +3,7 @@ import type { Service } from '@asara/contract/schemas/minyan';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { Seats } from './Seats';
 
 interface TenBarProps {
@@ -14,7 +14,7 @@ export const TenBar = ({ service }: TenBarProps) => (
   <View
     accessible
     role="img"
-    aria-label={useServiceWords().spokenCount(service)}
+    aria-label={useServiceLabels().spokenCount(service)}
     style={styles.bar}
   >
     <Seats service={service} shapeOf={() => styles.part} outlineWidth={1.5} />

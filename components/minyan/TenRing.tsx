@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Seats } from './Seats';
 
@@ -22,7 +22,7 @@ interface TenRingProps {
 }
 
 export const TenRing = ({ service, caption }: TenRingProps) => {
-  const spoken = `${useServiceWords().spokenCount(service)}. ${caption}`;
+  const spoken = `${useServiceLabels().spokenCount(service)}. ${caption}`;
   useAnnouncement(spoken, useIsFocused());
   return (
     <View accessible role="status" aria-live="polite" aria-label={spoken} style={styles.ring}>

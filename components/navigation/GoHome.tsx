@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { useStanding } from '@/hooks/account/useStanding';
+import { useAccountStatus } from '@/hooks/account/useAccountStatus';
 
 /** Starts afresh at Home, or at Welcome, so that going back never returns to a spent code. */
 export const GoHome = () => {
   const navigation = useNavigation();
-  const name = useStanding() === 'member' ? '(member)' : 'welcome';
+  const name = useAccountStatus() === 'member' ? '(member)' : 'welcome';
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused)

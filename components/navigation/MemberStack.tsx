@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/components/screen/Screen';
-import { MemberUpkeep } from '@/components/shell/Upkeep';
+import { MemberSync } from '@/components/shell/BackgroundSync';
 import { Deferred } from '@/components/ui/Deferred';
 import { Loaded } from '@/components/ui/Loaded';
 import { ActiveMembershipContext, MembershipsContext } from '@/contexts/CommunityContext';
@@ -33,7 +33,7 @@ export const MemberStack = () => {
       <ActiveMembershipContext value={active}>
         <Stack screenOptions={{ headerShown: false }} />
         <Deferred>
-          <MemberUpkeep />
+          <MemberSync />
         </Deferred>
       </ActiveMembershipContext>
     </MembershipsContext>

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import { useStanding } from '@/hooks/account/useStanding';
+import { useAccountStatus } from '@/hooks/account/useAccountStatus';
 
 export const RootStack = () => {
-  const standing = useStanding();
+  const standing = useAccountStatus();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={standing === 'member'}>

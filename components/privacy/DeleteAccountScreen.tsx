@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useRuntime, useSetting } from '@/contexts/RuntimeContext';
 import { useConnection } from '@/hooks/useConnection';
 import { membershipsQuery } from '@/lib/communities/memberships';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 export const DeleteAccountScreen = () => {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export const DeleteAccountScreen = () => {
       await api.delete('/me');
       await account.forgetDeletedUser();
     },
-    onSuccess: () => prompts.tell({ tone: 'done', message: words.done }),
+    onSuccess: () => prompts.showToast({ tone: 'done', message: words.done }),
   });
 
   async function confirm() {
@@ -47,7 +47,7 @@ export const DeleteAccountScreen = () => {
           subtitle={memberships.map(({ community }) => community.name).join(', ')}
         />
       </RowGroup>
-      <Problem message={deletion.error ? explain(deletion.error) : undefined} />
+      <Problem message={deletion.error ? getErrorMessage(deletion.error) : undefined} />
       <Button
         variant="danger"
         label={words.action}

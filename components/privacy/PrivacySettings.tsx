@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Spinner } from '@/components/ui/Spinner';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { unsentWarning } from '@/lib/account/unsentWarning';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 const DATA_FILE = 'asara.json';
 
@@ -20,7 +20,7 @@ export const PrivacySettings = () => {
       await device.files.save(DATA_FILE, JSON.stringify(await api.get('/me/data'), null, 2));
       await device.files.share(DATA_FILE, 'application/json');
     },
-    onError: (error) => prompts.tell({ tone: 'problem', message: explain(error) }),
+    onError: (error) => prompts.showToast({ tone: 'problem', message: getErrorMessage(error) }),
   });
 
   async function deleteLocalData() {

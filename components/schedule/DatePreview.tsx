@@ -13,7 +13,7 @@ import { useCommunityTime } from '@/hooks/communities/useCommunityTime';
 import { usePreviewDates } from '@/hooks/schedule/useSchedule';
 import { useFormat } from '@/hooks/useFormat';
 import { errorCode } from '@/lib/api/apiError';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 const MIN_CELL_WIDTH = 100;
 
@@ -38,7 +38,7 @@ export const DatePreview = ({ community, recurrence }: DatePreviewProps) => {
         {error ? (
           <Banner
             icon="alert-circle-outline"
-            message={isLocationMissing ? t('schedule.warnings.noLocation') : explain(error)}
+            message={isLocationMissing ? t('schedule.warnings.noLocation') : getErrorMessage(error)}
           />
         ) : (
           <View style={styles.loading}>

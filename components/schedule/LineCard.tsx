@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useScheduleFormat } from '@/hooks/schedule/useScheduleFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { StandingAnswerRow } from './StandingAnswerRow';
@@ -28,7 +28,7 @@ export const LineCard = ({ line, nextStart, canEdit }: LineCardProps) => {
   const { skies } = useTheme();
   const format = useFormat();
   const { formatWeekdays, formatTime, formatLeadTime } = useScheduleFormat();
-  const name = useServiceWords().name(line);
+  const name = useServiceLabels().name(line);
   const label = `${name}, ${formatWeekdays(line.weekdays)}`;
 
   return (

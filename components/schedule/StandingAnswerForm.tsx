@@ -6,7 +6,7 @@ import { Problem } from '@/components/ui/Problem';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSaveStandingAnswer } from '@/hooks/schedule/useSchedule';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface StandingAnswerFormProps {
@@ -31,14 +31,14 @@ export const StandingAnswerForm = ({ line, initialWeekdays, onClose }: StandingA
         const message = t(
           weekdays.length > 0 ? 'schedule.standing.saved' : 'schedule.standing.stopped',
         );
-        prompts.tell({ tone: 'done', message });
+        prompts.showToast({ tone: 'done', message });
         onClose();
       },
     });
   return (
     <>
       <WeekdayPicker options={line.weekdays} selected={selected} onChange={setSelection} />
-      <Problem message={mutation.error ? explain(mutation.error) : undefined} />
+      <Problem message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
       <Button
         label={t('schedule.standing.confirm')}
         disabled={selected.length === 0}

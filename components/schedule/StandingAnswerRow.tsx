@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { useServiceWords } from '@/hooks/minyan/useServiceWords';
+import { useServiceLabels } from '@/hooks/minyan/useServiceLabels';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useScheduleFormat } from '@/hooks/schedule/useScheduleFormat';
 import { StandingAnswerForm } from './StandingAnswerForm';
@@ -23,7 +23,7 @@ export const StandingAnswerRow = ({
 }: StandingAnswerRowProps) => {
   const { t } = useTranslation();
   const { formatWeekdays } = useScheduleFormat();
-  const name = useServiceWords().name(line);
+  const name = useServiceLabels().name(line);
   const [isOpen, setIsOpen] = useState(false);
   const isRegular = line.myWeekdays.length > 0;
   const closeSheet = () => setIsOpen(false);

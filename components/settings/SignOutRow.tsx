@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useStanding } from '@/hooks/account/useStanding';
+import { useAccountStatus } from '@/hooks/account/useAccountStatus';
 import { unsentWarning } from '@/lib/account/unsentWarning';
 
 export const SignOutRow = () => {
   const { t } = useTranslation();
   const { account, outbox, prompts } = useRuntime();
-  const hasMembership = useStanding() === 'member';
+  const hasMembership = useAccountStatus() === 'member';
 
   async function signOut() {
     const unsent = await unsentWarning(outbox);

@@ -8,7 +8,7 @@ import { useSetting } from '@/contexts/RuntimeContext';
 import { useLaunch } from '@/hooks/useLaunch';
 import { Providers } from './Providers';
 import { SlowCallSpinner } from './SlowCallSpinner';
-import { AccountUpkeep, PhoneUpkeep } from './Upkeep';
+import { AccountSync, DeviceSync } from './BackgroundSync';
 
 export const AppShell = () => {
   const isLaunched = useLaunch();
@@ -25,9 +25,9 @@ export const AppShell = () => {
         <ToastBar />
       </LockGate>
       <Deferred>
-        <PhoneUpkeep />
+        <DeviceSync />
       </Deferred>
-      {userId !== undefined && <AccountUpkeep key={userId} />}
+      {userId !== undefined && <AccountSync key={userId} />}
     </Providers>
   );
 };

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useStanding } from '@/hooks/account/useStanding';
+import { useAccountStatus } from '@/hooks/account/useAccountStatus';
 
 export const NotFoundScreen = () => {
   const { t } = useTranslation();
-  const home = useStanding() === 'member' ? '/' : '/welcome';
+  const home = useAccountStatus() === 'member' ? '/' : '/welcome';
   return (
     <Screen sky="other" offlineMessage={false}>
       <EmptyState

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Spinner } from '@/components/ui/Spinner';
 import { radius, size, space } from '@/constants/theme';
 import { useConnection } from '@/hooks/useConnection';
-import { useLasting } from '@/hooks/useLasting';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { isBackgroundRefetch } from '@/lib/backgroundRefetch';
 
 /** Memory-only queries are excluded because they poll, sync or have their own loading state. */
@@ -18,7 +18,7 @@ export const SlowCallSpinner = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isRefreshing = useIsFetching({ predicate: isRefreshingCachedData }) > 0;
-  const isSlow = useLasting(useConnection() === 'online' && isRefreshing);
+  const isSlow = useDelayedFlag(useConnection() === 'online' && isRefreshing);
   return (
     isSlow && (
       <Card style={[styles.disc, { bottom: insets.bottom + size.tabBar + space.gutter }]}>

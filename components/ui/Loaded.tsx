@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -18,7 +18,7 @@ export const Loaded = <Data,>({ query, children }: LoadedProps<Data>) => {
     <EmptyState
       icon="cloud-offline-outline"
       title={t('common.couldNotLoad')}
-      message={explain(query.error)}
+      message={getErrorMessage(query.error)}
       action={{ label: t('common.tryAgain'), onPress: query.refetch }}
     />
   );

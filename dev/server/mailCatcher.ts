@@ -58,7 +58,7 @@ export async function startMailCatcher() {
       }, done);
     },
   });
-  // A sender that is killed resets its connection, which is no fault of the catcher's.
+  // A sender that is killed resets its connection, which is no error of the catcher's.
   smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 

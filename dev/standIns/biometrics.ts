@@ -1,7 +1,7 @@
 import type { Biometrics, OwnerCheck } from '@/lib/device/biometrics';
 import { createStore } from '@/lib/store';
 import { listen, postToPanel } from '../bus';
-import { BrowserVeil } from './BrowserVeil';
+import { BrowserPrivacyOverlay } from './BrowserPrivacyOverlay';
 
 const KEY = 'standIn.ownerCheck';
 const enrolled = () => (localStorage.getItem(KEY) ?? 'biometrics') as OwnerCheck;
@@ -27,7 +27,7 @@ export const biometrics: Biometrics = {
     }),
   hideInAppSwitcher: async () => {},
   uptime: () => performance.now() + skipped,
-  Veil: BrowserVeil,
+  PrivacyOverlay: BrowserPrivacyOverlay,
 };
 
 /** In a browser, AppState follows the page's visibility. */

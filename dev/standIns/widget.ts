@@ -1,5 +1,5 @@
 import type { Widget } from '@/lib/device/widget';
-import { createQueue } from '@/lib/turns';
+import { createQueue } from '@/lib/concurrency';
 import { postToPanel } from '../bus';
 
 const KEY = 'standIn.widget';

@@ -13,7 +13,7 @@ export function useBoxActions() {
   const { inIsrael } = useActiveMembership().community;
   const isStill = useReducedMotion();
 
-  const tellNotSaved = () => prompts.tell({ tone: 'problem', message: t('box.notSaved') });
+  const tellNotSaved = () => prompts.showToast({ tone: 'problem', message: t('box.notSaved') });
   const change = (changes: Partial<BoxSettings>) =>
     void box.changeSettings(changes).catch(tellNotSaved);
 

@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { donationsQuery, giftQuery, refetchGiving } from '@/lib/giving/givingQueries';
 import { getCachedTransfer } from '@/lib/giving/transferCache';
 import { withdrawGift } from '@/lib/giving/unfinishedGifts';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 const POLL_INTERVAL = 3 * SECOND;
 
@@ -21,10 +21,10 @@ export function useGift(id: string) {
     mutationFn: () => withdrawGift(runtime, id),
     onSuccess({ status }) {
       void refetchGiving(queries);
-      if (status !== 'failed') prompts.tell({ message: t('giving.gift.tooLate') });
+      if (status !== 'failed') prompts.showToast({ message: t('giving.gift.tooLate') });
     },
     onError: (withdrawalError) =>
-      prompts.tell({ message: explain(withdrawalError), tone: 'problem' }),
+      prompts.showToast({ message: getErrorMessage(withdrawalError), tone: 'problem' }),
   });
   const means = gift?.means === 'card' ? 'card' : 'transfer';
 

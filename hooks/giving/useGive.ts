@@ -9,7 +9,7 @@ import { toRequest, type GiftDraft } from '@/lib/giving/giftDraft';
 import { refetchGiving } from '@/lib/giving/givingQueries';
 import { sendGift } from '@/lib/giving/sendGift';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 interface Submission {
   draft: GiftDraft;
@@ -44,7 +44,7 @@ export function useGive() {
   return {
     /** Its gift reserves the coins, so the form renders this draft instead of the current box. */
     submittedDraft: isPending || (data && !hasFailed) ? variables?.draft : undefined,
-    errorMessage: error && !isSignInError ? explain(error) : declinedMessage,
+    errorMessage: error && !isSignInError ? getErrorMessage(error) : declinedMessage,
     submitDraft(draft: GiftDraft) {
       const request = toRequest(draft);
       // A second tap can arrive before the button is rendered as busy.

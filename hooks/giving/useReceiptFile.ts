@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { download } from '@/lib/api/download';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 /** A receipt never changes, so it is downloaded once and then opens offline too. */
 export function useReceiptFile({ id, number, fileUrl }: Receipt) {
@@ -21,7 +21,7 @@ export function useReceiptFile({ id, number, fileUrl }: Receipt) {
       }
       await files[action](name, 'application/pdf');
     },
-    onError: (error) => prompts.tell({ message: explain(error), tone: 'problem' }),
+    onError: (error) => prompts.showToast({ message: getErrorMessage(error), tone: 'problem' }),
   });
   const start = (action: 'open' | 'share') => () => void (isPending || mutate(action));
   return { open: start('open'), share: start('share'), isBusy: isPending };

@@ -5,8 +5,8 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useConnection } from '@/hooks/useConnection';
 import { useFormat } from '@/hooks/useFormat';
-import { explain } from '@/lib/i18n';
-import { handOverFile, managementEntryQuery } from '@/lib/manage/managementArea';
+import { getErrorMessage } from '@/lib/i18n';
+import { openOrShareFile, managementEntryQuery } from '@/lib/manage/managementArea';
 
 export function useManagementArea(communityId: string) {
   const { api, device, prompts } = useRuntime();
@@ -17,8 +17,8 @@ export function useManagementArea(communityId: string) {
   });
   const file = useMutation({
     mutationFn: ({ url, type }: { url: string; type: string }) =>
-      handOverFile(api, device, url, type),
-    onError: (failure) => prompts.tell({ message: explain(failure), tone: 'problem' }),
+      openOrShareFile(api, device, url, type),
+    onError: (failure) => prompts.showToast({ message: getErrorMessage(failure), tone: 'problem' }),
   });
 
   return {

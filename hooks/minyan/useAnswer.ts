@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useMemberships } from '@/contexts/CommunityContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { servicesQuery } from '@/lib/minyan/serviceQueries';
-import { findClash, showService } from '@/lib/minyan/shownService';
+import { findClash, applyLocalState } from '@/lib/minyan/displayedService';
 import { entriesOf } from '@/lib/outbox/outbox';
-import { useServiceWords } from './useServiceWords';
+import { useServiceLabels } from './useServiceLabels';
 
 /** Answers for a service through the outbox, after any question that the answer calls for. */
 export function useAnswer() {
   const { outbox, prompts, queries, api, transport } = useRuntime();
   const memberships = useMemberships();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const { t } = useTranslation();
   const membershipOf = (service: Service) =>
     memberships.find(({ community }) => community.id === service.communityId);
@@ -23,7 +23,7 @@ export function useAnswer() {
     const waiting = entriesOf(outbox.waiting.get(), 'answer').map((entry) => entry.payload);
     const everywhere = memberships.flatMap((membership) =>
       (queries.getQueryData(servicesQuery(api, membership.community.id).queryKey) ?? []).map(
-        (other) => showService(other, membership, waiting, transport.clock.now()),
+        (other) => applyLocalState(other, membership, waiting, transport.clock.now()),
       ),
     );
     const clash = findClash(service, everywhere);
@@ -59,9 +59,9 @@ export function useAnswer() {
     await outbox
       .add('answer', { serviceId: service.id, state, kaddish, tappedAt: Date.now() })
       .then(isTheTenth ? haptics.succeed : haptics.tap, (error: unknown) =>
-        prompts.tell({
+        prompts.showToast({
           tone: 'problem',
-          message: t('minyan.answerDropped', { reason: explain(error) }),
+          message: t('minyan.answerDropped', { reason: getErrorMessage(error) }),
         }),
       );
   };

@@ -35,7 +35,7 @@ export function useCallOut(
     const text = [message.title, message.body, link].join('\n');
     Share.share({ message: text }).catch(async () => {
       await setStringAsync(text);
-      prompts.tell({ message: t('admin.callOut.copied') });
+      prompts.showToast({ message: t('admin.callOut.copied') });
     });
   }
 
@@ -44,7 +44,7 @@ export function useCallOut(
     onSuccess({ recipientsCount }) {
       onSent?.();
       haptics.succeed();
-      prompts.tell({
+      prompts.showToast({
         tone: 'done',
         message: t('admin.callOut.sent', { count: recipientsCount }),
         action: { label: t('admin.callOut.share'), onPress: share },

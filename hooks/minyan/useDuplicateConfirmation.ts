@@ -2,7 +2,7 @@ import type { HeldService } from '@asara/contract/schemas/minyan';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { ApiError } from '@/lib/api/apiError';
-import { useServiceWords } from './useServiceWords';
+import { useServiceLabels } from './useServiceLabels';
 
 /**
  * Returns a function that calls `save(true)` and, on `duplicate_service`, asks the user before
@@ -11,7 +11,7 @@ import { useServiceWords } from './useServiceWords';
 export function useDuplicateConfirmation(today: string) {
   const { prompts } = useRuntime();
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
 
   return <Saved>(serviceName: string, save: (refuseDuplicate: boolean) => Promise<Saved>) =>
     save(true).catch(async (error: unknown) => {

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { changesTo, type ServiceDraft } from '@/lib/minyan/serviceDraft';
+import { getChangedFields, type ServiceDraft } from '@/lib/minyan/serviceDraft';
 import { storeServiceDetail } from '@/lib/minyan/serviceQueries';
 import { useDuplicateConfirmation } from './useDuplicateConfirmation';
 
@@ -26,7 +26,7 @@ export function useSaveService(communityId: string, today: string, existing?: Se
         }),
       );
     // A retried POST returns the service of the first attempt, so later edits need a PATCH.
-    const changes = changesTo(stored, draft);
+    const changes = getChangedFields(stored, draft);
     if (!changes) return stored;
     return storeServiceDetail(
       queries,

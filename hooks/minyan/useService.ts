@@ -4,15 +4,15 @@ import { useMemberships } from '@/contexts/CommunityContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { localError } from '@/lib/api/apiError';
 import { serviceDetailQuery, servicesQuery } from '@/lib/minyan/serviceQueries';
-import { showService } from '@/lib/minyan/shownService';
+import { applyLocalState } from '@/lib/minyan/displayedService';
 import { useNow } from '../useNow';
-import { useWaiting } from '../useWaiting';
+import { usePendingWrites } from '../usePendingWrites';
 
 /** One service: at once from the cached lists, then with names if the user may see them. */
 export function useService(id: string) {
   const { api } = useRuntime();
   const memberships = useMemberships();
-  const waiting = useWaiting('answer');
+  const waiting = usePendingWrites('answer');
   const now = useNow();
   const { data: detail, error, refetch } = useQuery(serviceDetailQuery(api, id));
   const listed = useQueries({
@@ -28,7 +28,7 @@ export function useService(id: string) {
 
   const data = {
     membership,
-    service: showService(newest, membership, waiting, now),
+    service: applyLocalState(newest, membership, waiting, now),
     attendees: can(membership.roles, 'runMinyan') ? detail?.attendees : undefined,
   };
   return { data, error, refetch };

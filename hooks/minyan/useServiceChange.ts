@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Api } from '@/lib/api/api';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { serviceDetailQuery, storeServiceDetail } from '@/lib/minyan/serviceQueries';
 import { useChangeAudience } from './useChangeAudience';
-import { useServiceWords } from './useServiceWords';
+import { useServiceLabels } from './useServiceLabels';
 
 /** An official's one-tap change to a service. Changes go in order, and a failure is told. */
 function useServiceChange<Input>(
@@ -24,7 +24,10 @@ function useServiceChange<Input>(
     onMutate: haptics.tap,
     onSuccess: (service) => storeServiceDetail(queries, service),
     onError: (error) =>
-      prompts.tell({ tone: 'problem', message: t('admin.notSaved', { reason: explain(error) }) }),
+      prompts.showToast({
+        tone: 'problem',
+        message: t('admin.notSaved', { reason: getErrorMessage(error) }),
+      }),
   });
 }
 
@@ -49,7 +52,7 @@ export const useAnswerOnBehalf = (serviceId: string, personId: string) =>
 export function useCancelService(service: Service, today: string) {
   const { api, queries, prompts } = useRuntime();
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const describeAudience = useChangeAudience();
   const cancellation = useServiceChange<void>(service.id, () =>
     api.post(`/services/${service.id}/cancel`),
@@ -66,12 +69,12 @@ export function useCancelService(service: Service, today: string) {
     });
     // `useServiceChange` reports the error.
     if (isConfirmed && (await cancellation.mutateAsync().catch(() => null)))
-      prompts.tell({ tone: 'done', message: t('admin.cancel.done') });
+      prompts.showToast({ tone: 'done', message: t('admin.cancel.done') });
   }
 
   const detailRequest = useMutation({
     mutationFn: () => queries.fetchQuery(serviceDetailQuery(api, service.id)),
-    onError: (error) => prompts.tell({ tone: 'problem', message: explain(error) }),
+    onError: (error) => prompts.showToast({ tone: 'problem', message: getErrorMessage(error) }),
   });
   return {
     isPending: detailRequest.isPending || cancellation.isPending,

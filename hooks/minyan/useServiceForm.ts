@@ -7,8 +7,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
-import { changesTo, completeDraft, hasPassed, type ServiceDraft } from '@/lib/minyan/serviceDraft';
+import { getErrorMessage } from '@/lib/i18n';
+import {
+  getChangedFields,
+  completeDraft,
+  hasPassed,
+  type ServiceDraft,
+} from '@/lib/minyan/serviceDraft';
 import type { Toast } from '@/lib/prompts';
 import { useRepeat } from '../schedule/useRepeat';
 import { useSaveLine } from '../schedule/useSaveLine';
@@ -16,7 +21,7 @@ import { useDiscardGuard } from '../useDiscardGuard';
 import { useNow } from '../useNow';
 import { useChangeAudience } from './useChangeAudience';
 import { useSaveService } from './useSaveService';
-import { useServiceWords } from './useServiceWords';
+import { useServiceLabels } from './useServiceLabels';
 
 export interface ServiceFormSource {
   community: Community;
@@ -32,7 +37,7 @@ export function useServiceForm(
 ) {
   const { t } = useTranslation();
   const { prompts } = useRuntime();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const describeAudience = useChangeAudience();
   const now = wallClock(community.utcOffsets, useNow());
   const [openedAt] = useState(now);
@@ -45,7 +50,7 @@ export function useServiceForm(
   const repeat = useRepeat(draft);
   const { lineFields } = repeat;
   const mutation = lineFields ? lineMutation : serviceMutation;
-  const changes = changesTo(
+  const changes = getChangedFields(
     existing ?? completeDraft({ type: draft.type }, known, openedAt),
     draft,
   );
@@ -61,7 +66,7 @@ export function useServiceForm(
 
   function closeForm(message: string, action?: Toast['action']) {
     haptics.succeed();
-    prompts.tell({ tone: 'done', message, action });
+    prompts.showToast({ tone: 'done', message, action });
     markSaved();
     closeScreen();
   }
@@ -97,7 +102,7 @@ export function useServiceForm(
     errors: {
       start,
       ...(wasSubmitted && { name, location }),
-      form: mutation.error ? explain(mutation.error) : validationSummary,
+      form: mutation.error ? getErrorMessage(mutation.error) : validationSummary,
     },
     updateDraft(edit: Partial<ServiceDraft>) {
       setEdits((previous) => ({ ...previous, ...edit }));

@@ -5,14 +5,14 @@ import { useIsFocused } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { servicesQuery } from '@/lib/minyan/serviceQueries';
-import { showService } from '@/lib/minyan/shownService';
+import { applyLocalState } from '@/lib/minyan/displayedService';
 import { useNow } from '../useNow';
-import { useWaiting } from '../useWaiting';
+import { usePendingWrites } from '../usePendingWrites';
 
 /** A community's upcoming services, with this phone's unsent answers applied. */
 export function useServices(membership: Membership) {
   const { api } = useRuntime();
-  const waiting = useWaiting('answer');
+  const waiting = usePendingWrites('answer');
   const now = useNow();
   // `select` keeps the identity of unchanged services, so their cards do not re-render.
   const { data, error, refetch } = useQuery({
@@ -20,7 +20,7 @@ export function useServices(membership: Membership) {
     select: (services) =>
       services
         .filter((service) => !isLocked(service, now))
-        .map((service) => showService(service, membership, waiting, now)),
+        .map((service) => applyLocalState(service, membership, waiting, now)),
   });
   // A hidden screen renders at low priority, so that it does not delay the focused one.
   const deferredData = useDeferredValue(data);

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { refetchInBackground } from '@/lib/backgroundRefetch';
-import { aboutServices, applyCounts } from '@/lib/live/liveChanges';
+import { createServiceQueryFilter, applyCounts } from '@/lib/live/liveChanges';
 import { createLiveStream } from '@/lib/live/liveStream';
 import { FILTERS_BY_SCOPE } from '@/lib/live/refetchScopes';
 import { showNotice } from '@/lib/notices/showNotice';
@@ -22,14 +22,14 @@ export function useLiveStream(openNotice: (notice: Notice) => void) {
           case 'ready':
             void refetchInBackground(
               queries,
-              wasOpenBefore ? FILTERS_BY_SCOPE.all : aboutServices(),
+              wasOpenBefore ? FILTERS_BY_SCOPE.all : createServiceQueryFilter(),
             );
             wasOpenBefore = true;
             return;
           case 'counts':
             return applyCounts(queries, event);
           case 'services':
-            return refetchInBackground(queries, aboutServices(event.communityId));
+            return refetchInBackground(queries, createServiceQueryFilter(event.communityId));
           case 'refetch':
             return refetchInBackground(queries, FILTERS_BY_SCOPE[event.scope]);
           case 'notice':

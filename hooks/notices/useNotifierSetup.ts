@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { askPermissionOnce, createPushRegistrationQuery } from '@/lib/notices/noticeQueries';
-import { forgetWhatWasDone } from '@/lib/notices/once';
+import { clearRunOnceHistory } from '@/lib/notices/runOnce';
 import { useNoticePermission } from './useNoticePermission';
 
 /** Readies this phone for notifications, and clears them away when the user signs out. */
@@ -29,7 +29,7 @@ export function useNotifierSetup() {
 
   useEffect(
     () => () => {
-      if (!settings.get().user) void Promise.all([notifier.dismissAll(), forgetWhatWasDone()]);
+      if (!settings.get().user) void Promise.all([notifier.dismissAll(), clearRunOnceHistory()]);
     },
     [notifier, settings],
   );

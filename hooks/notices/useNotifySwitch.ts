@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { membershipsQuery } from '@/lib/communities/memberships';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 
 /** The switch moves at once, and moves back with the reason if the server cannot be told. */
 export function useNotifySwitch({ community, notify }: Membership) {
@@ -22,7 +22,10 @@ export function useNotifySwitch({ community, notify }: Membership) {
       void queries.invalidateQueries({ queryKey });
     },
     onError: (error) =>
-      prompts.tell({ tone: 'problem', message: t('notices.notSaved', { reason: explain(error) }) }),
+      prompts.showToast({
+        tone: 'problem',
+        message: t('notices.notSaved', { reason: getErrorMessage(error) }),
+      }),
   });
   return { isOn: isPending ? variables : notify, onChange: (isOn: boolean) => mutate(isOn) };
 }

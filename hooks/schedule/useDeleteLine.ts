@@ -2,20 +2,23 @@ import type { ScheduleLine } from '@asara/contract/schemas/schedule';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { evictLine } from '@/lib/schedule/scheduleQueries';
-import { useServiceWords } from '../minyan/useServiceWords';
+import { useServiceLabels } from '../minyan/useServiceLabels';
 
 /** Returns a function that asks for confirmation, deletes the line and calls `onDeleted`. */
 export function useDeleteLine(onDeleted: () => void) {
   const { api, queries, prompts } = useRuntime();
   const { t } = useTranslation();
-  const words = useServiceWords();
+  const words = useServiceLabels();
   const deletion = useMutation({
     mutationFn: (line: ScheduleLine) => api.delete(`/schedule-lines/${line.id}`),
     onSuccess: (_response, line) => evictLine(queries, line),
     onError: (error) =>
-      prompts.tell({ tone: 'problem', message: t('admin.notSaved', { reason: explain(error) }) }),
+      prompts.showToast({
+        tone: 'problem',
+        message: t('admin.notSaved', { reason: getErrorMessage(error) }),
+      }),
   });
 
   return async (line: ScheduleLine) => {

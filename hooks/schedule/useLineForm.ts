@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { haptics } from '@/lib/haptics';
-import { explain } from '@/lib/i18n';
+import { getErrorMessage } from '@/lib/i18n';
 import { recentPlaces } from '@/lib/minyan/serviceDraft';
 import {
   buildLineDraft,
@@ -48,7 +48,7 @@ export function useLineForm({ community, existing }: LineFormSource, closeScreen
 
   function closeForm(message: string) {
     haptics.succeed();
-    prompts.tell({ tone: 'done', message });
+    prompts.showToast({ tone: 'done', message });
     markSaved();
     closeScreen();
   }
@@ -86,7 +86,7 @@ export function useLineForm({ community, existing }: LineFormSource, closeScreen
       weekdays: weekdays.length > 0 ? undefined : t('schedule.form.daysMissing'),
       minutes: time ? undefined : t('schedule.form.minutesInvalid', { max: MAX_OFFSET_MINUTES }),
       ...(wasSubmitted && { name, location }),
-      form: mutation.error ? explain(mutation.error) : validationSummary,
+      form: mutation.error ? getErrorMessage(mutation.error) : validationSummary,
     },
     deleteLine,
     updateDraft(edit: Partial<LineDraft>) {

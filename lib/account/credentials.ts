@@ -2,7 +2,7 @@ import type { Tokens } from '@asara/contract/schemas/accounts';
 import { errorCode, localError } from '../api/apiError';
 import type { Transport } from '../api/transport';
 import type { SecureStore } from '../device/secureStore';
-import { createQueue, shareRun } from '../turns';
+import { createQueue, deduplicateCalls } from '../concurrency';
 
 const TOKENS = 'tokens';
 const TO_REVOKE = 'toRevoke';
@@ -33,7 +33,7 @@ export function createCredentials(
       if (!tokens) throw expired();
       return tokens;
     }
-    const renew = shareRun(async () => {
+    const renew = deduplicateCalls(async () => {
       const body = { refreshToken: (await held()).refreshToken };
       const renewed = await transport
         .send<Tokens>({ method: 'POST', path: '/auth/refresh', body })

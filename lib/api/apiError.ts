@@ -19,7 +19,7 @@ export const localError = (code: string, status = 0) =>
 export const errorCode = (error: unknown) => (error instanceof ApiError ? error.code : undefined);
 
 /** Whether the server said no for good, so that asking again would not help. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isPermanentError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status >= 400 &&

@@ -4,7 +4,7 @@ import { createStore } from '../store';
 import { ApiError, localError } from './apiError';
 import { createServerClock } from './serverClock';
 
-const PATIENCE = 15 * SECOND;
+const TIMEOUT_MS = 15 * SECOND;
 
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -23,15 +23,15 @@ export function createTransport(apiUrl: string) {
 
   async function send<Reply>({ method, path, body, query }: Call, token?: string): Promise<Reply> {
     const sentAt = Date.now();
-    const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), PATIENCE);
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), TIMEOUT_MS);
     const response = await http
       .request({
         method,
         url: path,
         data: body,
         params: query,
-        signal: patience.signal,
+        signal: timeoutController.signal,
         headers: {
           'Content-Type': body !== undefined && 'application/json',
           Authorization: token && `Bearer ${token}`,

@@ -5,7 +5,7 @@ import { localError } from '../api/apiError';
 import { entriesOf, type Kind, type Outbox } from '../outbox/outbox';
 import { MEMORY_ONLY } from '../readCache';
 import type { Store } from '../store';
-import { createQueue } from '../turns';
+import { createQueue } from '../concurrency';
 import type { BoxMirror } from './boxMirror';
 import { ledgerOf, type Ledger } from './ledger';
 import { phoneDate } from './phoneDate';

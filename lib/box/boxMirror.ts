@@ -3,7 +3,7 @@ import type { Api } from '../api/api';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { SettingsStore } from '../settings';
 import { createStore } from '../store';
-import { createQueue } from '../turns';
+import { createQueue } from '../concurrency';
 import { loadBox, saveBox, UNREAD_BOX, type StoredBox } from './storedBox';
 
 export type BoxMirror = ReturnType<typeof createBoxMirror>;

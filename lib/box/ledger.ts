@@ -1,6 +1,6 @@
 import type { BoxSettings } from '@asara/contract/rules/box';
 import { isRestDay } from '@asara/contract/rules/festivals';
-import { boxDays, runsOf, type BoxDay, type Run } from '@asara/contract/rules/streak';
+import { boxDays, getStreakRuns, type BoxDay, type Run } from '@asara/contract/rules/streak';
 import type { BoxEntry } from '@asara/contract/schemas/box';
 import type { StoredBox } from './storedBox';
 
@@ -41,7 +41,7 @@ export function ledgerOf(
 
   let known = storedRuns.get(stored);
   if (known?.restDays !== restDays) {
-    known = { restDays, runs: runsOf(stored.coinDates, rests) };
+    known = { restDays, runs: getStreakRuns(stored.coinDates, rests) };
     storedRuns.set(stored, known);
   }
 
@@ -52,6 +52,6 @@ export function ledgerOf(
     totalCents,
     isKnown: stored.cursor !== undefined,
     freeCents: Math.max(0, totalCents - stored.reservedCents),
-    on: boxDays(coinDates, rests, runsOf(newDates.sort(), rests, known.runs)),
+    on: boxDays(coinDates, rests, getStreakRuns(newDates.sort(), rests, known.runs)),
   };
 }

@@ -1,6 +1,6 @@
 import type { BoxEntry, EntriesOutcome } from '@asara/contract/schemas/box';
 import { formatDate } from '../dates';
-import { currentLanguage, explain, i18n } from '../i18n';
+import { currentLanguage, getErrorMessage, i18n } from '../i18n';
 import type { Sender, SenderTools } from '../outbox/sender';
 import type { Toast } from '../prompts';
 import type { BoxMirror } from './boxMirror';
@@ -32,12 +32,12 @@ export function createCoinSender(
     async send(coins) {
       const { refused } = await api.post<EntriesOutcome>('/box/entries', coins);
       await mirror.pull();
-      if (refused.length > 0) prompts.tell(createRejectionToast(coins, refused));
+      if (refused.length > 0) prompts.showToast(createRejectionToast(coins, refused));
     },
     onRefused: (_coins, error) =>
-      prompts.tell({
+      prompts.showToast({
         tone: 'problem',
-        message: i18n.t('box.refused.all', { reason: explain(error) }),
+        message: i18n.t('box.refused.all', { reason: getErrorMessage(error) }),
       }),
   };
 }

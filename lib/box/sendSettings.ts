@@ -1,5 +1,5 @@
 import type { BoxSettings } from '@asara/contract/rules/box';
-import { explain } from '../i18n';
+import { getErrorMessage } from '../i18n';
 import type { Sender, SenderTools } from '../outbox/sender';
 import type { BoxMirror } from './boxMirror';
 
@@ -13,6 +13,7 @@ export function createBoxSettingsSender(
       await api.patch('/box/settings', Object.assign({}, ...changes));
       await mirror.pull();
     },
-    onRefused: (_changes, error) => prompts.tell({ tone: 'problem', message: explain(error) }),
+    onRefused: (_changes, error) =>
+      prompts.showToast({ tone: 'problem', message: getErrorMessage(error) }),
   };
 }

@@ -21,7 +21,7 @@ export function datesOf(month: string): string[] {
 const DAYS_KEPT = 60;
 
 /** The months whose times the phone keeps for use offline. */
-export function monthsKept(today: string): string[] {
+export function getCachedMonths(today: string): string[] {
   const last = monthOf(shiftDate(today, DAYS_KEPT));
   const months = [];
   for (let month = monthOf(today); month <= last; month = shiftMonth(month, 1)) months.push(month);

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { createQueue } from '../turns';
+import { createQueue } from '../concurrency';
 import { MIGRATIONS, MIRROR_TABLES } from './migrations';
 
 type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;

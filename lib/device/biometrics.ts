@@ -3,7 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 /** The best check of its owner that the phone has set up. */
 export type OwnerCheck = 'biometrics' | 'passcode' | 'none';
 
-export type VeilProps = PropsWithChildren<{ isDown: boolean }>;
+export type PrivacyOverlayProps = PropsWithChildren<{ isActive: boolean }>;
 
 /** What the lock needs from the phone. The app only ever learns yes or no. */
 export interface Biometrics {
@@ -14,5 +14,5 @@ export interface Biometrics {
   /** Milliseconds on a clock that nobody can set, and that runs on while the phone sleeps. */
   uptime(): number;
   /** Takes its children from sight, touch and screen readers, and keeps their state. */
-  Veil: ComponentType<VeilProps>;
+  PrivacyOverlay: ComponentType<PrivacyOverlayProps>;
 }

@@ -36,7 +36,7 @@ export interface GiftDraft {
 }
 
 /** What the box or the pledge holds beyond the amount. */
-export const restCents = ({ purpose, amountCents }: GiftDraft) =>
+export const getRemainderCents = ({ purpose, amountCents }: GiftDraft) =>
   purpose.kind === 'plain' || amountCents === null
     ? 0
     : Math.max(0, purpose.wholeCents - amountCents);
@@ -51,6 +51,6 @@ export function toRequest(draft: GiftDraft): NewDonation | null {
   return {
     ...gift,
     method: 'box',
-    boxCents: purpose.wholeCents - (keepsRest ? restCents(draft) : 0),
+    boxCents: purpose.wholeCents - (keepsRest ? getRemainderCents(draft) : 0),
   };
 }

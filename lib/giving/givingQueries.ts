@@ -51,7 +51,8 @@ export const acceptedMeansQuery = (api: Api) =>
 export const refetchGiving = (queries: QueryClient) =>
   Promise.all(['giving', 'box'].map((key) => refetchInBackground(queries, { queryKey: [key] })));
 
-export const isWithTheBank = (gift: Donation) => gift.status === 'pending' && gift.means === 'card';
+export const isCardPaymentPending = (gift: Donation) =>
+  gift.status === 'pending' && gift.means === 'card';
 
 /** Reading a card payment makes the server ask the provider, so this asks until it is settled. */
 export const giftQuery = (api: Api, id: string, askEvery: number) =>
@@ -68,7 +69,7 @@ export const giftQuery = (api: Api, id: string, askEvery: number) =>
       if (listed && listed.status !== gift.status) void refetchGiving(client);
       return gift;
     },
-    refetchInterval: ({ state }) => !!state.data && isWithTheBank(state.data) && askEvery,
+    refetchInterval: ({ state }) => !!state.data && isCardPaymentPending(state.data) && askEvery,
   });
 
 /** Caches the response to a write, so that the gift's screen opens without a request. */

@@ -2,7 +2,7 @@ import { formatEuros } from '@asara/contract/rules/money';
 import { MINUTE, SECOND } from '@asara/contract/rules/time';
 import type { Donation, DonationDetail } from '@asara/contract/schemas/giving';
 import { queryOptions } from '@tanstack/react-query';
-import { isRefusal } from '../api/apiError';
+import { isPermanentError } from '../api/apiError';
 import { currentLanguage, i18n } from '../i18n';
 import { MEMORY_ONLY } from '../readCache';
 import type { Runtime } from '../runtime';
@@ -53,7 +53,7 @@ export async function withdrawGift(dependencies: Dependencies, id: string) {
 /** For a gift whose own screen will not be opened. */
 export function showGiftStatusToast({ prompts }: Dependencies, { status, amountCents }: Donation) {
   const amount = formatEuros(amountCents, currentLanguage());
-  prompts.tell({ message: i18n.t(`giving.unfinished.${status}`, { amount }) });
+  prompts.showToast({ message: i18n.t(`giving.unfinished.${status}`, { amount }) });
 }
 
 /**
@@ -68,7 +68,7 @@ export async function settleUnfinishedGifts(dependencies: Dependencies) {
       void refetchGiving(dependencies.queries);
     } catch (error) {
       const isRequestExpired = dependencies.transport.clock.now() - sentAt > MAX_REQUEST_DELAY;
-      if (isRefusal(error) && isRequestExpired) await markFinished(dependencies, id);
+      if (isPermanentError(error) && isRequestExpired) await markFinished(dependencies, id);
       else needsRetry = true;
     }
   }

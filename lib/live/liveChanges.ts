@@ -5,7 +5,7 @@ import { refetchInBackground } from '../backgroundRefetch';
 import { listKey, storeService } from '../minyan/serviceQueries';
 
 /** Every query about services, of one community or of all. */
-export const aboutServices = (communityId?: string): QueryFilters => ({
+export const createServiceQueryFilter = (communityId?: string): QueryFilters => ({
   predicate: ({ queryKey }) =>
     queryKey[0] === 'service' ||
     (queryKey.includes('services') && (!communityId || queryKey.includes(communityId))),
@@ -22,5 +22,5 @@ export function applyCounts(queries: QueryClient, event: CountsEvent) {
     ?.find(({ id }) => id === serviceId);
   if (known && known.revision >= revision) return;
   if (known?.revision === revision - 1) storeService(queries, { ...known, ...change, revision });
-  else void refetchInBackground(queries, aboutServices(communityId));
+  else void refetchInBackground(queries, createServiceQueryFilter(communityId));
 }

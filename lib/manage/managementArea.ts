@@ -21,7 +21,12 @@ export const managementEntryQuery = (
   });
 
 /** A PDF opens where it can be printed. A spreadsheet goes to the share sheet. */
-export async function handOverFile(api: Api, { apiUrl, files }: Device, url: string, type: string) {
+export async function openOrShareFile(
+  api: Api,
+  { apiUrl, files }: Device,
+  url: string,
+  type: string,
+) {
   const { pathname, search } = new URL(url);
   const { bytes, headers } = await download(api, apiUrl, pathname + search);
   const given = /filename="([\w.-]+)"/.exec(headers.get('content-disposition') ?? '')?.[1];

@@ -1,7 +1,7 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
 import { MINUTE } from '@asara/contract/rules/time';
 import type { Service } from '@asara/contract/schemas/minyan';
-import { explain, i18n } from '../i18n';
+import { getErrorMessage, i18n } from '../i18n';
 import type { Sender, SenderTools } from '../outbox/sender';
 import { storeService } from './serviceQueries';
 
@@ -50,9 +50,9 @@ export function createAnswerSender({
       for (const answer of batch) await sendOne(answer);
     },
     onRefused(_batch, error) {
-      prompts.tell({
+      prompts.showToast({
         tone: 'problem',
-        message: i18n.t('minyan.answerDropped', { reason: explain(error) }),
+        message: i18n.t('minyan.answerDropped', { reason: getErrorMessage(error) }),
       });
       void queries.invalidateQueries();
     },

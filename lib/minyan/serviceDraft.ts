@@ -96,7 +96,10 @@ export function recentPlaces(known: HeldService[], today: string): string[] {
 }
 
 /** Only these are sent, so that an edit leaves alone what another official changed meanwhile. */
-export function changesTo(saved: ServiceDraft, draft: ServiceDraft): Partial<ServiceDraft> | null {
+export function getChangedFields(
+  saved: ServiceDraft,
+  draft: ServiceDraft,
+): Partial<ServiceDraft> | null {
   const changed = FIELDS.filter((field) => draft[field].trim() !== saved[field]);
   return changed.length > 0
     ? Object.fromEntries(changed.map((field) => [field, draft[field]]))

@@ -4,10 +4,10 @@ import { membershipsQuery } from '../communities/memberships';
 import type { NoticeTap } from '../device/notifier';
 import { i18n } from '../i18n';
 import { servicesQuery } from '../minyan/serviceQueries';
-import { showService } from '../minyan/shownService';
+import { applyLocalState } from '../minyan/displayedService';
 import { entriesOf } from '../outbox/outbox';
 import type { Runtime } from '../runtime';
-import { once } from './once';
+import { runOnce } from './runOnce';
 import { isForUser } from './showNotice';
 
 function isNeededForTen({ queries, api, outbox, transport }: Runtime, notice: Notice): boolean {
@@ -19,12 +19,12 @@ function isNeededForTen({ queries, api, outbox, transport }: Runtime, notice: No
     ?.find(({ id }) => id === notice.answerServiceId);
   if (!service || !membership?.countsTowardMinyan) return false;
   const waiting = entriesOf(outbox.waiting.get(), 'answer').map((entry) => entry.payload);
-  const shown = showService(service, membership, waiting, transport.clock.now());
+  const shown = applyLocalState(service, membership, waiting, transport.clock.now());
   return shown.myState === 'confirmed' && shown.confirmedCount === MINYAN;
 }
 
 /** A second notification about the same service, with no buttons. */
-export const followUp = (notice: Notice, words: Partial<Notice>): Notice => ({
+export const createFollowUpNotice = (notice: Notice, words: Partial<Notice>): Notice => ({
   ...notice,
   ...words,
   id: `${notice.id}.followUp`,
@@ -38,14 +38,17 @@ export async function answerFromNotice(runtime: Runtime, { notice, answer, opens
   if (!answer || !serviceId || !isForUser(runtime, notice)) return;
   const queue = () => outbox.add('answer', { serviceId, state: answer, tappedAt: Date.now() });
 
-  await once(`${answer} ${notice.id}`, async () => {
+  await runOnce(`${answer} ${notice.id}`, async () => {
     if (answer === 'confirmed' || !isNeededForTen(runtime, notice)) return queue();
 
     const question = i18n.t('minyan.stayCounted', { returnObjects: true });
     if (opensApp) return void prompts.ask(question).then((yes) => (yes ? queue() : undefined));
     // Nothing can be asked outside the app, so the user stays counted and is told why.
     return device.notifier.show(
-      followUp(notice, { title: i18n.t('notices.stillCounted'), body: question.message }),
+      createFollowUpNotice(notice, {
+        title: i18n.t('notices.stillCounted'),
+        body: question.message,
+      }),
     );
   });
 }

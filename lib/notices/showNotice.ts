@@ -2,7 +2,7 @@ import type { Notice } from '@asara/contract/schemas/notices';
 import { idsOf } from '../account/account';
 import { i18n } from '../i18n';
 import type { Runtime } from '../runtime';
-import { once } from './once';
+import { runOnce } from './runOnce';
 
 /** A notice can outlast its user's sign-in, and whoever signs in next must not get it. */
 export function isForUser({ settings }: Runtime, notice: Notice): boolean {
@@ -14,9 +14,9 @@ export function isForUser({ settings }: Runtime, notice: Notice): boolean {
 export async function showNotice(runtime: Runtime, notice: Notice, open: (notice: Notice) => void) {
   const { device, prompts } = runtime;
   if (!isForUser(runtime, notice)) return;
-  await once(`show ${notice.id}`, async () => {
+  await runOnce(`show ${notice.id}`, async () => {
     if ((await device.notifier.permission()) === 'granted') return device.notifier.show(notice);
-    prompts.tell({
+    prompts.showToast({
       message: notice.title,
       action: { label: i18n.t('notices.open'), onPress: () => open(notice) },
     });

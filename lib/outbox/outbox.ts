@@ -1,10 +1,10 @@
 import type { BoxSettings } from '@asara/contract/rules/box';
 import type { BoxEntry } from '@asara/contract/schemas/box';
-import { isRefusal } from '../api/apiError';
+import { isPermanentError } from '../api/apiError';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { QueuedAnswer } from '../minyan/sendAnswers';
 import { createStore } from '../store';
-import { createQueue } from '../turns';
+import { createQueue } from '../concurrency';
 import type { Sender } from './sender';
 
 /** Stored on phones, so a released payload only ever gains optional fields. */
@@ -51,7 +51,7 @@ export function createOutbox(
       if (batch.length === 0) return;
       const payloads = batch.map((entry) => entry.payload);
       await sender.send(payloads).catch((error: unknown) => {
-        if (!isRefusal(error)) throw error;
+        if (!isPermanentError(error)) throw error;
         sender.onRefused(payloads, error);
       });
       await remove(batch);

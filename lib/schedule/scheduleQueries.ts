@@ -3,7 +3,7 @@ import { keepPreviousData, queryOptions, type QueryClient } from '@tanstack/reac
 import type { Api } from '../api/api';
 import { refetchInBackground } from '../backgroundRefetch';
 import { communityKey } from '../communities/memberships';
-import { aboutServices } from '../live/liveChanges';
+import { createServiceQueryFilter } from '../live/liveChanges';
 import { listKey } from '../minyan/serviceQueries';
 import { MEMORY_ONLY } from '../readCache';
 
@@ -34,7 +34,7 @@ function updateCachedLines(
     getScheduleKey(communityId),
     (lines) => lines && update(lines),
   );
-  void refetchInBackground(queries, aboutServices(communityId));
+  void refetchInBackground(queries, createServiceQueryFilter(communityId));
 }
 
 /** Caches a saved line, and refetches the services that it may have changed. */

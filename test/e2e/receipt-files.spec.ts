@@ -9,7 +9,7 @@ import {
   sheet,
   text,
 } from '../support/gestures';
-import { ADDRESS, openBooks } from '../support/receipts';
+import { ADDRESS, setUpReceipts } from '../support/receipts';
 
 test('a receipt is shared, kept for offline, and gone after sign-out', async ({
   server,
@@ -17,7 +17,7 @@ test('a receipt is shared, kept for offline, and gone after sign-out', async ({
   phone,
 }) => {
   const donor = await server.addUser(community, ADDRESS);
-  const books = await openBooks(server, community);
+  const books = await setUpReceipts(server, community);
   await books.addGift(donor.person, 36_00);
   await books.issue();
   await books.addGift(donor.person, 64_00);

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browserTest';
 import { browseAs } from '../support/management';
-import { ADDRESS, openBooks } from '../support/receipts';
+import { ADDRESS, setUpReceipts } from '../support/receipts';
 
 test('a treasurer signs on the screen, issues the year and sees the run end', async ({
   server,
@@ -8,7 +8,7 @@ test('a treasurer signs on the screen, issues the year and sees the run end', as
 }) => {
   const community = await server.addCommunity();
   const admin = await server.addPerson(community, { roles: ['admin'], ...ADDRESS });
-  const books = await openBooks(server, community, { signature: '' });
+  const books = await setUpReceipts(server, community, { signature: '' });
   await books.addGift(admin, 180_00);
   await browseAs(page, server, admin.email, `/manage/${community.id}/receipts/identity`);
 

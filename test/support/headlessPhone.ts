@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
 import { vi } from 'vitest';
-import { createQueue } from '@/lib/turns';
+import { createQueue } from '@/lib/concurrency';
 import { startPhoneNetwork } from './phoneNetwork';
 import { test as base } from './serverTest';
 

@@ -91,12 +91,12 @@ export function pageRow(route, audience, request?) {
   return {
     [`${method} /manage/:communityId${pattern}`]: {
       for: audience,
-      async request(scene) {
-        const { path = pattern, form = {} } = (await request?.(scene)) ?? {};
+      async request(fixture) {
+        const { path = pattern, form = {} } = (await request?.(fixture)) ?? {};
         return {
-          path: `/manage/${scene.community.id}${path}`,
+          path: `/manage/${fixture.community.id}${path}`,
           form: method === 'POST' ? encodeForm(form) : undefined,
-          headers: await browserHeaders(scene),
+          headers: await browserHeaders(fixture),
         };
       },
     },

@@ -10,7 +10,7 @@ import { PARIS_ISSUER } from '../../dev/server/demo/receipts';
 export const ADDRESS = { street: '4 rue des Rosiers', postalCode: '75004', city: 'Paris' };
 
 /** A community with a legal identity, and what a test does with its receipts. The year is 2026. */
-export async function openBooks(server, community, identity = {}) {
+export async function setUpReceipts(server, community, identity = {}) {
   const { context, clock } = server;
   const communityId = community.id;
   await context.db

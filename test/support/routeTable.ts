@@ -4,7 +4,7 @@
  *   'METHOD /path': { for: AUDIENCE, request: async (scene) => ({ path, body, form, headers }) }
  *
  * `request` sets up what the route needs and gives a call that succeeds for the audience. The scene
- * is `{ server, community, caller }`; a stranger's `caller` has no token. `isRefusal(response)` is
+ * is `{ server, community, caller }`; a stranger's `caller` has no token. `isDenied(response)` is
  * for a route that refuses in another way than with 401, 403 or 404.
  */
 export const ADMINS = ['admin'];
@@ -13,7 +13,7 @@ export const ROSTER = ['donor', 'member', ...OFFICIALS];
 export const SIGNED_IN = ['admin of another community', ...ROSTER];
 export const ANYONE = ['stranger', ...SIGNED_IN];
 
-export async function setScene(server, who) {
+export async function createFixture(server, who) {
   const community = await server.addCommunity();
   await server.addPerson(community, { roles: ['admin'] });
   if (who === 'stranger') return { server, community, caller: server.stranger };

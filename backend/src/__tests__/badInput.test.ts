@@ -1,8 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
-import { setScene } from '@/test/support/routeTable';
+import { createFixture } from '@/test/support/routeTable';
 import { startTestServer } from '@/test/support/server';
 import { allRouteRows } from './allRouteRows';
-import { spoiledRequests } from './spoiledRequests';
+import { generateInvalidRequests } from './invalidRequests';
 
 const server = await startTestServer({ jobs: false });
 afterAll(server.stop);
@@ -11,16 +11,16 @@ test.each(Object.keys(allRouteRows))(
   '%s meets bad input with a 4xx, never a fault',
   async (route) => {
     const [method, pattern] = route.split(' ');
-    const scene = await setScene(server, 'admin');
-    const sound = { path: pattern, ...(await allRouteRows[route].request?.(scene)) };
+    const fixture = await createFixture(server, 'admin');
+    const validRequest = { path: pattern, ...(await allRouteRows[route].request?.(fixture)) };
     const { schema } = server.routes.find(
       (served) => served.url === pattern && served.method.includes(method),
     );
 
     const wrong = [];
-    for (const { how, path, body, type, mustBeRefused } of spoiledRequests(
+    for (const { how, path, body, type, mustBeRefused } of generateInvalidRequests(
       pattern,
-      sound,
+      validRequest,
       schema,
     )) {
       const response = await fetch(new URL(path, server.url), {
@@ -28,8 +28,8 @@ test.each(Object.keys(allRouteRows))(
         body,
         redirect: 'manual',
         headers: {
-          authorization: `Bearer ${scene.caller.token}`,
-          ...sound.headers,
+          authorization: `Bearer ${fixture.caller.token}`,
+          ...validRequest.headers,
           ...(type && { 'content-type': type }),
         },
       });

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { ANYONE, callRoute, setScene } from '@/test/support/routeTable';
+import { ANYONE, callRoute, createFixture } from '@/test/support/routeTable';
 import { startTestServer } from '@/test/support/server';
 import { allRouteRows } from './allRouteRows';
 
@@ -13,15 +13,15 @@ test('the table has a row for every route, and for no other', () => {
   expect(Object.keys(allRouteRows).sort()).toEqual(served.sort());
 });
 
-const isPlainRefusal = ({ status }) => [401, 403, 404].includes(status);
+const hasDeniedStatus = ({ status }) => [401, 403, 404].includes(status);
 
 test.each(Object.keys(allRouteRows))('%s serves its audience and nobody else', async (route) => {
-  const { for: audience, request, isRefusal = isPlainRefusal } = allRouteRows[route];
+  const { for: audience, request, isDenied = hasDeniedStatus } = allRouteRows[route];
   for (const who of ANYONE) {
-    const scene = await setScene(server, who);
-    const response = await callRoute(scene, route, (await request?.(scene)) ?? {});
+    const fixture = await createFixture(server, who);
+    const response = await callRoute(fixture, route, (await request?.(fixture)) ?? {});
     const served = response.status < 400 ? 'served' : response.status;
-    expect((await isRefusal(response)) ? 'refused' : served, who).toBe(
+    expect((await isDenied(response)) ? 'refused' : served, who).toBe(
       audience.includes(who) ? 'served' : 'refused',
     );
     if (!response.bodyUsed) await response.body?.cancel();

@@ -2,7 +2,7 @@ import type { AddressProof, User } from '@asara/contract/schemas/accounts';
 import type { Context } from '../context';
 import { announceRefetch } from '../live/announce';
 import { countUserOnce } from '../minyan/rosterChanges';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import type { Caller } from './caller';
 import { spendCode } from './codes';
 import { joinAccounts } from './joinAccounts';
@@ -26,7 +26,7 @@ export async function addAddress(
       await tx.insert(addresses).values({ email: proof.email, userId, verifiedAt: now });
     } else if (ownerId !== userId) {
       if (!proof.join) {
-        throw new Refusal(
+        throw new RequestError(
           409,
           'join_required',
           'This address has an account. Send join: true to join the two.',

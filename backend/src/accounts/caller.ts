@@ -1,12 +1,12 @@
 import { can, ROLES, type Ability, type Role } from '@asara/contract/rules/roles';
 import { and, eq } from 'drizzle-orm';
-import { opensBySignIn, people, type PersonRow } from '../communities/tables';
+import { canSignIn, people, type PersonRow } from '../communities/tables';
 import type { Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { addresses } from './tables';
 
-/** A user's place in one community. */
-export interface Seat {
+/** A user's membership of one community. */
+export interface CallerMembership {
   communityId: string;
   /** The oldest of the user's roster rows there. The user answers and gives as this one. */
   personId: string;
@@ -20,63 +20,79 @@ export interface Seat {
 export interface Caller {
   userId: string;
   sessionId: string;
-  seats: Seat[];
+  memberships: CallerMembership[];
 }
 
 /** Whoever runs a command on the server itself, and the server's own jobs. */
 export const OPERATOR = 'operator';
 export type Actor = Caller | typeof OPERATOR;
 
-export const seatColumns = {
+export const membershipColumns = {
   id: people.id,
   communityId: people.communityId,
   roles: people.roles,
   notify: people.notify,
   countsTowardMinyan: people.countsTowardMinyan,
 };
-export const rowsOfAddress = and(eq(people.email, addresses.email), opensBySignIn);
+export const personMatchesAddress = and(eq(people.email, addresses.email), canSignIn);
 export const oldestRowFirst = [people.createdAt, people.id];
 
-export function toSeats(rowsOldestFirst: Pick<PersonRow, keyof typeof seatColumns>[]): Seat[] {
-  const seats: Seat[] = [];
+export function toMemberships(
+  rowsOldestFirst: Pick<PersonRow, keyof typeof membershipColumns>[],
+): CallerMembership[] {
+  const memberships: CallerMembership[] = [];
   for (const { id, communityId, roles, notify, countsTowardMinyan } of rowsOldestFirst) {
-    const seat = seats.find((taken) => taken.communityId === communityId);
-    if (seat) {
-      seat.personIds.push(id);
-      seat.roles = ROLES.filter((role) => seat.roles.includes(role) || roles.includes(role));
+    const membership = memberships.find((taken) => taken.communityId === communityId);
+    if (membership) {
+      membership.personIds.push(id);
+      membership.roles = ROLES.filter(
+        (role) => membership.roles.includes(role) || roles.includes(role),
+      );
     } else {
-      seats.push({ communityId, personId: id, personIds: [id], roles, notify, countsTowardMinyan });
+      memberships.push({
+        communityId,
+        personId: id,
+        personIds: [id],
+        roles,
+        notify,
+        countsTowardMinyan,
+      });
     }
   }
-  return seats;
+  return memberships;
 }
 
-export async function seatsOfUser(db: Db, userId: string): Promise<Seat[]> {
-  return toSeats(
+export async function listUserMemberships(db: Db, userId: string): Promise<CallerMembership[]> {
+  return toMemberships(
     await db
-      .select(seatColumns)
+      .select(membershipColumns)
       .from(addresses)
-      .innerJoin(people, rowsOfAddress)
+      .innerJoin(people, personMatchesAddress)
       .where(eq(addresses.userId, userId))
       .orderBy(...oldestRowFirst),
   );
 }
 
-/** The caller's seat in a community, if it carries the ability. Refuses otherwise. */
-export function requireSeat(
+/** The caller's membership in a community, if it carries the ability. Refuses otherwise. */
+export function requireMembership(
   caller: Caller,
   communityId: string,
   ability: Ability = 'takePart',
-): Seat {
-  const seat = caller.seats.find((candidate) => candidate.communityId === communityId);
-  if (!seat) throw new Refusal(403, 'not_a_member', 'You do not belong to this community.');
-  if (!can(seat.roles, ability)) {
-    throw new Refusal(403, 'forbidden', 'Your role in this community does not allow this.');
+): CallerMembership {
+  const membership = caller.memberships.find((candidate) => candidate.communityId === communityId);
+  if (!membership)
+    throw new RequestError(403, 'not_a_member', 'You do not belong to this community.');
+  if (!can(membership.roles, ability)) {
+    throw new RequestError(403, 'forbidden', 'Your role in this community does not allow this.');
   }
-  return seat;
+  return membership;
 }
 
-/** For operations that the operator may run too. The operator has no seat. */
-export function authorize(actor: Actor, communityId: string, ability: Ability): Seat | null {
-  return actor === OPERATOR ? null : requireSeat(actor, communityId, ability);
+/** For operations that the operator may run too. The operator has no membership. */
+export function authorize(
+  actor: Actor,
+  communityId: string,
+  ability: Ability,
+): CallerMembership | null {
+  return actor === OPERATOR ? null : requireMembership(actor, communityId, ability);
 }

@@ -12,7 +12,7 @@ import type { CodeProof } from '@asara/contract/schemas/accounts';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow, type Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { keyedHash, randomSecret } from '../secrets';
 import { signInCodes } from './tables';
 
@@ -37,7 +37,7 @@ export function issueCode(context: Context, email: string, language: Language) {
     const earlier = onlyRow(await lockRow(tx, email));
     const wait = earlier.sentAt.getTime() + RESEND_WAIT - now.getTime();
     if (earlier.linkHash && wait > 0) {
-      throw new Refusal(429, 'resend_too_soon', 'A code was sent less than a minute ago.', {
+      throw new RequestError(429, 'resend_too_soon', 'A code was sent less than a minute ago.', {
         retryAfterSeconds: Math.ceil(wait / SECOND),
       });
     }
@@ -65,14 +65,14 @@ export function issueCode(context: Context, email: string, language: Language) {
 
 function lockOut(tries: { wrongTries: number; wrongTriesToday: number }) {
   if (tries.wrongTriesToday >= WRONG_TRIES_PER_DAY) {
-    return new Refusal(
+    return new RequestError(
       429,
       'too_many_tries_today',
       'Too many wrong codes today. Use the link in the email.',
     );
   }
   if (tries.wrongTries >= TRIES_PER_CODE) {
-    return new Refusal(429, 'code_locked', 'Too many wrong tries. Ask for a new code.');
+    return new RequestError(429, 'code_locked', 'Too many wrong tries. Ask for a new code.');
   }
 }
 
@@ -81,9 +81,9 @@ async function checkCode(context: Context, tx: Db, { email, code }: CodeProof) {
   const now = context.clock.now();
   const [row] = await lockRow(tx, email);
   if (!row?.linkHash)
-    return new Refusal(400, 'no_live_code', 'This code was already used. Ask for a new one.');
+    return new RequestError(400, 'no_live_code', 'This code was already used. Ask for a new one.');
   if (now.getTime() >= row.sentAt.getTime() + CODE_LIFETIME) {
-    return new Refusal(400, 'code_expired', 'This code has expired. Ask for a new one.');
+    return new RequestError(400, 'code_expired', 'This code has expired. Ask for a new one.');
   }
 
   const hash = hashOf(context, email, code);
@@ -91,7 +91,7 @@ async function checkCode(context: Context, tx: Db, { email, code }: CodeProof) {
   if (code.length > 2 * CODE_LENGTH) {
     return hash === row.linkHash
       ? row
-      : new Refusal(400, 'wrong_link', 'A newer email has replaced this link.');
+      : new RequestError(400, 'wrong_link', 'A newer email has replaced this link.');
   }
 
   const isNewDay = now.getTime() >= row.dayStartedAt.getTime() + DAY;
@@ -112,7 +112,7 @@ async function checkCode(context: Context, tx: Db, { email, code }: CodeProof) {
   );
   return (
     lockOut(counted) ??
-    new Refusal(400, 'wrong_code', 'This is not the code that was sent.', { triesLeft })
+    new RequestError(400, 'wrong_code', 'This is not the code that was sent.', { triesLeft })
   );
 }
 
@@ -124,13 +124,13 @@ export async function spendCode<Result>(
 ): Promise<Result> {
   const outcome = await context.transaction(async (tx) => {
     const checked = await checkCode(context, tx, proof);
-    if (checked instanceof Refusal) return checked;
+    if (checked instanceof RequestError) return checked;
     await tx
       .update(signInCodes)
       .set({ codeHash: null, linkHash: null })
       .where(eq(signInCodes.email, proof.email));
     return work(tx, checked.language);
   });
-  if (outcome instanceof Refusal) throw outcome;
+  if (outcome instanceof RequestError) throw outcome;
   return outcome;
 }

@@ -13,7 +13,7 @@ import {
 } from '@asara/contract/schemas/accounts';
 import { noContent } from '@asara/contract/schemas/fields';
 import type { Feature } from '../http/feature';
-import { languageAskedBy } from '../http/language';
+import { getRequestLanguage } from '../http/language';
 import { addAddress } from './addAddress';
 import { clearExpiredSignIns } from './clearExpired';
 import { addLinkPage } from './linkPage';
@@ -36,7 +36,7 @@ export const accounts: Feature = {
         },
       },
       async (request) => {
-        const { email, language = languageAskedBy(request) } = request.body;
+        const { email, language = getRequestLanguage(request) } = request.body;
         await requestCode(context, { email, language, clientIp: request.ip });
         return {
           resendAfterSeconds: RESEND_WAIT / SECOND,

@@ -3,16 +3,16 @@ import { joinBoxes } from '../box/joinBoxes';
 import type { Db } from '../db/database';
 import { moveDonations } from '../giving/moveDonations';
 import { moveMinyanAuthorship } from '../minyan/moveAuthorship';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { addresses, sessions, users } from './tables';
 
-export interface Joining {
+export interface AccountMerge {
   from: string;
   into: string;
 }
 
 /** Moves all that one user owns to another, and deletes the first. Its phones stay signed in. */
-export async function joinAccounts(tx: Db, { from, into }: Joining) {
+export async function joinAccounts(tx: Db, { from, into }: AccountMerge) {
   const both = await tx
     .select()
     .from(users)
@@ -20,7 +20,7 @@ export async function joinAccounts(tx: Db, { from, into }: Joining) {
     .orderBy(users.id)
     .for('update');
   if (both.length < 2)
-    throw new Refusal(409, 'try_again', 'One of the accounts has just changed. Try again.');
+    throw new RequestError(409, 'try_again', 'One of the accounts has just changed. Try again.');
 
   await tx.update(addresses).set({ userId: into }).where(eq(addresses.userId, from));
   await tx.update(sessions).set({ userId: into }).where(eq(sessions.userId, from));

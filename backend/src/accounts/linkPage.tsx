@@ -1,7 +1,7 @@
 import { URL_SCHEME } from '@asara/contract/rules/signIn';
 import { codeProof } from '@asara/contract/schemas/accounts';
 import type { Routes } from '../http/feature';
-import { languageAskedBy } from '../http/language';
+import { getRequestLanguage } from '../http/language';
 import { sendPage } from '../pages/Document';
 import { SmallPage } from '../pages/SmallPage';
 import { LINK_PATH } from './signIn';
@@ -10,7 +10,7 @@ import { signInText } from './text';
 /** Mail apps strip custom schemes and mail scanners load links, so this page only offers a button. */
 export function addLinkPage(routes: Routes) {
   routes.get(LINK_PATH, { schema: { hide: true } }, (request, reply) => {
-    const language = languageAskedBy(request) ?? 'en';
+    const language = getRequestLanguage(request) ?? 'en';
     const text = signInText[language];
     const proof = codeProof.safeParse(request.query).data;
     return sendPage(

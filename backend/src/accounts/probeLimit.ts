@@ -3,7 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Context } from '../context';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { keyedHash } from '../secrets';
 import { rateLimits } from './tables';
 
@@ -41,7 +41,7 @@ export async function enforceProbeLimit(
   const usage = await (isKnownEmail ? limiter.get(clientKey) : limiter.penalty(clientKey));
   const previousCount = (usage?.consumedPoints ?? 0) - (isKnownEmail ? 0 : 1);
   if (usage && previousCount >= UNKNOWN_EMAILS_PER_HOUR) {
-    throw new Refusal(
+    throw new RequestError(
       429,
       'too_many_requests',
       'Too many unknown addresses were tried from this network.',

@@ -5,16 +5,22 @@ import { people } from '../communities/tables';
 import type { Context, Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { keyedHash, plainHash, randomSecret } from '../secrets';
-import { oldestRowFirst, rowsOfAddress, seatColumns, toSeats, type Caller } from './caller';
+import {
+  oldestRowFirst,
+  personMatchesAddress,
+  membershipColumns,
+  toMemberships,
+  type Caller,
+} from './caller';
 import { addresses, sessions } from './tables';
 
 const TOKEN_LIFETIME = HOUR;
 /** Counted from the last refresh. */
 const SESSION_LIFETIME = 180 * DAY;
 
-const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in again.');
+const unauthorized = () => new RequestError(401, 'unauthorized', 'Sign in again.');
 
 const storedForm = ({ token, refreshToken }: Tokens, now: Date) => ({
   tokenHash: plainHash(token),
@@ -57,12 +63,12 @@ export async function closeSession({ db }: Store, refreshToken: string) {
   if (closed) await announceRefetch(db, { userIds: [closed.userId] }, 'memberships');
 }
 
-const seatsByToken = prepared((db) =>
+const membershipsByToken = prepared((db) =>
   db
-    .select({ sessionId: sessions.id, userId: sessions.userId, person: seatColumns })
+    .select({ sessionId: sessions.id, userId: sessions.userId, person: membershipColumns })
     .from(sessions)
     .innerJoin(addresses, eq(addresses.userId, sessions.userId))
-    .leftJoin(people, rowsOfAddress)
+    .leftJoin(people, personMatchesAddress)
     .where(
       and(
         eq(sessions.tokenHash, sql.placeholder('hash')),
@@ -77,7 +83,7 @@ const seatsByToken = prepared((db) =>
 export async function authenticate({ db, clock }: Store, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw unauthorized();
-  const rows = await seatsByToken(db).execute({
+  const rows = await membershipsByToken(db).execute({
     hash: plainHash(token),
     now: clock.now().toISOString(),
   });
@@ -86,6 +92,6 @@ export async function authenticate({ db, clock }: Store, authorization = ''): Pr
   return {
     userId,
     sessionId,
-    seats: toSeats(rows.map((row) => row.person).filter((row) => row !== null)),
+    memberships: toMemberships(rows.map((row) => row.person).filter((row) => row !== null)),
   };
 }

@@ -1,12 +1,12 @@
 import type { Language } from '@asara/contract/rules/language';
 import type { CodeProof, SignedIn } from '@asara/contract/schemas/accounts';
 import { and, eq } from 'drizzle-orm';
-import { communities, opensBySignIn, people } from '../communities/tables';
+import { communities, canSignIn, people } from '../communities/tables';
 import type { Context } from '../context';
 import { onlyRow, type Db } from '../db/database';
-import { describeFault } from '../faults';
+import { sanitizeError } from '../internalErrors';
 import { composeMail } from '../mail/composeMail';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { oldestRowFirst } from './caller';
 import { issueCode, spendCode } from './codes';
 import { enforceProbeLimit } from './probeLimit';
@@ -18,14 +18,14 @@ import { ownerOfAddress, readUser } from './users';
 export const LINK_PATH = '/auth/link';
 
 const unknownEmail = () =>
-  new Refusal(404, 'unknown_email', "This address isn't registered with any community yet");
+  new RequestError(404, 'unknown_email', "This address isn't registered with any community yet");
 
 async function findOnARoster(db: Db, email: string) {
   const [person] = await db
     .select({ name: people.name, language: communities.language })
     .from(people)
     .innerJoin(communities, eq(communities.id, people.communityId))
-    .where(and(eq(people.email, email), opensBySignIn))
+    .where(and(eq(people.email, email), canSignIn))
     .orderBy(...oldestRowFirst)
     .limit(1);
   return person;
@@ -64,9 +64,9 @@ export async function requestCode(
       }),
     );
   } catch (error) {
-    context.log.error({ fault: describeFault(error) }, 'sign-in mail failed');
+    context.log.error({ fault: sanitizeError(error) }, 'sign-in mail failed');
     await withdraw();
-    throw new Refusal(503, 'mail_unavailable', 'The email could not be sent. Try again.');
+    throw new RequestError(503, 'mail_unavailable', 'The email could not be sent. Try again.');
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Language } from '@asara/contract/rules/language';
 import { bigint, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 
 export const users = pgTable('users', {
   id: primaryId(),
@@ -8,7 +8,7 @@ export const users = pgTable('users', {
   language: text().$type<Language>().notNull(),
   /** Accounts joined into this one. A phone may still hold unsent taps under such an id. */
   formerIds: uuid().array().notNull().default([]),
-  createdAt: moment().notNull(),
+  createdAt: timestampColumn().notNull(),
 });
 
 /** A column for what a user owns, and what goes when the account does. */
@@ -19,7 +19,7 @@ export const ownerId = () =>
 
 export const addresses = pgTable(
   'addresses',
-  { email: text().primaryKey(), userId: ownerId(), verifiedAt: moment().notNull() },
+  { email: text().primaryKey(), userId: ownerId(), verifiedAt: timestampColumn().notNull() },
   (table) => [index('addresses_by_user').on(table.userId)],
 );
 
@@ -29,12 +29,12 @@ export const sessions = pgTable(
     id: primaryId(),
     userId: ownerId(),
     tokenHash: text().notNull().unique('sessions_token'),
-    tokenExpiresAt: moment().notNull(),
+    tokenExpiresAt: timestampColumn().notNull(),
     refreshHash: text().notNull().unique('sessions_refresh'),
     /** Lets a phone repeat a refresh whose reply it never got. */
     previousRefreshHash: text().unique('sessions_previous_refresh'),
-    expiresAt: moment().notNull(),
-    createdAt: moment().notNull(),
+    expiresAt: timestampColumn().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
 );
@@ -45,9 +45,9 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text(),
   linkHash: text(),
   language: text().$type<Language>().notNull(),
-  sentAt: moment().notNull(),
+  sentAt: timestampColumn().notNull(),
   wrongTries: integer().notNull().default(0),
-  dayStartedAt: moment().notNull(),
+  dayStartedAt: timestampColumn().notNull(),
   wrongTriesToday: integer().notNull().default(0),
 });
 

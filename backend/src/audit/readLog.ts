@@ -1,9 +1,9 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { people } from '../communities/tables';
 import type { Store } from '../context';
-import { pageOf } from '../db/paging';
+import { fetchPage } from '../db/paging';
 import { auditLog, type AuditTopic } from './tables';
 
 const actors = alias(people, 'actors');
@@ -21,7 +21,7 @@ export function readLog(
   communityId: string,
   { page, topic, personId }: LogFilter,
 ) {
-  requireSeat(caller, communityId, 'administer');
+  requireMembership(caller, communityId, 'administer');
   const entries = db
     .select({
       at: auditLog.at,
@@ -40,7 +40,7 @@ export function readLog(
       ),
     )
     .orderBy(desc(auditLog.id));
-  return pageOf(entries, page);
+  return fetchPage(entries, page);
 }
 
 export type LogEntry = Awaited<ReturnType<typeof readLog>>['rows'][number];

@@ -1,7 +1,7 @@
 import type { Language } from '@asara/contract/rules/language';
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { communities, people } from '../communities/tables';
-import { moment } from '../db/columns';
+import { timestampColumn } from '../db/columns';
 
 export const AUDIT_TOPICS = ['people', 'roles', 'money', 'community'] as const;
 export type AuditTopic = (typeof AUDIT_TOPICS)[number];
@@ -20,7 +20,7 @@ export const auditLog = pgTable(
     topic: text().$type<AuditTopic>().notNull(),
     /** Stored as written, so that no later release can change what an entry says. */
     wording: jsonb().$type<Record<Language, string>>().notNull(),
-    at: moment().notNull(),
+    at: timestampColumn().notNull(),
   },
   (table) => [
     index('audit_log_by_community').on(table.communityId, table.id),

@@ -3,7 +3,7 @@ import { boxEntry, type BoxEntry, type EntriesOutcome } from '@asara/contract/sc
 import { and, eq, sql } from 'drizzle-orm';
 import type { Store } from '../context';
 import { prepared } from '../db/database';
-import { holdBox, lastRevision, owner } from './balance';
+import { lockBoxOwner, lastRevision, owner } from './balance';
 import { boxEntries } from './tables';
 
 const ids = sql`${sql.placeholder('ids')}::text[]`;
@@ -38,7 +38,7 @@ function storeCoins(store: Store, userId: string, coins: BoxEntry[]) {
     amounts: coins.map((coin) => coin.amountCents),
   };
   return store.transaction(async (tx) => {
-    await holdBox(tx, userId);
+    await lockBoxOwner(tx, userId);
     const { rowCount } = await insertNew(tx).execute(values);
     const kept = rowCount === coins.length ? coins : await findKept(tx).execute(values);
     return new Set(kept.map((coin) => coin.id));

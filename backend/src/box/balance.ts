@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { onlyRow, prepared, type Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 
 export const owner = sql.placeholder('userId');
 
@@ -17,8 +17,8 @@ export const balanceColumns = {
 export const lastRevision = sql<number>`(select coalesce(max(revision), 0) from box_entries where user_id = ${owner})`;
 
 /** The account was joined into another during the request. Not a 4xx, which would drop the coins. */
-export const boxHasMoved = () =>
-  new Refusal(503, 'try_again', 'The account has just changed. Try again.');
+export const createAccountChangedError = () =>
+  new RequestError(503, 'try_again', 'The account has just changed. Try again.');
 
 const ownerRow = prepared((db) =>
   db
@@ -34,14 +34,14 @@ const balance = prepared((db) =>
 );
 
 /** Keeps other coins, gifts and joins away from a user's box until the transaction ends. */
-export async function holdBox(tx: Db, userId: string) {
+export async function lockBoxOwner(tx: Db, userId: string) {
   const [held] = await ownerRow(tx).execute({ userId });
-  if (!held) throw boxHasMoved();
+  if (!held) throw createAccountChangedError();
 }
 
 /** Holds the box and counts it. A new gift may take `freeCents`. */
 export async function lockBox(tx: Db, userId: string) {
-  await holdBox(tx, userId);
+  await lockBoxOwner(tx, userId);
   const { totalCents, reservedCents } = onlyRow(await balance(tx).execute({ userId }));
   return { totalCents, reservedCents, freeCents: Math.max(0, totalCents - reservedCents) };
 }

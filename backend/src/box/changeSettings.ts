@@ -1,7 +1,7 @@
 import { DEFAULT_BOX_SETTINGS, type BoxSettings } from '@asara/contract/rules/box';
 import type { Store } from '../context';
 import { onlyRow } from '../db/database';
-import { holdBox } from './balance';
+import { lockBoxOwner } from './balance';
 import { boxSettings } from './tables';
 
 export const settingColumns = { coinCents: boxSettings.coinCents, restDays: boxSettings.restDays };
@@ -12,7 +12,7 @@ export function changeSettings(
   changes: Partial<BoxSettings>,
 ): Promise<BoxSettings> {
   return store.transaction(async (tx) => {
-    await holdBox(tx, userId);
+    await lockBoxOwner(tx, userId);
     return onlyRow(
       await tx
         .insert(boxSettings)

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import type { Joining } from '../accounts/joinAccounts';
+import type { AccountMerge } from '../accounts/joinAccounts';
 import type { Db } from '../db/database';
 
 /** Pours one box into another. Coins of the same date are added together. */
-export async function joinBoxes(tx: Db, { from, into }: Joining) {
+export async function joinBoxes(tx: Db, { from, into }: AccountMerge) {
   await tx.execute(sql`
     insert into box_entries (user_id, date, id, amount_cents, revision, synced_at)
     select ${into}::uuid, moved.date,

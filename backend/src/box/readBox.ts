@@ -3,7 +3,7 @@ import type { BoxReply } from '@asara/contract/schemas/box';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { prepared, type Db } from '../db/database';
-import { balanceColumns, boxHasMoved, lastRevision, owner } from './balance';
+import { balanceColumns, createAccountChangedError, lastRevision, owner } from './balance';
 import { settingColumns } from './changeSettings';
 import { boxSettings } from './tables';
 
@@ -52,7 +52,7 @@ export async function readBox(db: Db, userId: string, since = '0.'): Promise<Box
   const [seenRevision, seenDigest] = since.split('.');
   const seen = Number(seenRevision);
   const [row] = await snapshot(db).execute({ userId, revision: seen, digest: seenDigest });
-  if (!row) throw boxHasMoved();
+  if (!row) throw createAccountChangedError();
   const { revision, digest, settings, ...box } = row;
   // The cursor is not of this box's past, as after a restore from a backup.
   if (seen > revision) return readBox(db, userId);

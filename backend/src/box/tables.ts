@@ -1,7 +1,7 @@
 import type { BoxSettings } from '@asara/contract/rules/box';
 import { date, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/tables';
-import { moment } from '../db/columns';
+import { timestampColumn } from '../db/columns';
 
 export const boxEntries = pgTable(
   'box_entries',
@@ -13,7 +13,7 @@ export const boxEntries = pgTable(
     amountCents: integer().notNull(),
     /** Rises with each write to one user's box. A phone asks for those above the last that it saw. */
     revision: integer().notNull(),
-    syncedAt: moment().notNull(),
+    syncedAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ name: 'box_entries_one_a_date', columns: [table.userId, table.date] }),

@@ -17,9 +17,9 @@ const communitiesByIds = prepared((db) =>
 /** In the order in which the person joined them. */
 export async function listMemberships(context: Context, caller: Caller): Promise<Membership[]> {
   const rows = await communitiesByIds(context.db).execute({
-    ids: caller.seats.map((seat) => seat.communityId),
+    ids: caller.memberships.map((membership) => membership.communityId),
   });
-  return caller.seats.flatMap(({ communityId, roles, notify, countsTowardMinyan }) =>
+  return caller.memberships.flatMap(({ communityId, roles, notify, countsTowardMinyan }) =>
     rows
       .filter((row) => row.id === communityId)
       .map((row) => ({

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { communities, type CommunityRow } from './tables';
 
 const communityById = prepared((db) =>

@@ -11,8 +11,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { moment, primaryId } from '../db/columns';
-import { folded } from '../db/folded';
+import { timestampColumn, primaryId } from '../db/columns';
+import { foldSqlText } from '../db/foldSqlText';
 
 export const communities = pgTable('communities', {
   id: primaryId(),
@@ -28,7 +28,7 @@ export const communities = pgTable('communities', {
   language: text().$type<Language>().notNull().default('fr'),
   /** Null stands for the management area of this server. */
   managementUrl: text(),
-  createdAt: moment().notNull(),
+  createdAt: timestampColumn().notNull(),
 });
 export type CommunityRow = typeof communities.$inferSelect;
 
@@ -44,7 +44,7 @@ export const people = pgTable(
     /** For searching and sorting. */
     foldedName: text()
       .notNull()
-      .generatedAlwaysAs(folded(sql`name`)),
+      .generatedAlwaysAs(foldSqlText(sql`name`)),
     email: text(),
     /** Of a community's rows that share an address, the one that the address signs in as. */
     signsIn: boolean().notNull().default(false),
@@ -56,8 +56,8 @@ export const people = pgTable(
     roles: text().array().$type<Role[]>().notNull(),
     countsTowardMinyan: boolean().notNull().default(true),
     notify: boolean().notNull().default(true),
-    createdAt: moment().notNull(),
-    removedAt: moment(),
+    createdAt: timestampColumn().notNull(),
+    removedAt: timestampColumn(),
   },
   (table) => [
     index('people_by_community').on(table.communityId, table.foldedName, table.id),
@@ -70,4 +70,4 @@ export const people = pgTable(
 export type PersonRow = typeof people.$inferSelect;
 
 /** The rows that their address opens. */
-export const opensBySignIn = sql`${people.signsIn} and ${people.removedAt} is null`;
+export const canSignIn = sql`${people.signsIn} and ${people.removedAt} is null`;

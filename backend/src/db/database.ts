@@ -15,7 +15,7 @@ export interface Database {
 pg.defaults.user ??= userInfo().username;
 
 /** Builds something once for each owner, such as a prepared query for each connection. */
-function oncePer<Owner extends object, Built>(build: (owner: Owner) => Built) {
+function memoizeByOwner<Owner extends object, Built>(build: (owner: Owner) => Built) {
   const built = new WeakMap<Owner, Built>();
   return (owner: Owner): Built => {
     const value = built.get(owner) ?? build(owner);
@@ -25,14 +25,14 @@ function oncePer<Owner extends object, Built>(build: (owner: Owner) => Built) {
 }
 
 /** A hot query, built once: `const byId = prepared((db) => db.select()….prepare('name'))`. */
-export const prepared = <Query>(build: (db: Db) => Query) => oncePer(build);
+export const prepared = <Query>(build: (db: Db) => Query) => memoizeByOwner(build);
 
-const queriesOn = oncePer((client: pg.Pool | pg.PoolClient): Db =>
+const queriesOn = memoizeByOwner((client: pg.Pool | pg.PoolClient): Db =>
   drizzle({ client, casing: 'snake_case' }),
 );
 
 // A cut connection also fails its query, and the pool replaces it. Unheard, the event would crash.
-const leaveToTheQuery = () => {};
+const ignoreConnectionError = () => {};
 
 export function openDatabase(url: string): Database {
   const pool = new pg.Pool({
@@ -42,8 +42,8 @@ export function openDatabase(url: string): Database {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
-  pool.on('error', leaveToTheQuery);
-  pool.on('connect', (client) => client.on('error', leaveToTheQuery));
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   return {
     pool,

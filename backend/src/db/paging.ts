@@ -5,7 +5,7 @@ interface Pageable<Row> {
 }
 
 /** One page of an ordered query, counted from 1. */
-export async function pageOf<Row>(query: Pageable<Row>, page: number) {
+export async function fetchPage<Row>(query: Pageable<Row>, page: number) {
   const rows = await query.limit(PAGE_SIZE + 1).offset((page - 1) * PAGE_SIZE);
   return { rows: rows.slice(0, PAGE_SIZE), page, hasMore: rows.length > PAGE_SIZE };
 }

@@ -6,7 +6,7 @@ import { authorize, type Actor } from '../accounts/caller';
 import type { Context, Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
-import { invalidField } from '../refusal';
+import { invalidField } from '../requestError';
 import { auditMoney } from './auditMoney';
 import { bankAccounts } from './tables';
 

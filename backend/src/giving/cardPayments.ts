@@ -5,20 +5,20 @@ import type { PaymentSession } from '@asara/contract/schemas/giving';
 import { and, eq, lte } from 'drizzle-orm';
 import { wallClockIn } from '../communities/zones';
 import type { Context } from '../context';
-import { describeFault } from '../faults';
+import { sanitizeError } from '../internalErrors';
 import type { Job } from '../jobs/job';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { findGift, selectGifts, type Gift } from './findGift';
 import type { PaymentProvider, PaymentState } from './paymentProvider';
 import { markFailed, markPaid } from './settle';
 import { donations } from './tables';
 
 export const PAYMENT_LIFE = 30 * MINUTE;
-/** Under the app's own patience, so that it hears from us first. */
-const PROVIDER_PATIENCE = 10 * SECOND;
+/** Under the app's request timeout, so that it hears from us first. */
+const PROVIDER_TIMEOUT_MS = 10 * SECOND;
 
-export const providerSilent = () =>
-  new Refusal(502, 'provider_unavailable', 'The payment provider is not answering.');
+export const createProviderTimeoutError = () =>
+  new RequestError(502, 'provider_unavailable', 'The payment provider is not answering.');
 
 /** The provider's answer, or undefined when it gives none. */
 async function ask<Answer>(
@@ -27,12 +27,12 @@ async function ask<Answer>(
 ): Promise<Answer | undefined> {
   let timer: NodeJS.Timeout | undefined;
   const silence = new Promise<undefined>((resolve) => {
-    timer = setTimeout(() => resolve(undefined), PROVIDER_PATIENCE);
+    timer = setTimeout(() => resolve(undefined), PROVIDER_TIMEOUT_MS);
   });
   try {
     return await Promise.race([payments && question(payments), silence]);
   } catch (error) {
-    log.error({ fault: describeFault(error) }, 'payment provider failed');
+    log.error({ fault: sanitizeError(error) }, 'payment provider failed');
     return undefined;
   } finally {
     clearTimeout(timer);
@@ -57,7 +57,7 @@ export async function openPayment(context: Context, gift: Gift): Promise<Payment
   );
   if (!session) {
     if (!gift.paymentRef) await cancelPayment(context, gift, 'withdrawn');
-    throw providerSilent();
+    throw createProviderTimeoutError();
   }
   const { paymentRef, clientSecret } = session;
   const { rowCount } = await context.db
@@ -89,7 +89,7 @@ export async function confirmPayments(
   headers: IncomingHttpHeaders,
 ) {
   const confirmations = await context.payments?.readConfirmations(body, headers);
-  if (!confirmations) throw new Refusal(403, 'forbidden', 'The provider did not sign this.');
+  if (!confirmations) throw new RequestError(403, 'forbidden', 'The provider did not sign this.');
   for (const confirmation of confirmations) {
     const gift = await findGift(context.db, confirmation.donationId);
     if (gift?.means === 'card') await settle(context, gift, confirmation, 'declined');

@@ -5,7 +5,7 @@ import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { markReversed } from '../receipts/giftChanges';
 import { lockReceiptBook } from '../receipts/numbering';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { auditMoney } from './auditMoney';
 import { isInPaymentOf, requireGift, selectGifts, type Gift } from './findGift';
 import { validateReceivedOn } from './receivedOn';
@@ -23,11 +23,13 @@ async function lockPayment(tx: Db, actor: Actor, giftId: string) {
 }
 
 function requirePaid({ id, status }: Gift) {
-  if (status !== 'paid') throw new Refusal(409, 'not_paid', `Gift ${id} has status ${status}.`);
+  if (status !== 'paid')
+    throw new RequestError(409, 'not_paid', `Gift ${id} has status ${status}.`);
 }
 
 function requireNoReceipt({ id, receiptId }: Gift) {
-  if (receiptId) throw new Refusal(409, 'on_receipt', `Gift ${id} is on receipt ${receiptId}.`);
+  if (receiptId)
+    throw new RequestError(409, 'on_receipt', `Gift ${id} is on receipt ${receiptId}.`);
 }
 
 /**

@@ -51,7 +51,7 @@ export function addDonorRoutes(routes: Routes, context: Context) {
     ({ caller }) =>
       listAcceptedMeans(
         context,
-        caller.seats.map((seat) => seat.communityId),
+        caller.memberships.map((membership) => membership.communityId),
       ),
   );
   routes.post(

@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { communities } from '../communities/tables';
 import { prepared, type Db } from '../db/database';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { donations, type DonationRow } from './tables';
 
 /** A donation, with its receipt and the zone in which its dates are told. */

@@ -5,7 +5,7 @@ import { authorize, type Actor } from '../accounts/caller';
 import type { Store } from '../context';
 import { announceRefetch } from '../live/announce';
 import { queueNotice } from '../notices/queueNotice';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { readPerson } from '../roster/readPeople';
 import { auditMoney } from './auditMoney';
 import { lockPledge, requireOpen } from './pledgeBalance';
@@ -37,17 +37,17 @@ export function remindOfPledge(store: Store, actor: Actor, id: string) {
     authorize(actor, communityId, 'administer');
     requireOpen(pledge);
     if (!payableCents(pledge))
-      throw new Refusal(409, 'payment_on_its_way', 'The rest of this pledge is on its way.');
+      throw new RequestError(409, 'payment_on_its_way', 'The rest of this pledge is on its way.');
     const remainingMs = (remindedAt?.getTime() ?? 0) + MIN_REMINDER_INTERVAL - now.getTime();
     if (remainingMs > 0) {
-      throw new Refusal(409, 'reminded_recently', 'A reminder went less than a day ago.', {
+      throw new RequestError(409, 'reminded_recently', 'A reminder went less than a day ago.', {
         retryAfterSeconds: Math.ceil(remainingMs / SECOND),
       });
     }
     const { email, removedAt } = await readPerson(tx, communityId, personId);
-    if (!email) throw new Refusal(409, 'no_email', `Person ${personId} has no email address.`);
+    if (!email) throw new RequestError(409, 'no_email', `Person ${personId} has no email address.`);
     // Pledge notices to removed people are dropped at delivery.
-    if (removedAt) throw new Refusal(409, 'person_removed', `Person ${personId} is removed.`);
+    if (removedAt) throw new RequestError(409, 'person_removed', `Person ${personId} is removed.`);
 
     await tx.update(pledges).set({ remindedAt: now }).where(eq(pledges.id, id));
     const payload = { pledgeId: id, reason: 'reminder' } as const;

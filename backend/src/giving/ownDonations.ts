@@ -4,10 +4,10 @@ import type { Caller } from '../accounts/caller';
 import { wallClockIn } from '../communities/zones';
 import type { Context, Store } from '../context';
 import { prepared, type Db } from '../db/database';
-import { notFound } from '../refusal';
-import { cancelPayment, checkPayment, providerSilent } from './cardPayments';
+import { notFound } from '../requestError';
+import { cancelPayment, checkPayment, createProviderTimeoutError } from './cardPayments';
 import { requireGift, selectGifts, type Gift } from './findGift';
-import { isCallers, isOnPage, newestFirst, pageValues, personIdsOf } from './paging';
+import { belongsToCaller, isOnPage, newestFirst, pageValues, personIdsOf } from './paging';
 import { markFailed } from './settle';
 import { donations } from './tables';
 import { getTransferDetails } from './transferDetails';
@@ -40,7 +40,7 @@ const isAwaitedFromCaller = sql`(${donations.userId} = ${sql.placeholder('userId
 
 const pageOfGifts = prepared((db) =>
   selectGifts(db)
-    .where(and(or(isCallers(donations), isAwaitedFromCaller), isOnPage(donations)))
+    .where(and(or(belongsToCaller(donations), isAwaitedFromCaller), isOnPage(donations)))
     .orderBy(...newestFirst(donations))
     .limit(sql.placeholder('limit'))
     .prepare('page_of_gifts'),
@@ -75,6 +75,6 @@ export async function withdrawDonation(context: Context, caller: Caller, id: str
 
   if (gift.means !== 'card')
     await context.transaction((tx) => markFailed(tx, gift, 'withdrawn', clock.now()));
-  else if (!(await cancelPayment(context, gift, 'withdrawn'))) throw providerSilent();
+  else if (!(await cancelPayment(context, gift, 'withdrawn'))) throw createProviderTimeoutError();
   return toDetail(db, await requireGift(db, id), caller);
 }

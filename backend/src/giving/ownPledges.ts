@@ -3,7 +3,7 @@ import { and, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { prepared } from '../db/database';
-import { isCallers, isOnPage, newestFirst, pageValues } from './paging';
+import { belongsToCaller, isOnPage, newestFirst, pageValues } from './paging';
 import { pledgeColumns, withBalance } from './pledgeBalance';
 import { pledges } from './tables';
 
@@ -11,7 +11,7 @@ const pageOfPledges = prepared((db) =>
   db
     .select(pledgeColumns)
     .from(pledges)
-    .where(and(isCallers(pledges), isOnPage(pledges)))
+    .where(and(belongsToCaller(pledges), isOnPage(pledges)))
     .orderBy(...newestFirst(pledges))
     .limit(sql.placeholder('limit'))
     .prepare('page_of_pledges'),

@@ -5,9 +5,10 @@ import type { donations, pledges } from './tables';
 
 type MoneyTable = typeof donations | typeof pledges;
 
-export const personIdsOf = (caller: Caller) => caller.seats.flatMap((seat) => seat.personIds);
+export const personIdsOf = (caller: Caller) =>
+  caller.memberships.flatMap((membership) => membership.personIds);
 
-export const isCallers = (table: MoneyTable) =>
+export const belongsToCaller = (table: MoneyTable) =>
   sql`${table.personId} = any(${sql.placeholder('personIds')})`;
 
 export const newestFirst = (table: MoneyTable) => [desc(table.createdAt), desc(table.id)];

@@ -2,7 +2,7 @@ import type { DonationStatus } from '@asara/contract/rules/giving';
 import type { Pledge } from '@asara/contract/schemas/giving';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
-import { notFound, Refusal } from '../refusal';
+import { notFound, RequestError } from '../requestError';
 import { pledges, type PledgeRow } from './tables';
 
 const paymentsThatAre = (status: DonationStatus) => sql<number>`(
@@ -48,5 +48,5 @@ export async function lockPledge(tx: Db, id: string) {
 }
 
 export function requireOpen({ status }: Pick<Pledge, 'status'>) {
-  if (status !== 'open') throw new Refusal(409, 'pledge_closed', `This pledge is ${status}.`);
+  if (status !== 'open') throw new RequestError(409, 'pledge_closed', `This pledge is ${status}.`);
 }

@@ -1,5 +1,5 @@
 import { wallClockIn } from '../communities/zones';
-import { invalidField } from '../refusal';
+import { invalidField } from '../requestError';
 
 /** Throws if `receivedOn` is after the current date in `timezone`. */
 export function validateReceivedOn(receivedOn: string, timezone: string, now: Date) {

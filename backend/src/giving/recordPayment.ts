@@ -7,7 +7,7 @@ import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
 import { lockReceiptBook } from '../receipts/numbering';
-import { invalidField, Refusal } from '../refusal';
+import { invalidField, RequestError } from '../requestError';
 import { readPerson } from '../roster/readPeople';
 import { auditMoney } from './auditMoney';
 import { lockPledge, requireOpen, type PledgeBalance } from './pledgeBalance';
@@ -34,7 +34,7 @@ function allocatePayment(payment: NewPayment, pledges: PledgeBalance[]) {
     const amountCents = Math.min(remainingCents, pledge.leftCents);
     // The pending payment may be this same money, which must not be counted twice.
     if (amountCents > payableCents(pledge))
-      throw new Refusal(409, 'payment_pending', `Pledge ${pledge.id} has a pending payment.`);
+      throw new RequestError(409, 'payment_pending', `Pledge ${pledge.id} has a pending payment.`);
     if (amountCents === 0) continue;
     const eligible = payment.eligible && pledge.eligible;
     allocations.push({ pledgeId: pledge.id, amountCents, eligible });
@@ -85,7 +85,7 @@ export async function recordPayment(
     const existing = await tx.select().from(donations).where(eq(donations.paymentId, paymentId));
     if (existing.length > 0) {
       if (isSamePayment(payment, existing)) return existing;
-      throw new Refusal(409, 'id_taken', `Payment ${paymentId} exists with other content.`);
+      throw new RequestError(409, 'id_taken', `Payment ${paymentId} exists with other content.`);
     }
 
     const rows = allocatePayment(payment, pledges).map((allocation) => ({

@@ -6,7 +6,7 @@ import { wallClockIn } from '../communities/zones';
 import { onlyRow, type Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
 import { queueNotice } from '../notices/queueNotice';
-import { invalidField, Refusal } from '../refusal';
+import { invalidField, RequestError } from '../requestError';
 import { auditMoney } from './auditMoney';
 import { pledgeNotice } from './pledgeNotice';
 import { pledges } from './tables';
@@ -51,7 +51,9 @@ async function refuseReusedIds(tx: Db, batch: NewPledge[]) {
     return fields.some((field) => pledge[field] !== undefined && pledge[field] !== row?.[field]);
   });
   if (index >= 0)
-    throw new Refusal(409, 'id_taken', 'Another pledge has this id.', { field: `${index}.id` });
+    throw new RequestError(409, 'id_taken', 'Another pledge has this id.', {
+      field: `${index}.id`,
+    });
 }
 
 /**

@@ -1,11 +1,11 @@
 import { payableCents, pledgePaymentRange } from '@asara/contract/rules/giving';
 import type { NewDonation, StartedDonation } from '@asara/contract/schemas/giving';
 import { and, eq, gt } from 'drizzle-orm';
-import { requireSeat, type Caller, type Seat } from '../accounts/caller';
+import { requireMembership, type Caller, type CallerMembership } from '../accounts/caller';
 import { lockBox } from '../box/balance';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { invalidField, notFound, Refusal } from '../refusal';
+import { invalidField, notFound, RequestError } from '../requestError';
 import { listAcceptedMeans } from './bankAccounts';
 import { openPayment, PAYMENT_LIFE } from './cardPayments';
 import { findGift, requireGift, selectGifts, type Gift } from './findGift';
@@ -15,7 +15,7 @@ import { announceGift } from './settle';
 import { donations } from './tables';
 import { structuredReference } from './transferDetails';
 
-const idTaken = () => new Refusal(409, 'id_taken', 'Another gift has this id.');
+const idTaken = () => new RequestError(409, 'id_taken', 'Another gift has this id.');
 
 const isFromBox = ({ method = 'box', pledgeId }: NewDonation) => method === 'box' && !pledgeId;
 
@@ -46,24 +46,33 @@ async function findRepeated(tx: Db, { userId }: Caller, input: NewDonation, now:
 
 function coinsToTake(box: { freeCents: number; reservedCents: number }, asked = box.freeCents) {
   if (asked > box.freeCents || (box.freeCents === 0 && box.reservedCents > 0))
-    throw new Refusal(409, 'box_changed', 'These coins are no longer in the box.');
+    throw new RequestError(409, 'box_changed', 'These coins are no longer in the box.');
   return asked;
 }
 
-async function towardPledge(tx: Db, seat: Seat, pledgeId: string, amountCents: number) {
+async function towardPledge(
+  tx: Db,
+  membership: CallerMembership,
+  pledgeId: string,
+  amountCents: number,
+) {
   const pledge = await lockPledge(tx, pledgeId);
-  if (!seat.personIds.includes(pledge.personId)) throw notFound('pledge');
+  if (!membership.personIds.includes(pledge.personId)) throw notFound('pledge');
   requireOpen(pledge);
   const { min, max } = pledgePaymentRange(payableCents(pledge));
   if (amountCents > max)
-    throw new Refusal(409, 'pledge_exceeded', 'This is more than is left to pay on the pledge.');
+    throw new RequestError(
+      409,
+      'pledge_exceeded',
+      'This is more than is left to pay on the pledge.',
+    );
   if (amountCents < min) throw invalidField('amountCents', `Must be at least ${min}`);
   return { pledgeId, personId: pledge.personId, eligible: pledge.eligible };
 }
 
 function recordPending(context: Context, caller: Caller, input: NewDonation): Promise<Gift> {
   const { id, communityId, amountCents, pledgeId } = input;
-  const seat = requireSeat(caller, communityId);
+  const membership = requireMembership(caller, communityId);
   const now = context.clock.now();
 
   return context.transaction(async (tx) => {
@@ -75,7 +84,7 @@ function recordPending(context: Context, caller: Caller, input: NewDonation): Pr
     const [accepted] = await listAcceptedMeans({ ...context, db: tx }, [communityId]);
     const means = accepted?.means.find((taken) => taken === (input.means ?? taken));
     if (!means)
-      throw new Refusal(409, 'means_not_accepted', 'This community cannot be paid that way.');
+      throw new RequestError(409, 'means_not_accepted', 'This community cannot be paid that way.');
 
     const [row] = await tx
       .insert(donations)
@@ -84,14 +93,14 @@ function recordPending(context: Context, caller: Caller, input: NewDonation): Pr
         communityId,
         amountCents,
         means,
-        personId: seat.personId,
+        personId: membership.personId,
         userId: caller.userId,
         createdAt: now,
         ...(means === 'card'
           ? { method: 'card' }
           : { method: 'other', paymentRef: structuredReference() }),
         ...(isFromBox(input) && { method: 'box', boxCents: coinsToTake(box, input.boxCents) }),
-        ...(pledgeId && (await towardPledge(tx, seat, pledgeId, amountCents))),
+        ...(pledgeId && (await towardPledge(tx, membership, pledgeId, amountCents))),
       })
       .onConflictDoNothing()
       .returning();

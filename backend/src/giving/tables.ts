@@ -8,7 +8,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 
 const moneyRecord = () => ({
   /** Chosen by the phone or the form, so that sending it twice records once. */
@@ -20,9 +20,9 @@ const moneyRecord = () => ({
     .notNull()
     .references(() => people.id),
   amountCents: integer().notNull(),
-  /** Whether it earns a tax receipt. Dues and seats may not. */
+  /** Whether it earns a tax receipt. Dues and memberships may not. */
   eligible: boolean().notNull().default(true),
-  createdAt: moment().notNull(),
+  createdAt: timestampColumn().notNull(),
 });
 
 /** What is paid of a pledge, and so its status, is derived from its donations. */
@@ -33,8 +33,8 @@ export const pledges = pgTable(
     occasion: text().notNull().default(''),
     pledgedOn: date().notNull(),
     dueDate: date(),
-    remindedAt: moment(),
-    cancelledAt: moment(),
+    remindedAt: timestampColumn(),
+    cancelledAt: timestampColumn(),
   },
   (table) => [
     index('pledges_by_person').on(table.personId, table.createdAt),
@@ -67,7 +67,7 @@ export const donations = pgTable(
     note: text().notNull().default(''),
     reversalReason: text(),
     /** When the status last changed. */
-    settledAt: moment(),
+    settledAt: timestampColumn(),
   },
   (table) => [
     index('donations_by_person').on(table.personId, table.createdAt),

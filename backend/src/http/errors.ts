@@ -1,12 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { describeFault, isOutage } from '../faults';
-import { invalidField, Refusal } from '../refusal';
+import { sanitizeError, isOutage } from '../internalErrors';
+import { invalidField, RequestError } from '../requestError';
 
 const CODE_BY_STATUS: Record<number, string> = { 413: 'too_large', 415: 'unsupported_media_type' };
 
-/** What the client is told of any error. Faults of our own are logged on the way. */
-export function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
-  if (error instanceof Refusal) return error;
+/** What the client is told of any error. Errors of our own are logged on the way. */
+export function toRequestError(
+  error: FastifyError | RequestError,
+  request: FastifyRequest,
+): RequestError {
+  if (error instanceof RequestError) return error;
 
   const issue = error.validation?.[0];
   if (issue) {
@@ -15,22 +18,22 @@ export function toRefusal(error: FastifyError | Refusal, request: FastifyRequest
   }
   if (error.statusCode && error.statusCode < 500) {
     const code = CODE_BY_STATUS[error.statusCode] ?? 'invalid_request';
-    return new Refusal(error.statusCode, code, error.message);
+    return new RequestError(error.statusCode, code, error.message);
   }
 
   const route = `${request.method} ${request.routeOptions.url}`;
-  request.log.error({ route, fault: describeFault(error) }, 'request failed');
+  request.log.error({ route, fault: sanitizeError(error) }, 'request failed');
   return isOutage(error)
-    ? new Refusal(503, 'unavailable', 'The database is not answering. Try again shortly.')
-    : new Refusal(500, 'server_error', 'Something went wrong on our side.');
+    ? new RequestError(503, 'unavailable', 'The database is not answering. Try again shortly.')
+    : new RequestError(500, 'server_error', 'Something went wrong on our side.');
 }
 
 export function replyWithError(
-  error: FastifyError | Refusal,
+  error: FastifyError | RequestError,
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const { status, code, message, details } = toRefusal(error, request);
+  const { status, code, message, details } = toRequestError(error, request);
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply.code(status).send({ error: code, message, ...details });
 }

@@ -1,5 +1,5 @@
-import { firstSpoken } from '@asara/contract/rules/language';
+import { findSupportedLanguage } from '@asara/contract/rules/language';
 import type { FastifyRequest } from 'fastify';
 
-export const languageAskedBy = (request: FastifyRequest) =>
-  firstSpoken(request.headers['accept-language']?.split(',') ?? []);
+export const getRequestLanguage = (request: FastifyRequest) =>
+  findSupportedLanguage(request.headers['accept-language']?.split(',') ?? []);

@@ -13,7 +13,7 @@ export interface Job<Payload = never> {
 }
 
 /** `enqueue` as an expression, for a statement that does more. A lower priority runs first. */
-export const jobQueueing = (
+export const buildEnqueueSql = (
   name: string,
   payload: unknown,
   { key, priority = 0 }: { key?: string; priority?: number },
@@ -25,5 +25,5 @@ export const jobQueueing = (
 
 /** Queues the job if, and when, the transaction commits. A waiting job with the key is replaced. */
 export async function enqueue<Payload>(tx: Db, job: Job<Payload>, payload: Payload, key?: string) {
-  await tx.execute(sql`select ${jobQueueing(job.name, payload, { key })}`);
+  await tx.execute(sql`select ${buildEnqueueSql(job.name, payload, { key })}`);
 }

@@ -1,6 +1,6 @@
 import { Logger, parseCronItems, run, type CronItem, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context';
-import { describeFault } from '../faults';
+import { sanitizeError } from '../internalErrors';
 import { features } from '../features';
 import { enqueue, type Job } from './job';
 
@@ -10,7 +10,7 @@ const asTask = (context: Context, job: Job) => async (payload: unknown) => {
   try {
     await job.run(context, payload as never);
   } catch (error) {
-    context.log.error({ job: job.name, fault: describeFault(error) }, 'job failed');
+    context.log.error({ job: job.name, fault: sanitizeError(error) }, 'job failed');
     // The queue stores the message, and the original may quote personal data.
     throw new Error(`${job.name} failed`);
   }
@@ -28,10 +28,10 @@ function workerOptions(context: Context): RunnerOptions {
   };
 }
 
-function keepQueueing({ db, log }: Context, job: Job) {
+function startEnqueueInterval({ db, log }: Context, job: Job) {
   const queue = () =>
     enqueue(db, job, {} as never, job.name).catch((error: unknown) =>
-      log.warn({ job: job.name, fault: describeFault(error) }, 'job not queued'),
+      log.warn({ job: job.name, fault: sanitizeError(error) }, 'job not queued'),
     );
   void queue();
   return setInterval(queue, job.every);
@@ -56,7 +56,7 @@ export async function startWorker(context: Context) {
   // graphile-worker does not await the write that marks a job done, so a database that is away at
   // that moment would end the process. The job stays locked, as a killed server's does.
   process.on('unhandledRejection', (error) =>
-    context.log.error({ fault: describeFault(error) }, 'unhandled rejection'),
+    context.log.error({ fault: sanitizeError(error) }, 'unhandled rejection'),
   );
   const queue = await runQueue(
     context,
@@ -65,7 +65,7 @@ export async function startWorker(context: Context) {
       cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
     ),
   );
-  const timers = jobs.filter((job) => job.every).map((job) => keepQueueing(context, job));
+  const timers = jobs.filter((job) => job.every).map((job) => startEnqueueInterval(context, job));
   return {
     stop() {
       timers.forEach(clearInterval);

@@ -3,19 +3,19 @@ import { SECOND } from '@asara/contract/rules/time';
 import type { LiveEvent } from '@asara/contract/schemas/notices';
 import type { Caller } from '../accounts/caller';
 import type { Context } from '../context';
-import { describeFault } from '../faults';
+import { sanitizeError } from '../internalErrors';
 import type { FindKind } from '../notices/noticeKind';
 import type { Signal } from './announce';
-import { bringNotices } from './bringNotices';
+import { streamNotices } from './streamNotices';
 import { createListener } from './listener';
-import { recheck } from './recheck';
+import { reauthorizeStreams } from './reauthorizeStreams';
 import { createStreams, type Stream } from './streams';
 
 const RECHECK_EVERY = 25 * SECOND;
 
-const idsOf = ({ userId, seats }: Caller) => [
+const idsOf = ({ userId, memberships }: Caller) => [
   userId,
-  ...seats.flatMap((seat) => [seat.communityId, ...seat.personIds]),
+  ...memberships.flatMap((membership) => [membership.communityId, ...membership.personIds]),
 ];
 
 /**
@@ -31,13 +31,13 @@ export function createHub(context: Context, findKind: FindKind) {
   let isStopped = false;
 
   const giveUpOn = (affected: Stream[]) => (error: unknown) => {
-    context.log.warn({ fault: describeFault(error) }, 'live streams ended');
+    context.log.warn({ fault: sanitizeError(error) }, 'live streams ended');
     endAll(affected);
   };
 
   function recheckInTurn(checked: Stream[], news?: LiveEvent) {
     lastRecheck = lastRecheck
-      .then(() => recheck(context, streams, checked, news))
+      .then(() => reauthorizeStreams(context, streams, checked, news))
       .catch(giveUpOn(checked));
   }
 
@@ -51,19 +51,19 @@ export function createHub(context: Context, findKind: FindKind) {
       return recheckInTurn(affected, { type: 'refetch', scope });
     }
 
-    const seated = streams.seatedIn(signal.communityId);
+    const seated = streams.listByCommunity(signal.communityId);
     if (signal.type === 'counts') {
       const { answer, ...shared } = signal;
-      for (const [stream, seat] of seated) {
-        const isMine = answer && seat.personIds.includes(answer.personId);
+      for (const [stream, membership] of seated) {
+        const isMine = answer && membership.personIds.includes(answer.personId);
         stream.send(isMine ? { ...shared, change: { ...shared.change, ...answer.mine } } : shared);
       }
     } else if (signal.type === 'services') {
       const { to, ...event } = signal;
-      for (const [stream, seat] of seated) if (can(seat.roles, to)) stream.send(event);
+      for (const [stream, membership] of seated) if (can(membership.roles, to)) stream.send(event);
     } else {
       const openApps = [...seated.keys()];
-      bringNotices(context, findKind, openApps, signal).catch(giveUpOn(openApps));
+      streamNotices(context, findKind, openApps, signal).catch(giveUpOn(openApps));
     }
   }
 
@@ -76,7 +76,7 @@ export function createHub(context: Context, findKind: FindKind) {
       if (isStopped) return stream.end();
       streams.add(stream);
       stream.send({ type: 'ready' });
-      if (since) bringNotices(context, findKind, [stream], { since }).catch(giveUpOn([stream]));
+      if (since) streamNotices(context, findKind, [stream], { since }).catch(giveUpOn([stream]));
     },
     leave: streams.remove,
     async stop() {

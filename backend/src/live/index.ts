@@ -3,7 +3,7 @@ import { liveQuery } from '@asara/contract/schemas/notices';
 import fastifySSE from '@fastify/sse';
 import type { Feature } from '../http/feature';
 import type { FindKind } from '../notices/noticeKind';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { createHub } from './hub';
 import type { Stream } from './streams';
 
@@ -26,7 +26,8 @@ export const createLive = (findKind: FindKind): Feature => ({
       },
       async ({ caller, query, socket }, reply) => {
         const { sse, raw } = reply;
-        if (!sse) throw new Refusal(406, 'not_acceptable', 'Send "Accept: text/event-stream".');
+        if (!sse)
+          throw new RequestError(406, 'not_acceptable', 'Send "Accept: text/event-stream".');
         if (socket.destroyed) return;
 
         const stream: Stream = {

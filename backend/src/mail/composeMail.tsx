@@ -9,7 +9,7 @@ interface Link {
   url: string;
 }
 
-export interface Letter {
+export interface MailContent {
   language: Language;
   subject: string;
   heading: string;
@@ -22,7 +22,7 @@ export interface Letter {
   footLink?: Link;
 }
 
-const LetterHtml = ({
+const MailHtml = ({
   language,
   subject,
   heading,
@@ -31,7 +31,7 @@ const LetterHtml = ({
   buttons = [],
   footnote,
   footLink,
-}: Letter) => (
+}: MailContent) => (
   <html lang={language}>
     <head>
       <meta charSet="utf-8" />
@@ -75,7 +75,7 @@ const LetterHtml = ({
 );
 
 /** Every mail has the same look, and a plain-text part that says the same. */
-export function composeMail(to: string, letter: Letter): Mail {
+export function composeMail(to: string, letter: MailContent): Mail {
   const { subject, heading, paragraphs, figure, buttons = [], footnote, footLink } = letter;
   const spelledOut = (link?: Link) => link && `${link.label}\n${link.url}`;
   const blocks = [
@@ -90,7 +90,7 @@ export function composeMail(to: string, letter: Letter): Mail {
     to,
     subject,
     text: blocks.filter(Boolean).join('\n\n'),
-    html: `<!doctype html>${renderToStaticMarkup(<LetterHtml {...letter} />)}`,
+    html: `<!doctype html>${renderToStaticMarkup(<MailHtml {...letter} />)}`,
   };
 }
 

@@ -8,7 +8,7 @@ export interface Mail {
 }
 
 /** The mail server works, and turned this one mail down: for good, or for now. */
-export class MailRefusal extends Error {
+export class MailRejectedError extends Error {
   constructor(readonly isFinal: boolean) {
     super('The mail was refused');
   }
@@ -17,6 +17,6 @@ export class MailRefusal extends Error {
 export interface Mailer {
   /** For mail that someone is waiting for. It never queues behind bulk mail. */
   sendNow(mail: Mail): Promise<void>;
-  /** Any rejection other than a `MailRefusal` means that no mail can leave at present. */
+  /** Any rejection other than a `MailRejectedError` means that no mail can leave at present. */
   sendBulk(mail: Mail): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { MailRefusal, type Mailer } from './mailer';
+import { MailRejectedError, type Mailer } from './mailer';
 
 // A hanging mail server must fail before the app gives up on its request.
 const timeouts = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
@@ -7,7 +7,7 @@ const timeouts = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout
 function rethrow(error: Error & { code?: string; command?: string; responseCode?: number }): never {
   const { code, command, responseCode = 500 } = error;
   const isAboutThisMail = code === 'EMESSAGE' || (code === 'EENVELOPE' && command !== 'MAIL FROM');
-  throw isAboutThisMail ? new MailRefusal(responseCode >= 500) : error;
+  throw isAboutThisMail ? new MailRejectedError(responseCode >= 500) : error;
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer & { close(): void } {

@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import type { Context } from '../context';
 import type { Feature, Routes } from '../http/feature';
 import { addAsset } from '../pages/assets';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { refuseForeignForm } from './access/otherSites';
 import { clearExpiredPasses, issueTicket } from './access/passes';
 import { addAccessRoutes } from './access/routes';

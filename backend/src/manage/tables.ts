@@ -3,7 +3,7 @@ import type { Theme } from '@asara/contract/schemas/communities';
 import { index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
 import { communities } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 import type { Sheet } from '../roster/import/sheet';
 
 /** What lets a browser in. Each hangs on a sign-in, and ends with it. */
@@ -18,7 +18,7 @@ export const managementPasses = pgTable(
     kind: text().$type<'ticket' | 'app' | 'browser'>().notNull(),
     language: text().$type<Language>(),
     theme: text().$type<Theme>(),
-    expiresAt: moment().notNull(),
+    expiresAt: timestampColumn().notNull(),
   },
   (table) => [index('management_passes_by_session').on(table.sessionId)],
 );
@@ -31,5 +31,5 @@ export const rosterUploads = pgTable('roster_uploads', {
     .references(() => communities.id),
   fileName: text().notNull(),
   sheets: json().$type<Sheet[]>().notNull(),
-  expiresAt: moment().notNull(),
+  expiresAt: timestampColumn().notNull(),
 });

@@ -1,12 +1,12 @@
 import type { AnswerState } from '@asara/contract/rules/minyan';
 import type { Service } from '@asara/contract/schemas/minyan';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { OPERATOR, requireSeat, type Actor, type Caller } from '../accounts/caller';
+import { OPERATOR, requireMembership, type Actor, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
-import { notFound, Refusal } from '../refusal';
-import { asOfficial } from './asOfficial';
-import { answeringRow } from './congregation';
+import { notFound, RequestError } from '../requestError';
+import { withManagedService } from './withManagedService';
+import { findPrimaryPerson } from './congregation';
 import { lockService, recount } from './count';
 import type { SharedService } from './serviceView';
 import { attendance, services } from './tables';
@@ -53,9 +53,9 @@ const keepLatestTap = prepared((db) =>
 
 export function requireOpen({ status }: SharedService) {
   if (status === 'cancelled')
-    throw new Refusal(409, 'service_cancelled', 'This service was cancelled.');
+    throw new RequestError(409, 'service_cancelled', 'This service was cancelled.');
   if (status === 'past')
-    throw new Refusal(409, 'attendance_locked', 'Answers closed 30 minutes after the start.');
+    throw new RequestError(409, 'attendance_locked', 'Answers closed 30 minutes after the start.');
 }
 
 /** Upserts `tap` on a locked service, unless a later tap is stored. The caller checks the status. */
@@ -91,22 +91,22 @@ export function answerService(
   const now = store.clock.now();
   return store.transaction(async (tx) => {
     const service = await lockService(tx, serviceId, now);
-    const { personId } = requireSeat(caller, service.communityId);
+    const { personId } = requireMembership(caller, service.communityId);
     requireOpen(service);
     return recordTap(tx, service, personId, tap, now);
   });
 }
 
-async function answeringRowAt(tx: Db, { communityId }: SharedService, personId: string) {
-  const person = await answeringRow(tx, personId);
+async function requirePrimaryPersonId(tx: Db, { communityId }: SharedService, personId: string) {
+  const person = await findPrimaryPerson(tx, personId);
   if (person.communityId !== communityId) throw notFound('person');
   return person.id;
 }
 
 /** For a person who has proved who they are by a link in an email. */
 export function answerAsPerson(store: Store, id: string, personId: string, tap: Tap) {
-  return asOfficial(store, OPERATOR, id, async (tx, service, now) => {
-    const rowId = await answeringRowAt(tx, service, personId);
+  return withManagedService(store, OPERATOR, id, async (tx, service, now) => {
+    const rowId = await requirePrimaryPersonId(tx, service, personId);
     requireOpen(service);
     return recordTap(tx, service, rowId, tap, now);
   });
@@ -118,16 +118,16 @@ export async function answerOnBehalfOf(
   { id, personId }: { id: string; personId: string },
   tap: Tap,
 ) {
-  await asOfficial(store, caller, id, async (tx, service, now) => {
-    const rowId = await answeringRowAt(tx, service, personId);
+  await withManagedService(store, caller, id, async (tx, service, now) => {
+    const rowId = await requirePrimaryPersonId(tx, service, personId);
     requireOpen(service);
-    const byOfficial = caller.seats.every((seat) => seat.personId !== rowId);
+    const byOfficial = caller.memberships.every((membership) => membership.personId !== rowId);
     await recordTap(tx, service, rowId, { ...tap, byOfficial }, now);
   });
 }
 
 export function setGuests(store: Store, actor: Actor, id: string, guestCount: number) {
-  return asOfficial(store, actor, id, async (tx, service, now) => {
+  return withManagedService(store, actor, id, async (tx, service, now) => {
     requireOpen(service);
     await tx.update(services).set({ guestCount }).where(eq(services.id, id));
     return recount(tx, service, now);

@@ -5,9 +5,9 @@ import type { Actor } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, type Db } from '../db/database';
 import { queueNotice } from '../notices/queueNotice';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { requireOpen } from './answers';
-import { asOfficial, userIdOf } from './asOfficial';
+import { withManagedService, userIdOf } from './withManagedService';
 import { updateService } from './changeService';
 import { callOutRecipients } from './congregation';
 import { callOutColumns } from './readCallOuts';
@@ -19,12 +19,18 @@ function requireNoObstacle(service: SharedService, now: Date) {
   requireOpen(service);
   const obstacle = callOutObstacle(service, now.getTime());
   if (!obstacle) return;
-  if (!('wait' in obstacle)) throw new Refusal(409, 'service_secured', 'This service has its ten.');
+  if (!('wait' in obstacle))
+    throw new RequestError(409, 'service_secured', 'This service has its ten.');
 
   const wait = { retryAfterSeconds: Math.ceil(obstacle.wait / SECOND) };
   throw obstacle.reason === 'tooSoon'
-    ? new Refusal(409, 'call_out_too_soon', 'A call-out went less than 15 minutes ago.', wait)
-    : new Refusal(409, 'call_out_too_early', 'Call-outs open 24 hours before the start.', wait);
+    ? new RequestError(409, 'call_out_too_soon', 'A call-out went less than 15 minutes ago.', wait)
+    : new RequestError(
+        409,
+        'call_out_too_early',
+        'Call-outs open 24 hours before the start.',
+        wait,
+      );
 }
 
 /** Queues a call-out for a locked service, or refuses with the reason. */
@@ -51,7 +57,7 @@ export async function queueCallOut(
 }
 
 export function sendCallOut(store: Store, actor: Actor, serviceId: string, words = '') {
-  return asOfficial(store, actor, serviceId, (tx, service, now) =>
+  return withManagedService(store, actor, serviceId, (tx, service, now) =>
     queueCallOut(tx, service, { sentBy: userIdOf(actor), words }, now),
   );
 }

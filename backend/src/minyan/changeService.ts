@@ -6,7 +6,7 @@ import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { announceServices } from '../live/announce';
 import { requireOpen } from './answers';
-import { asOfficial } from './asOfficial';
+import { withManagedService } from './withManagedService';
 import { lockService } from './count';
 import { getChangedFields, type Override } from './overrides';
 import { tellCancelled, tellIfMoved } from './serviceNotices';
@@ -41,7 +41,7 @@ async function startAfterEdit(tx: Db, service: SharedService, edit: ServiceEdit)
 }
 
 export function editService(store: Store, actor: Actor, id: string, edit: ServiceEdit) {
-  return asOfficial(store, actor, id, async (tx, before, now) => {
+  return withManagedService(store, actor, id, async (tx, before, now) => {
     requireOpen(before);
     const startsAt = await startAfterEdit(tx, before, edit);
     const isRetimed = startsAt.toISOString() !== before.startsAt;
@@ -60,7 +60,7 @@ export function editService(store: Store, actor: Actor, id: string, edit: Servic
 }
 
 export function cancelService(store: Store, actor: Actor, id: string) {
-  return asOfficial(store, actor, id, async (tx, service, now) => {
+  return withManagedService(store, actor, id, async (tx, service, now) => {
     if (service.status === 'cancelled') return service;
     requireOpen(service);
     await tellCancelled(tx, service, now);

@@ -13,29 +13,29 @@ import {
 } from 'drizzle-orm';
 import {
   oldestRowFirst,
-  requireSeat,
-  rowsOfAddress,
-  seatsOfUser,
+  requireMembership,
+  personMatchesAddress,
+  listUserMemberships,
   type Caller,
 } from '../accounts/caller';
 import { addresses } from '../accounts/tables';
 import { people } from '../communities/tables';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
-import { notFound } from '../refusal';
-import { attendance, saidComing } from './tables';
+import { notFound } from '../requestError';
+import { attendance, hasComingState } from './tables';
 
 /** The row that a person answers as: their own, unless their user has an older one there. */
-export async function answeringRow(db: Db, personId: string) {
+export async function findPrimaryPerson(db: Db, personId: string) {
   const [row] = await db
     .select({ communityId: people.communityId, userId: addresses.userId })
     .from(people)
-    .leftJoin(addresses, rowsOfAddress)
+    .leftJoin(addresses, personMatchesAddress)
     .where(and(eq(people.id, personId), isNull(people.removedAt)));
   if (!row) throw notFound('person');
-  const seats = row.userId ? await seatsOfUser(db, row.userId) : [];
-  const seat = seats.find(({ communityId }) => communityId === row.communityId);
-  return { id: seat?.personId ?? personId, communityId: row.communityId };
+  const memberships = row.userId ? await listUserMemberships(db, row.userId) : [];
+  const membership = memberships.find(({ communityId }) => communityId === row.communityId);
+  return { id: membership?.personId ?? personId, communityId: row.communityId };
 }
 
 /** Each human being once: a user with several rows is the oldest, with the abilities of all. */
@@ -54,7 +54,7 @@ function congregation(db: Db, communityId: string, ability: Ability) {
       isAble: sql`bool_or(${hasAbility}) over (partition by ${human})`.as('is_able'),
     })
     .from(people)
-    .leftJoin(addresses, rowsOfAddress)
+    .leftJoin(addresses, personMatchesAddress)
     .where(and(eq(people.communityId, communityId), isNull(people.removedAt)))
     .orderBy(human, ...oldestRowFirst)
     .as('congregation');
@@ -78,11 +78,11 @@ export function callOutRecipients(db: Db, service: { id: string; communityId: st
     .where(and(eq(all.isAble, true), eq(all.notify, true), notInArray(all.personId, confirmed)));
 }
 
-export const comingTo = (db: Db, serviceIds: string[]) =>
+export const selectComingPeople = (db: Db, serviceIds: string[]) =>
   db
     .selectDistinct({ id: attendance.personId })
     .from(attendance)
-    .where(and(inArray(attendance.serviceId, serviceIds), saidComing));
+    .where(and(inArray(attendance.serviceId, serviceIds), hasComingState));
 
 /** The ids of the people who have answered a service after `since`. */
 export async function listRespondentIds(db: Db, serviceId: string, since: Date) {
@@ -107,7 +107,7 @@ export async function listCongregation(
   caller: Caller,
   communityId: string,
 ): Promise<Congregant[]> {
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   const all = congregation(db, communityId, 'takePart');
   const rows = await db
     .select({ personId: all.personId, name: all.name, countsTowardMinyan: all.countsTowardMinyan })

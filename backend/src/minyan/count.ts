@@ -3,10 +3,10 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { people } from '../communities/tables';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { countsAnnouncement, type CountedAnswer } from '../live/announce';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { notifyBelowTen } from './serviceNotices';
-import { asOf, countColumns, selectService, type SharedService } from './serviceView';
-import { attendance, saidComing, services } from './tables';
+import { refreshStatus, countColumns, selectService, type SharedService } from './serviceView';
+import { attendance, hasComingState, services } from './tables';
 
 const lockById = prepared((db) =>
   selectService(db).for('no key update', { of: services }).prepare('lock_service'),
@@ -16,7 +16,7 @@ const lockById = prepared((db) =>
 export async function lockService(tx: Db, id: string, now: Date): Promise<SharedService> {
   const [row] = await lockById(tx).execute({ id });
   if (!row) throw notFound('service');
-  return asOf(now, row);
+  return refreshStatus(now, row);
 }
 
 const counted = (state: AnswerState) =>
@@ -28,10 +28,10 @@ const writeCounts = prepared((db) => {
     .select({
       confirmed: countWhere(counted('confirmed')).as('confirmed'),
       onTheWay: countWhere(counted('onTheWay')).as('on_the_way'),
-      uncounted: countWhere(sql`${saidComing} and not ${people.countsTowardMinyan}`).as(
+      uncounted: countWhere(sql`${hasComingState} and not ${people.countsTowardMinyan}`).as(
         'uncounted',
       ),
-      kaddish: countWhere(sql`${saidComing} and ${attendance.kaddish}`).as('kaddish'),
+      kaddish: countWhere(sql`${hasComingState} and ${attendance.kaddish}`).as('kaddish'),
     })
     .from(attendance)
     .innerJoin(people, eq(people.id, attendance.personId))
@@ -65,7 +65,7 @@ async function updateCounts(
   const { announced: _nothing, ...counts } = onlyRow(
     await writeCounts(tx).execute({ id: before.id, answer: cause ? JSON.stringify(cause) : null }),
   );
-  const after = asOf(now, { ...before, ...counts });
+  const after = refreshStatus(now, { ...before, ...counts });
   if (after.status !== before.status)
     await tx.update(services).set({ status: after.status }).where(eq(services.id, after.id));
   return after;

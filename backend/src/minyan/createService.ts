@@ -4,8 +4,8 @@ import { authorize, type Actor } from '../accounts/caller';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { announceServices } from '../live/announce';
-import { Refusal } from '../refusal';
-import { userIdOf } from './asOfficial';
+import { RequestError } from '../requestError';
+import { userIdOf } from './withManagedService';
 import { lockService } from './count';
 import type { SharedService } from './serviceView';
 import { services } from './tables';
@@ -43,7 +43,7 @@ export async function createService(
     ]);
     const service = await lockService(tx, id, now);
     if (service.communityId !== communityId || service.createdBy !== createdBy)
-      throw new Refusal(409, 'id_taken', 'This id is in use. Choose another.');
+      throw new RequestError(409, 'id_taken', 'This id is in use. Choose another.');
 
     // A retry is not judged again: its time may have passed since.
     if (added.length > 0) {

@@ -1,15 +1,15 @@
 import { LOCK_DELAY } from '@asara/contract/rules/minyan';
 import type { CallOutPreview, CallOutReport } from '@asara/contract/schemas/callOuts';
 import { and, count, desc, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow } from '../db/database';
 import { deliveryCount } from '../notices/queueNotice';
 import { notices } from '../notices/tables';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { callOutRecipients } from './congregation';
 import { findService, isoText } from './serviceView';
-import { attendance, callOuts, saidComing, services } from './tables';
+import { attendance, callOuts, hasComingState, services } from './tables';
 
 export const callOutColumns = {
   id: callOuts.id,
@@ -26,7 +26,7 @@ export async function previewCallOut(
 ): Promise<CallOutPreview> {
   const service = await findService(db, serviceId, clock.now());
   if (!service) throw notFound('service');
-  requireSeat(caller, service.communityId, 'runMinyan');
+  requireMembership(caller, service.communityId, 'runMinyan');
   return onlyRow(
     await db
       .select({ recipientsCount: count() })
@@ -46,14 +46,14 @@ export async function listCallOutReports(
   caller: Caller,
   communityId: string,
 ): Promise<CallOutReport[]> {
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   return db
     .selectDistinctOn([callOuts.serviceId], {
       ...callOutColumns,
       reachedCount: deliveryCount(callOuts.noticeId, 'sent'),
       waitingCount: deliveryCount(callOuts.noticeId, 'waiting'),
       answeredCount: answersSince(isNotNull(attendance.state)),
-      comingCount: answersSince(saidComing),
+      comingCount: answersSince(hasComingState),
     })
     .from(services)
     .innerJoin(callOuts, eq(callOuts.serviceId, services.id))

@@ -8,14 +8,14 @@ import type {
   ServiceWindow,
 } from '@asara/contract/schemas/minyan';
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { communities, people } from '../communities/tables';
 import type { Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { prepareFlatSelect } from '../db/flatSelect';
-import { notFound } from '../refusal';
-import { answeringRow, byName } from './congregation';
-import { asOf, serviceColumns } from './serviceView';
+import { notFound } from '../requestError';
+import { findPrimaryPerson, byName } from './congregation';
+import { refreshStatus, serviceColumns } from './serviceView';
 import { attendance, services } from './tables';
 
 const columnsWithMyAnswer = {
@@ -63,7 +63,7 @@ export async function listServices(
   communityId: string,
   window: ServiceWindow,
 ): Promise<Service[]> {
-  const { personId } = requireSeat(caller, communityId);
+  const { personId } = requireMembership(caller, communityId);
   const now = clock.now();
   const rows = await servicesInWindow(db).execute(pool, {
     communityId,
@@ -72,7 +72,7 @@ export async function listServices(
     before: window.before ? new Date(window.before).toISOString() : 'infinity',
     limit: window.limit,
   });
-  return rows.map((row) => asOf(now, row));
+  return rows.map((row) => refreshStatus(now, row));
 }
 
 const RECENT_SERVICES = 50;
@@ -83,7 +83,7 @@ export function listRecentServices(
   caller: Caller,
   communityId: string,
 ): Promise<HeldService[]> {
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   const { type, localDate, localTime, location } = serviceColumns;
   return db
     .select({ type, localDate, localTime, location })
@@ -126,7 +126,7 @@ async function listAttendees(db: Db, serviceId: string): Promise<Attendee[]> {
 async function serviceFor({ db, clock }: Store, id: string, personIds: string[]): Promise<Service> {
   const [row] = await serviceById(db).execute({ id, personIds });
   if (!row) throw notFound('service');
-  return asOf(clock.now(), row);
+  return refreshStatus(clock.now(), row);
 }
 
 export async function readService(
@@ -137,9 +137,9 @@ export async function readService(
   const service = await serviceFor(
     store,
     id,
-    caller.seats.map((seat) => seat.personId),
+    caller.memberships.map((membership) => membership.personId),
   );
-  const { roles } = requireSeat(caller, service.communityId);
+  const { roles } = requireMembership(caller, service.communityId);
   return can(roles, 'runMinyan')
     ? { ...service, attendees: await listAttendees(store.db, id) }
     : service;
@@ -151,7 +151,7 @@ export async function readServiceAsPerson(
   id: string,
   personId: string,
 ): Promise<Service> {
-  const person = await answeringRow(store.db, personId);
+  const person = await findPrimaryPerson(store.db, personId);
   const service = await serviceFor(store, id, [person.id]);
   if (service.communityId !== person.communityId) throw notFound('person');
   return service;

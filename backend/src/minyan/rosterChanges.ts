@@ -1,6 +1,6 @@
 import { LOCK_DELAY } from '@asara/contract/rules/minyan';
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { seatsOfUser } from '../accounts/caller';
+import { listUserMemberships } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
 import type { Db } from '../db/database';
 import { deleteStandingAnswers, mergeStandingAnswers } from '../schedule/standingAnswers';
@@ -52,7 +52,7 @@ export async function withdrawFutureAnswers(tx: Db, personId: string, now: Date)
 
 /** After a user gains a second row in a community: its answers move to the older row. */
 export async function countUserOnce(tx: Db, userId: string, now: Date) {
-  for (const { communityId, personId, personIds } of await seatsOfUser(tx, userId)) {
+  for (const { communityId, personId, personIds } of await listUserMemberships(tx, userId)) {
     const newerIds = personIds.slice(1);
     if (newerIds.length === 0) continue;
     await lockCommunity(tx, communityId);

@@ -14,7 +14,7 @@ import { onlyRow, type Db } from '../db/database';
 import type { NoticeContent, NoticeKind } from '../notices/noticeKind';
 import { queueNotice } from '../notices/queueNotice';
 import { isRestTime } from '../zmanim/restTime';
-import { comingTo, listRespondentIds, officialsOf } from './congregation';
+import { selectComingPeople, listRespondentIds, officialsOf } from './congregation';
 import { findService, type SharedService } from './serviceView';
 import { minyanText } from './text';
 
@@ -124,11 +124,16 @@ export async function tellIfMoved(tx: Db, before: SharedService, after: SharedSe
   const formerPlace = location === after.location ? undefined : location;
   if (!formerStart && !formerPlace) return;
   const payload = { serviceId: id, formerStart, formerPlace };
-  await queueNotice(tx, movedNotice, { communityId, to: comingTo(tx, [id]), payload, now });
+  await queueNotice(tx, movedNotice, {
+    communityId,
+    to: selectComingPeople(tx, [id]),
+    payload,
+    now,
+  });
 }
 
 export async function tellCancelled(tx: Db, { id, communityId }: SharedService, now: Date) {
-  const to = comingTo(tx, [id]);
+  const to = selectComingPeople(tx, [id]);
   await queueNotice(tx, cancelledNotice, { communityId, to, payload: { serviceId: id }, now });
 }
 

@@ -40,7 +40,7 @@ export const serviceColumns = {
 export type SharedService = Omit<Service, keyof OwnAnswer>;
 
 /** Brings a row that was just read up to the clock. */
-export function asOf<Row extends SharedService>(now: Date, row: Row): Row {
+export function refreshStatus<Row extends SharedService>(now: Date, row: Row): Row {
   row.status = statusAt(row, now.getTime());
   return row;
 }
@@ -58,5 +58,5 @@ export async function findService(
   now: Date,
 ): Promise<SharedService | undefined> {
   const [row] = await selectService(db).execute({ id });
-  return row && asOf(now, row);
+  return row && refreshStatus(now, row);
 }

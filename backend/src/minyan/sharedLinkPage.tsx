@@ -2,7 +2,7 @@ import { SHARED_SERVICE_PATH } from '@asara/contract/rules/callOuts';
 import { URL_SCHEME } from '@asara/contract/rules/signIn';
 import { idParams } from '@asara/contract/schemas/fields';
 import type { Routes } from '../http/feature';
-import { languageAskedBy } from '../http/language';
+import { getRequestLanguage } from '../http/language';
 import { sendPage } from '../pages/Document';
 import { SmallPage } from '../pages/SmallPage';
 import { minyanText } from './text';
@@ -13,7 +13,7 @@ export function addSharedLinkPage(routes: Routes) {
     `${SHARED_SERVICE_PATH}/:id`,
     { schema: { hide: true, params: idParams } },
     (request, reply) => {
-      const language = languageAskedBy(request) ?? 'en';
+      const language = getRequestLanguage(request) ?? 'en';
       const text = minyanText[language];
       return sendPage(
         reply,

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 import { scheduleLines } from '../schedule/tables';
 import type { Override } from './overrides';
 
@@ -26,7 +26,7 @@ export const services = pgTable(
       .references(() => communities.id),
     type: text().$type<ServiceType>().notNull(),
     name: text().notNull().default(''),
-    startsAt: moment().notNull(),
+    startsAt: timestampColumn().notNull(),
     location: text().notNull(),
     note: text().notNull().default(''),
     /** As of the last count. Whether it is past by now is the clock's to say: see `statusAt`. */
@@ -38,16 +38,16 @@ export const services = pgTable(
     uncountedCount: integer().notNull().default(0),
     kaddishCount: integer().notNull().default(0),
     revision: integer().notNull().default(0),
-    lastCallOutAt: moment(),
+    lastCallOutAt: timestampColumn(),
     lineId: uuid().references(() => scheduleLines.id),
     /** The date of the line that this service covers. It is unchanged when the service is moved. */
     lineDate: date(),
     /** The fields that an edit of the line must not overwrite. */
     overrides: text().array().$type<Override[]>().notNull().default([]),
     /** When the automatic call-out was evaluated, whether or not it was sent. */
-    autoCallOutCheckedAt: moment(),
+    autoCallOutCheckedAt: timestampColumn(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [
     index('services_by_start').on(table.communityId, table.startsAt),
@@ -78,7 +78,7 @@ export const attendance = pgTable(
     byOfficial: boolean().notNull().default(false),
     /** Generated from a standing answer. Any tap replaces it, whatever its `tappedAt`. */
     isStanding: boolean().notNull().default(false),
-    tappedAt: moment().notNull(),
+    tappedAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ name: 'attendance_pkey', columns: [table.serviceId, table.personId] }),
@@ -86,7 +86,7 @@ export const attendance = pgTable(
   ],
 );
 
-export const saidComing = sql`${attendance.state} in ('confirmed', 'onTheWay')`;
+export const hasComingState = sql`${attendance.state} in ('confirmed', 'onTheWay')`;
 
 export const callOuts = pgTable(
   'call_outs',
@@ -97,7 +97,7 @@ export const callOuts = pgTable(
       .references(() => services.id, { onDelete: 'cascade' }),
     /** Null when the server sent it by itself. */
     sentBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    sentAt: moment().notNull(),
+    sentAt: timestampColumn().notNull(),
     words: text().notNull(),
     recipientsCount: integer().notNull(),
     /** No reference, since the call-out outlives its notice. */

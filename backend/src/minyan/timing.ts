@@ -4,7 +4,7 @@ import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import { communities } from '../communities/tables';
 import { instantIn } from '../communities/zones';
 import type { Db } from '../db/database';
-import { invalidField, notFound, Refusal } from '../refusal';
+import { invalidField, notFound, RequestError } from '../requestError';
 import { serviceColumns, type SharedService } from './serviceView';
 import { services } from './tables';
 
@@ -58,7 +58,12 @@ export async function refuseIfDuplicate(tx: Db, service: SharedService) {
     )
     .limit(1);
   if (duplicate)
-    throw new Refusal(409, 'duplicate_service', 'This prayer is already held at about that time.', {
-      duplicate,
-    });
+    throw new RequestError(
+      409,
+      'duplicate_service',
+      'This prayer is already held at about that time.',
+      {
+        duplicate,
+      },
+    );
 }

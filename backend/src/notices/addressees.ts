@@ -1,7 +1,7 @@
 import type { Language } from '@asara/contract/rules/language';
 import type { DeviceToken } from '@asara/contract/schemas/notices';
 import { eq, sql } from 'drizzle-orm';
-import { rowsOfAddress } from '../accounts/caller';
+import { personMatchesAddress } from '../accounts/caller';
 import { addresses, sessions, users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
 import type { Db } from '../db/database';
@@ -28,7 +28,7 @@ export const selectAddressees = (db: Db) =>
     })
     .from(people)
     .innerJoin(communities, eq(communities.id, people.communityId))
-    .leftJoin(addresses, rowsOfAddress)
+    .leftJoin(addresses, personMatchesAddress)
     .leftJoin(users, eq(users.id, addresses.userId));
 
 export type Addressee = Awaited<ReturnType<typeof selectAddressees>>[number];

@@ -1,11 +1,11 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { claim } from '../jobs/claim';
+import { tryAdvisoryLock } from '../jobs/advisoryLock';
 import { announceNotice, announceServices } from '../live/announce';
-import { reschedule, settleTheRest, spread } from './deliveries';
+import { reschedule, closeWaitingDeliveries, insertDeliveries } from './deliveries';
 import { draftNotice, selectNotices } from './draft';
 import type { FindKind } from './noticeKind';
-import { deliveryQueueing } from './queueNotice';
+import { buildEnqueueDeliverySql } from './queueNotice';
 import { sendBatch } from './sendBatch';
 import { notices } from './tables';
 
@@ -17,7 +17,7 @@ import { notices } from './tables';
 export function deliverNotice(context: Context, findKind: FindKind, noticeId: string) {
   const { clock } = context;
   return context.transaction(async (tx) => {
-    if (!(await claim(tx, noticeId))) return;
+    if (!(await tryAdvisoryLock(tx, noticeId))) return;
     const [notice] = await selectNotices(tx).where(
       and(eq(notices.id, noticeId), isNotNull(notices.dueAt)),
     );
@@ -27,17 +27,17 @@ export function deliverNotice(context: Context, findKind: FindKind, noticeId: st
 
     if (!notice.spreadAt) {
       await context.transaction(async (first) => {
-        await spread(first, noticeId, clock.now());
+        await insertDeliveries(first, noticeId, clock.now());
         await announceNotice(first, notice.community.id, noticeId);
       });
     }
     const draft = await draftNotice(context, kind, notice);
     if (draft) await sendBatch(context, draft, notice.createdAt);
-    else await settleTheRest(tx, noticeId, 'dropped');
+    else await closeWaitingDeliveries(tx, noticeId, 'dropped');
 
     const dueAt = await reschedule(tx, noticeId);
     if (dueAt && dueAt <= clock.now()) {
-      await tx.execute(sql`select ${deliveryQueueing(noticeId, kind)}`);
+      await tx.execute(sql`select ${buildEnqueueDeliverySql(noticeId, kind)}`);
     } else if (kind.followsNotifySwitch) {
       // The officials' panel shows how many a call-out has reached.
       await announceServices(tx, notice.community.id, 'runMinyan');

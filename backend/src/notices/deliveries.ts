@@ -1,5 +1,5 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { rowsOfAddress } from '../accounts/caller';
+import { personMatchesAddress } from '../accounts/caller';
 import { addresses } from '../accounts/tables';
 import { people } from '../communities/tables';
 import { onlyRow, type Db } from '../db/database';
@@ -12,7 +12,7 @@ const waitingOf = (noticeId: string) =>
   and(eq(deliveries.noticeId, noticeId), eq(deliveries.state, 'waiting'));
 
 /** Writes a delivery for each of a notice's people. A user with two rows among them gets one. */
-export async function spread(db: Db, noticeId: string, now: Date) {
+export async function insertDeliveries(db: Db, noticeId: string, now: Date) {
   const someone = sql`coalesce(${addresses.userId}, ${people.id})`;
   await db.execute(sql`
     with notice as (
@@ -21,7 +21,7 @@ export async function spread(db: Db, noticeId: string, now: Date) {
     )
     insert into ${deliveries} (notice_id, person_id)
     select distinct on (${someone}) ${noticeId}::uuid, ${people.id}
-    from ${people} left join ${addresses} on ${rowsOfAddress}
+    from ${people} left join ${addresses} on ${personMatchesAddress}
     where ${people.id} in (select unnest(person_ids) from notice)
     order by ${someone}, ${people.createdAt}`);
 }
@@ -54,7 +54,7 @@ export async function recordOutcomes(db: Db, noticeId: string, outcomes: Outcome
   }
 }
 
-export async function settleTheRest(db: Db, noticeId: string, state: DeliveryState) {
+export async function closeWaitingDeliveries(db: Db, noticeId: string, state: DeliveryState) {
   await db.update(deliveries).set({ state }).where(waitingOf(noticeId));
 }
 

@@ -54,7 +54,7 @@ export async function draftNotice(
 }
 
 /** Field by field, because the part for mail may hold amounts. */
-export const forPhone = (
+export const toPushNotice = (
   { id, communityId }: Draft,
   { title, body, path, answerServiceId }: NoticeContent,
   userId: string,

@@ -1,6 +1,6 @@
 import { idParams, noContent } from '@asara/contract/schemas/fields';
 import { deviceToken, notifyChoice } from '@asara/contract/schemas/notices';
-import { requireSeat } from '../accounts/caller';
+import { requireMembership } from '../accounts/caller';
 import type { Feature } from '../http/feature';
 import { forgetDevice, registerDevice } from './devices';
 import { createNoticeJobs } from './jobs';
@@ -55,7 +55,7 @@ export const createNotices = (findKind: FindKind): Feature => ({
         },
       },
       async ({ caller, params, body }) => {
-        await setNotify(context, requireSeat(caller, params.id).personIds, body.notify);
+        await setNotify(context, requireMembership(caller, params.id).personIds, body.notify);
         return body;
       },
     );

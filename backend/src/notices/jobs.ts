@@ -3,7 +3,7 @@ import { desc, lt, lte, sql } from 'drizzle-orm';
 import type { Job } from '../jobs/job';
 import { deliverNotice } from './deliverNotice';
 import type { FindKind } from './noticeKind';
-import { DELIVERY_JOB, deliveryQueueing } from './queueNotice';
+import { DELIVERY_JOB, buildEnqueueDeliverySql } from './queueNotice';
 import { notices } from './tables';
 
 const KEPT_FOR = 30 * DAY;
@@ -27,7 +27,7 @@ export function createNoticeJobs(findKind: FindKind): Job[] {
         .orderBy(desc(notices.createdAt))
         .limit(RESUMED_AT_ONCE);
       for (const { id, kind } of due) {
-        await db.execute(sql`select ${deliveryQueueing(id, findKind(kind))}`);
+        await db.execute(sql`select ${buildEnqueueDeliverySql(id, findKind(kind))}`);
       }
     },
   };

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { people } from '../communities/tables';
 import type { Context } from '../context';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { keyedHash, plainHash } from '../secrets';
 import { selectAddressees, type Addressee } from './addressees';
 
@@ -20,7 +20,7 @@ export const switchPath = (secret: string, holder: Holder) =>
 export const OPEN_PATH = '/open';
 
 /** The person whom a link was mailed to, if they still belong to the community. */
-export async function holderOfLink(
+export async function getLinkRecipient(
   { db, secret }: Context,
   { personId, serviceId, key }: { personId: string; serviceId?: string; key: string },
 ): Promise<Addressee> {

@@ -1,7 +1,7 @@
 import type { Language } from '@asara/contract/rules/language';
 import type { CommunityRow } from '../communities/tables';
 import type { Context } from '../context';
-import type { Letter } from '../mail/composeMail';
+import type { MailContent } from '../mail/composeMail';
 import type { Mail } from '../mail/mailer';
 
 export interface Recipient {
@@ -19,7 +19,7 @@ export interface NoticeContent {
   /** Offers "I'll be there" and "On my way" for this service. */
   answerServiceId?: string;
   /** By default the title is the subject and heading, and the body the only paragraph. */
-  mail?: Partial<Pick<Letter, 'subject' | 'heading' | 'paragraphs' | 'figure'>> &
+  mail?: Partial<Pick<MailContent, 'subject' | 'heading' | 'paragraphs' | 'figure'>> &
     Pick<Mail, 'attachments'>;
 }
 

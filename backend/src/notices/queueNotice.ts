@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { onlyRow, type Db } from '../db/database';
-import { jobQueueing } from '../jobs/job';
+import { buildEnqueueSql } from '../jobs/job';
 import type { NoticeKind } from './noticeKind';
 import { deliveries, notices, type DeliveryState } from './tables';
 
 export const DELIVERY_JOB = 'deliver_notice';
 
 /** Queues a notice's job. Documents can wait, and any other notice goes before all other jobs. */
-export const deliveryQueueing = (noticeId: string, kind?: NoticeKind) =>
-  jobQueueing(DELIVERY_JOB, { noticeId }, { key: noticeId, priority: kind?.alwaysMailed ? 1 : -1 });
+export const buildEnqueueDeliverySql = (noticeId: string, kind?: NoticeKind) =>
+  buildEnqueueSql(
+    DELIVERY_JOB,
+    { noticeId },
+    { key: noticeId, priority: kind?.alwaysMailed ? 1 : -1 },
+  );
 
 interface NewNotice<Payload> {
   communityId: string;
@@ -40,7 +44,7 @@ export async function queueNotice<Payload extends object>(
       })
       .returning({
         recipientsCount: sql<number>`cardinality(${notices.personIds})`,
-        job: deliveryQueueing(noticeId, kind),
+        job: buildEnqueueDeliverySql(noticeId, kind),
       }),
   );
   return { noticeId, recipientsCount };

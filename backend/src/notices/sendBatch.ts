@@ -1,7 +1,7 @@
 import { setTimeout as after } from 'node:timers/promises';
 import { DAY, MINUTE, SECOND } from '@asara/contract/rules/time';
 import type { Context } from '../context';
-import { createCourier } from './courier';
+import { createNoticeSender } from './noticeSender';
 import { nextBatch, recordOutcomes, type Outcome } from './deliveries';
 import type { Draft } from './draft';
 
@@ -16,7 +16,7 @@ const retryDelay = (age: number) => Math.min(Math.max(age / 4, 10 * SECOND), 30 
 /** Sends a notice to the next of its people who are due, and records how each went. */
 export async function sendBatch(context: Context, draft: Draft, createdAt: Date) {
   const { db, clock } = context;
-  const deliver = createCourier(context, draft);
+  const deliver = createNoticeSender(context, draft);
   const queue = await nextBatch(db, draft.id, clock.now());
   const age = clock.now().getTime() - createdAt.getTime();
   const gathered: Outcome[] = [];

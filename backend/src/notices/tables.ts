@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 
 export const notices = pgTable(
   'notices',
@@ -14,11 +14,11 @@ export const notices = pgTable(
       .references(() => communities.id),
     payload: jsonb().notNull(),
     personIds: uuid().array().notNull(),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
     /** When its deliveries were written. */
-    spreadAt: moment(),
+    spreadAt: timestampColumn(),
     /** When there is next something to send. Null once every delivery is settled. */
-    dueAt: moment(),
+    dueAt: timestampColumn(),
   },
   (table) => [
     index('notices_due')
@@ -41,7 +41,7 @@ export const deliveries = pgTable(
       .references(() => people.id),
     state: text().$type<DeliveryState>().notNull().default('waiting'),
     /** When a waiting one is next tried. By default, at once. */
-    dueAt: moment()
+    dueAt: timestampColumn()
       .notNull()
       .default(sql`'epoch'`),
   },
@@ -58,5 +58,5 @@ export const devices = pgTable('devices', {
     .references(() => sessions.id, { onDelete: 'cascade' }),
   token: text().notNull().unique('devices_token'),
   platform: text().notNull(),
-  registeredAt: moment().notNull(),
+  registeredAt: timestampColumn().notNull(),
 });

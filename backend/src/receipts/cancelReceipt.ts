@@ -5,10 +5,10 @@ import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { announceRefetch } from '../live/announce';
 import { auditText } from './auditText';
-import { lacksOf } from './donorDetails';
+import { listMissingDetails } from './donorDetails';
 import { requireReceipt } from './findReceipt';
 import { requireIssuer } from './issuer';
-import { enterReceipts } from './issueReceipts';
+import { insertReceipts } from './issueReceipts';
 import { lockReceiptBook, receiptNumber } from './numbering';
 import { listOwedDonors } from './owedReceipts';
 import { queueReceiptNotice } from './receiptNotice';
@@ -30,13 +30,13 @@ async function enterReplacement(
   const issuer = await requireIssuer(tx, old.communityId);
   // If the roster has lost the address since, the one on the old receipt still serves.
   const donors = [...(await listOwedDonors(tx, old)), old]
-    .filter((donor) => lacksOf(donor, issuer.form).length === 0)
+    .filter((donor) => listMissingDetails(donor, issuer.form).length === 0)
     .slice(0, 1);
-  return enterReceipts(tx, actor, { scope: old, issuer, donors, giftIds, now });
+  return insertReceipts(tx, actor, { scope: old, issuer, donors, giftIds, now });
 }
 
 /** The caller holds the book's lock. A receipt that is already cancelled is left as it is. */
-export async function strikeReceipt(
+export async function markReceiptCancelled(
   tx: Db,
   actor: Actor,
   id: string,
@@ -81,6 +81,6 @@ export async function cancelReceipt(
   authorize(actor, communityId, 'administer');
   await store.transaction(async (tx) => {
     await lockReceiptBook(tx, communityId);
-    await strikeReceipt(tx, actor, id, cancellation, store.clock.now());
+    await markReceiptCancelled(tx, actor, id, cancellation, store.clock.now());
   });
 }

@@ -4,10 +4,10 @@ import { authorize, type Actor } from '../accounts/caller';
 import { audit } from '../audit/audit';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
-import { claim } from '../jobs/claim';
+import { tryAdvisoryLock } from '../jobs/advisoryLock';
 import { enqueue, type Job } from '../jobs/job';
 import { announceRefetch } from '../live/announce';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { auditText } from './auditText';
 import { listMissingSheets, renderFiles, storeFiles } from './files';
 import { requireReceipt } from './findReceipt';
@@ -51,7 +51,7 @@ export const dispatchReceipts: Job<object> = {
   async run({ db, transaction, clock }) {
     if ((await getNextBatch(db)).length === 0) return;
     const wasClaimed = await transaction(async (tx) => {
-      if (!(await claim(tx, dispatchReceipts.name))) return false;
+      if (!(await tryAdvisoryLock(tx, dispatchReceipts.name))) return false;
       await dispatchBatch(tx, await getNextBatch(tx), clock.now());
       return true;
     });
@@ -65,7 +65,7 @@ export async function resendReceipt(store: Store, actor: Actor, id: string) {
   const receipt = await requireReceipt(store.db, id);
   const { communityId, personId } = receipt;
   authorize(actor, communityId, 'administer');
-  if (receipt.cancelledAt) throw new Refusal(409, 'cancelled', 'This receipt was cancelled.');
+  if (receipt.cancelledAt) throw new RequestError(409, 'cancelled', 'This receipt was cancelled.');
   const at = store.clock.now();
 
   await store.transaction(async (tx) => {
@@ -73,7 +73,8 @@ export async function resendReceipt(store: Store, actor: Actor, id: string) {
       .update(receipts)
       .set({ dispatchedAt: at })
       .where(and(eq(receipts.id, id), lte(receipts.dispatchedAt, new Date(at.getTime() - MINUTE))));
-    if (!rowCount) throw new Refusal(409, 'just_sent', 'This receipt has only just been sent.');
+    if (!rowCount)
+      throw new RequestError(409, 'just_sent', 'This receipt has only just been sent.');
     await queueReceiptNotice(tx, receipt, 'issued', at);
     await audit(tx, actor, {
       communityId,

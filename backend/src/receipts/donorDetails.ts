@@ -18,19 +18,19 @@ export interface Donor extends NameAndAddress {
 export const addressLines = ({ street, postalCode, city, country }: NameAndAddress) =>
   [...street.split(/[\r\n]+/), `${postalCode} ${city}`.trim(), country].filter(Boolean);
 
-export type Lack = 'street' | 'postalCode' | 'city' | 'alphabet';
+export type MissingDetail = 'street' | 'postalCode' | 'city' | 'alphabet';
 
 /** What stands between a donor and a valid receipt. Abroad, there may be no postal code. */
-export function lacksOf(
+export function listMissingDetails(
   { name, street, postalCode, city, country }: NameAndAddress,
   form: ReceiptForm,
-): Lack[] {
+): MissingDetail[] {
   const needsAddress = form === 'french';
-  const lacks = [
+  const missingDetails = [
     needsAddress && !street && 'street',
     needsAddress && !postalCode && /^(fr|france)?$/i.test(country) && 'postalCode',
     needsAddress && !city && 'city',
     ![name, street, postalCode, city, country].every(canPrint) && 'alphabet',
   ] as const;
-  return lacks.filter((lack) => lack !== false);
+  return missingDetails.filter((missingDetail) => missingDetail !== false);
 }

@@ -1,13 +1,13 @@
 import { defineText } from '@asara/contract/rules/language';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
 import { personIdsOf } from '../giving/paging';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { listReceiptPayments, requireReceipt } from './findReceipt';
 import { receiptNumber } from './numbering';
-import { sharedPress } from './pdf/press';
+import { sharedPdfWorker } from './pdf/pdfWorker';
 import { writeSheet, type Sheet } from './pdf/sheet';
 import { issuers, receiptFiles, receipts, type ReceiptRow } from './tables';
 
@@ -35,7 +35,7 @@ export async function listMissingSheets(db: Db, ids: string[]) {
 export async function renderFiles(missing: { receiptId: string; sheet: Sheet }[]) {
   if (missing.length === 0) return [];
   const sheets = missing.map(({ sheet }) => sheet);
-  const pdfs = await sharedPress.run('draw', sheets);
+  const pdfs = await sharedPdfWorker.run('draw', sheets);
   return missing.map(({ receiptId }, index) => ({ receiptId, pdf: pdfs[index] as Buffer }));
 }
 
@@ -77,7 +77,8 @@ export async function getReceiptFile(db: Db, receipt: ReceiptRow) {
 export async function openReceipt({ db }: Store, caller: Caller, id: string) {
   const receipt = await requireReceipt(db, id);
   if (!personIdsOf(caller).includes(receipt.personId))
-    requireSeat(caller, receipt.communityId, 'administer');
-  else if (receipt.cancelledAt) throw new Refusal(404, 'not_found', 'This receipt was cancelled.');
+    requireMembership(caller, receipt.communityId, 'administer');
+  else if (receipt.cancelledAt)
+    throw new RequestError(404, 'not_found', 'This receipt was cancelled.');
   return getReceiptFile(db, receipt);
 }

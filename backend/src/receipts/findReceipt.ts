@@ -1,7 +1,7 @@
 import { eq, sql, sum } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
 import { donations } from '../giving/tables';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { receiptLines, receipts } from './tables';
 
 const receiptById = prepared((db) =>

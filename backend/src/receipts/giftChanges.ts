@@ -3,7 +3,7 @@ import type { Actor } from '../accounts/caller';
 import type { Db } from '../db/database';
 import type { Gift } from '../giving/findGift';
 import { donations } from '../giving/tables';
-import { strikeReceipt } from './cancelReceipt';
+import { markReceiptCancelled } from './cancelReceipt';
 
 /**
  * Marks paid `gifts` as reversed. Each live receipt that covers one is cancelled, and replaced if it
@@ -21,5 +21,5 @@ export async function markReversed(
     .set({ status: 'failed', failure: 'reversed', reversalReason: reason, settledAt: now })
     .where(inArray(donations.id, giftIds));
   for (const receiptId of new Set(gifts.flatMap((gift) => gift.receiptId ?? [])))
-    await strikeReceipt(tx, actor, receiptId, { reason, replace: true }, now);
+    await markReceiptCancelled(tx, actor, receiptId, { reason, replace: true }, now);
 }

@@ -9,7 +9,7 @@ import { donations } from '../giving/tables';
 import { enqueue } from '../jobs/job';
 import { auditText } from './auditText';
 import { dispatchReceipts } from './dispatch';
-import { lacksOf, type Donor } from './donorDetails';
+import { listMissingDetails, type Donor } from './donorDetails';
 import { requireIssuer } from './issuer';
 import { lastSerial, lockReceiptBook, receiptNumber } from './numbering';
 import { awaitsReceipt, listOwedDonors, type Scope } from './owedReceipts';
@@ -29,7 +29,7 @@ interface Entry {
  * statement writes receipts and lines, so they agree even if a gift is paid meanwhile. The caller
  * holds the book's lock.
  */
-export async function enterReceipts(
+export async function insertReceipts(
   tx: Db,
   actor: Actor,
   { scope, issuer, donors, giftIds, now }: Entry,
@@ -93,7 +93,7 @@ export async function issueReceipts(store: Store, actor: Actor, scope: Scope) {
     await lockReceiptBook(tx, scope.communityId);
     const issuer = await requireIssuer(tx, scope.communityId);
     const owed = await listOwedDonors(tx, scope);
-    const donors = owed.filter((donor) => lacksOf(donor, issuer.form).length === 0);
-    return enterReceipts(tx, actor, { scope, issuer, donors, now: store.clock.now() });
+    const donors = owed.filter((donor) => listMissingDetails(donor, issuer.form).length === 0);
+    return insertReceipts(tx, actor, { scope, issuer, donors, now: store.clock.now() });
   });
 }

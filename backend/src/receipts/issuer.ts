@@ -5,10 +5,10 @@ import { authorize, type Actor } from '../accounts/caller';
 import { audit } from '../audit/audit';
 import type { Store } from '../context';
 import { onlyRow, type Db } from '../db/database';
-import { invalidField, Refusal } from '../refusal';
+import { invalidField, RequestError } from '../requestError';
 import { auditText } from './auditText';
 import { lockReceiptBook } from './numbering';
-import { sharedPress } from './pdf/press';
+import { sharedPdfWorker } from './pdf/pdfWorker';
 import { canPrint } from './pdf/printable';
 import { writeSheet } from './pdf/sheet';
 import { issuers, type IssuerRow } from './tables';
@@ -25,7 +25,8 @@ export async function findIssuer(db: Db, communityId: string): Promise<IssuerRow
 
 export async function requireIssuer(db: Db, communityId: string) {
   const issuer = await findIssuer(db, communityId);
-  if (!issuer) throw new Refusal(409, 'no_issuer', 'Enter the legal identity and signer first.');
+  if (!issuer)
+    throw new RequestError(409, 'no_issuer', 'Enter the legal identity and signer first.');
   return issuer;
 }
 
@@ -45,7 +46,7 @@ export async function drawSpecimen(issuer: Issuer, today: string, language: Lang
     issuedOn: today,
   };
   const lines = [{ amountCents: receipt.totalCents, receivedOn: today, means: 'cheque' as const }];
-  return onlyRow(await sharedPress.run('draw', [writeSheet({ issuer, receipt, lines })]));
+  return onlyRow(await sharedPdfWorker.run('draw', [writeSheet({ issuer, receipt, lines })]));
 }
 
 const passesLuhn = (digits: string) =>

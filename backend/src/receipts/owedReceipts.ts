@@ -1,12 +1,12 @@
 import type { Language } from '@asara/contract/rules/language';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import { authorize, rowsOfAddress, type Actor } from '../accounts/caller';
+import { authorize, personMatchesAddress, type Actor } from '../accounts/caller';
 import { addresses, users } from '../accounts/tables';
 import { communities, people } from '../communities/tables';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { donations } from '../giving/tables';
-import { lacksOf } from './donorDetails';
+import { listMissingDetails } from './donorDetails';
 import { findIssuer } from './issuer';
 import { receiptLines } from './tables';
 
@@ -61,7 +61,7 @@ export async function listOwedDonors(db: Db, scope: Scope) {
     .from(owed)
     .innerJoin(people, eq(people.id, owed.personId))
     .innerJoin(communities, eq(communities.id, people.communityId))
-    .leftJoin(addresses, rowsOfAddress)
+    .leftJoin(addresses, personMatchesAddress)
     .leftJoin(users, eq(users.id, addresses.userId));
   return donors.sort((a, b) => byName(a.name, b.name));
 }
@@ -78,12 +78,12 @@ export async function previewReceipts({ db }: Store, actor: Actor, scope: Scope)
   ]);
   const donors = owed.map((donor) => ({
     ...donor,
-    lacks: lacksOf(donor, issuer?.form ?? 'statement'),
+    missingDetails: listMissingDetails(donor, issuer?.form ?? 'statement'),
   }));
   return {
     issuer,
-    ready: donors.filter(({ lacks }) => lacks.length === 0),
-    heldBack: donors.filter(({ lacks }) => lacks.length > 0),
+    ready: donors.filter(({ missingDetails }) => missingDetails.length === 0),
+    heldBack: donors.filter(({ missingDetails }) => missingDetails.length > 0),
   };
 }
 export type Preview = Awaited<ReturnType<typeof previewReceipts>>;

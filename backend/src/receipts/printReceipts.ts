@@ -3,17 +3,17 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { authorize, type Actor } from '../accounts/caller';
 import { people } from '../communities/tables';
 import type { Store } from '../context';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { readFiles } from './files';
 import { isOfYear } from './numbering';
-import { createPress } from './pdf/press';
+import { createPdfWorker } from './pdf/pdfWorker';
 import { receipts } from './tables';
 
 export const RECEIPTS_PER_PRINT = 1000;
 const CHUNK_SIZE = 25;
 
 /** One process for all print requests, separate from the one that a receipt run keeps busy. */
-const mergePress = createPress();
+const mergeWorker = createPdfWorker();
 
 interface Print {
   year: number;
@@ -49,7 +49,7 @@ export async function printReceipts(
   const ids = rows.map(({ id }) => id);
   const mergeId = randomUUID();
   for (let offset = 0; offset < ids.length; offset += CHUNK_SIZE) {
-    const [merged] = await mergePress.run('mergeFiles', {
+    const [merged] = await mergeWorker.run('mergeFiles', {
       mergeId,
       files: await readFiles(db, ids.slice(offset, offset + CHUNK_SIZE)),
       isFirst: offset === 0,

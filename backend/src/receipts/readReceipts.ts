@@ -3,9 +3,9 @@ import { authorize, type Actor } from '../accounts/caller';
 import { people } from '../communities/tables';
 import type { Store } from '../context';
 import { onlyRow } from '../db/database';
-import { pageOf } from '../db/paging';
+import { fetchPage } from '../db/paging';
 import { donations } from '../giving/tables';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { listReceiptPayments, requireReceipt } from './findReceipt';
 import { isOfYear, receiptNumber } from './numbering';
 import { receipts } from './tables';
@@ -66,7 +66,7 @@ export async function listReceipts(
       ),
     )
     .orderBy(desc(receipts.year), desc(receipts.serial));
-  return pageOf(newestFirst, page);
+  return fetchPage(newestFirst, page);
 }
 
 export async function readReceipt(store: Store, actor: Actor, communityId: string, id: string) {

@@ -17,7 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { communities, people } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 import { donations } from '../giving/tables';
 
 const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
@@ -49,7 +49,7 @@ export const issuers = pgTable(
     signerRole: text().notNull(),
     /** A JPEG as a data URL, or empty for signing by hand. */
     signature: text().notNull(),
-    createdAt: moment().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [index('issuers_by_community').on(table.communityId, table.id)],
 );
@@ -77,12 +77,12 @@ export const receipts = pgTable(
     totalCents: bigint({ mode: 'number' }).notNull(),
     /** The printed numbers of the cancelled receipts that once held its gifts. */
     replaces: text().array().notNull(),
-    issuedAt: moment().notNull(),
+    issuedAt: timestampColumn().notNull(),
     /** In the community's zone, as printed. */
     issuedOn: date().notNull(),
     /** When its notice was last queued. Null while it waits for the job that makes and sends it. */
-    dispatchedAt: moment(),
-    cancelledAt: moment(),
+    dispatchedAt: timestampColumn(),
+    cancelledAt: timestampColumn(),
     cancelReason: text(),
   },
   (table) => [

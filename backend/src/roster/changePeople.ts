@@ -5,11 +5,11 @@ import { withdrawFutureAnswers } from '../minyan/rosterChanges';
 import { NEW_MEMBER, type PersonFields } from './person';
 import { peopleAtAddress, readPerson } from './readPeople';
 import {
-  arrivalEntry,
+  createPersonAddedEntry,
   countOwnersOnce,
-  keepAnAdmin,
+  requireRemainingAdmin,
   record,
-  settleEdits,
+  applyEditSideEffects,
   type RosterChange,
 } from './rosterChange';
 import { rosterText } from './text';
@@ -39,7 +39,7 @@ export async function addPerson(
     .onConflictDoNothing({ target: people.id })
     .returning();
   if (!person) return readPerson(tx, communityId, given.id ?? '');
-  await record(change, [arrivalEntry(person)]);
+  await record(change, [createPersonAddedEntry(person)]);
   await announceRefetch(tx, { personIds: [person.id] });
   return person;
 }
@@ -48,14 +48,14 @@ export async function editPerson(change: RosterChange, id: string, after: Person
   const before = await readPerson(change.tx, change.communityId, id);
   const signsIn = before.email === after.email ? before.signsIn : await isFree(change, after.email);
   await write(change, id, { ...after, signsIn });
-  await settleEdits(change, [{ before, after }]);
+  await applyEditSideEffects(change, [{ before, after }]);
 }
 
 export async function removePerson(change: RosterChange, id: string) {
   const person = await readPerson(change.tx, change.communityId, id);
   if (person.removedAt) return;
   await write(change, id, { removedAt: change.now });
-  await keepAnAdmin(change, [person]);
+  await requireRemainingAdmin(change, [person]);
   await withdrawFutureAnswers(change.tx, id, change.now);
   await record(change, [
     { topic: 'people', personId: id, describe: (language) => rosterText[language].removed },
@@ -89,7 +89,7 @@ export async function giveSignIn(change: RosterChange, id: string) {
     ]);
   }
   await write(change, id, { signsIn: true });
-  await keepAnAdmin(change, holders);
+  await requireRemainingAdmin(change, holders);
   await countOwnersOnce(change, [email]);
   await record(change, [
     {

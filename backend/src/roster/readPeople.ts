@@ -4,9 +4,9 @@ import { authorize, type Actor } from '../accounts/caller';
 import { people, type PersonRow } from '../communities/tables';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
-import { folded } from '../db/folded';
-import { pageOf } from '../db/paging';
-import { notFound } from '../refusal';
+import { foldSqlText } from '../db/foldSqlText';
+import { fetchPage } from '../db/paging';
+import { notFound } from '../requestError';
 
 export async function readPerson(db: Db, communityId: string, id: string): Promise<PersonRow> {
   const [person] = await db
@@ -42,7 +42,7 @@ function matching(search: string) {
   const byWords = and(
     ...words.map(
       (word) =>
-        sql`(strpos(${people.foldedName}, ${folded(sql`${word}::text`)}) > 0 or strpos(${people.email}, ${word.toLowerCase()}) > 0)`,
+        sql`(strpos(${people.foldedName}, ${foldSqlText(sql`${word}::text`)}) > 0 or strpos(${people.email}, ${word.toLowerCase()}) > 0)`,
     ),
   );
   const digits = search.replace(/[\s.+()-]/g, '');
@@ -81,5 +81,5 @@ export function listPeople(
       ),
     )
     .orderBy(people.foldedName, people.id);
-  return pageOf(found, page);
+  return fetchPage(found, page);
 }

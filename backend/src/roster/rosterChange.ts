@@ -4,10 +4,10 @@ import { authorize, type Actor } from '../accounts/caller';
 import { addresses } from '../accounts/tables';
 import { audit, type AuditEntry } from '../audit/audit';
 import { lockCommunity } from '../communities/lockCommunity';
-import { opensBySignIn, people, type PersonRow } from '../communities/tables';
+import { canSignIn, people, type PersonRow } from '../communities/tables';
 import type { Db } from '../db/database';
 import { countUserOnce, recountAnswersOf } from '../minyan/rosterChanges';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { changedFields, type PersonFields } from './person';
 import { changesInWords, fieldInWords, rosterText } from './text';
 
@@ -39,7 +39,7 @@ export const record = ({ tx, actor, communityId, now }: RosterChange, entries: E
     entries.map((entry) => ({ ...entry, communityId, at: now })),
   );
 
-export const arrivalEntry = (person: PersonFields & { id: string }): Entry => ({
+export const createPersonAddedEntry = (person: PersonFields & { id: string }): Entry => ({
   topic: can(person.roles, 'runMinyan') ? 'roles' : 'people',
   personId: person.id,
   describe: (language) => rosterText[language].added(fieldInWords(person, 'roles', language)),
@@ -66,14 +66,17 @@ function editEntries({ before, after }: Edit): Entry[] {
 }
 
 /** Call it after writing, with the touched rows as they were. An admin who cannot sign in is none. */
-export async function keepAnAdmin({ tx, communityId }: RosterChange, touched: PersonRow[]) {
+export async function requireRemainingAdmin(
+  { tx, communityId }: RosterChange,
+  touched: PersonRow[],
+) {
   if (!touched.some((row) => row.roles.includes('admin') && row.signsIn && !row.removedAt)) return;
   const admins = await tx.$count(
     people,
-    and(eq(people.communityId, communityId), arrayContains(people.roles, ['admin']), opensBySignIn),
+    and(eq(people.communityId, communityId), arrayContains(people.roles, ['admin']), canSignIn),
   );
   if (admins === 0) {
-    throw new Refusal(409, 'last_admin', 'A community must keep one admin who can sign in.');
+    throw new RequestError(409, 'last_admin', 'A community must keep one admin who can sign in.');
   }
 }
 
@@ -91,8 +94,8 @@ export async function countOwnersOnce({ tx, now }: RosterChange, emails: (string
 }
 
 /** All that follows from rows that were just rewritten. */
-export async function settleEdits(change: RosterChange, edits: Edit[]) {
-  await keepAnAdmin(
+export async function applyEditSideEffects(change: RosterChange, edits: Edit[]) {
+  await requireRemainingAdmin(
     change,
     edits.map(({ before }) => before),
   );

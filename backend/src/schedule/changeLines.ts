@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isShabbatLine } from '@asara/contract/rules/schedule';
 import type { LineTime, NewScheduleLine, ScheduleLineEdit } from '@asara/contract/schemas/schedule';
 import { and, eq, gt, isNull, notExists, notInArray } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
 import { readCommunity } from '../communities/readCommunity';
 import type { Store } from '../context';
@@ -11,7 +11,7 @@ import { announceServices } from '../live/announce';
 import { lockService } from '../minyan/count';
 import { attendance, services } from '../minyan/tables';
 import { refuseIfDuplicate } from '../minyan/timing';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import type { Place } from '../zmanim/sunTimes';
 import { rejectFutureDuplicate } from './duplicateLines';
 import { getLine, listActiveLines, lockLine, requireActiveLine } from './findLines';
@@ -24,7 +24,7 @@ const MAX_LINE_COUNT = 30;
 
 export function requireLocation(time: LineTime, place: Place) {
   if (isLocationMissing(time, place))
-    throw new Refusal(422, 'location_not_set', 'Location not set.');
+    throw new RequestError(422, 'location_not_set', 'Location not set.');
 }
 
 /** Validates a line that was just written, and propagates it to its services. */
@@ -52,7 +52,7 @@ async function updateLineRow(tx: Db, line: LineRow, patch: Partial<LineRow>) {
 
 export function createLine(store: Store, caller: Caller, input: NewScheduleLine): Promise<LineRow> {
   const { id = randomUUID(), communityId, includesFestivals = isShabbatLine(input) } = input;
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   const now = store.clock.now();
 
   return store.transaction(async (tx) => {
@@ -65,12 +65,16 @@ export function createLine(store: Store, caller: Caller, input: NewScheduleLine)
     if (!line) {
       const existingLine = await getLine(tx, id);
       const isRetry = existingLine.communityId === communityId && !existingLine.deletedAt;
-      if (!isRetry) throw new Refusal(409, 'id_taken', `id ${id} is in use by another line.`);
+      if (!isRetry) throw new RequestError(409, 'id_taken', `id ${id} is in use by another line.`);
       return existingLine;
     }
 
     if ((await listActiveLines(tx, communityId)).length > MAX_LINE_COUNT)
-      throw new Refusal(409, 'too_many_lines', `A schedule has at most ${MAX_LINE_COUNT} lines.`);
+      throw new RequestError(
+        409,
+        'too_many_lines',
+        `A schedule has at most ${MAX_LINE_COUNT} lines.`,
+      );
     await applyLine(tx, line, input, now);
     return line;
   });

@@ -5,9 +5,9 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { communities } from '../communities/tables';
 import { wallClockIn } from '../communities/zones';
 import type { Db } from '../db/database';
-import { comingTo } from '../minyan/congregation';
+import { selectComingPeople } from '../minyan/congregation';
 import { serviceColumns, type SharedService } from '../minyan/serviceView';
-import { attendance, saidComing, services } from '../minyan/tables';
+import { attendance, hasComingState, services } from '../minyan/tables';
 import { minyanText } from '../minyan/text';
 import type { NoticeContent, NoticeKind } from '../notices/noticeKind';
 import { queueNotice } from '../notices/queueNotice';
@@ -25,7 +25,7 @@ async function listChangedServices(db: Db, changedIds: ChangedIds, now: Date) {
       ...serviceColumns,
       attendeeIds: sql<string[]>`array(
         select ${attendance.personId} from ${attendance}
-        where ${attendance.serviceId} = ${services.id} and ${saidComing})`,
+        where ${attendance.serviceId} = ${services.id} and ${hasComingState})`,
     })
     .from(services)
     .innerJoin(communities, eq(communities.id, services.communityId))
@@ -96,6 +96,6 @@ export async function notifyScheduleChange(
 ) {
   const serviceIds = Object.values(changedIds).flat();
   if (serviceIds.length === 0) return;
-  const to = comingTo(tx, serviceIds);
+  const to = selectComingPeople(tx, serviceIds);
   await queueNotice(tx, scheduleChangedNotice, { communityId, to, payload: changedIds, now });
 }

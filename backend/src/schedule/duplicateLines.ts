@@ -1,7 +1,7 @@
 import { shiftDate } from '@asara/contract/rules/time';
 import { wallClockIn } from '../communities/zones';
 import type { Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import type { Place } from '../zmanim/sunTimes';
 import { listActiveLines } from './findLines';
 import { getFillRange, listOccurrences } from './occurrences';
@@ -32,7 +32,7 @@ export async function rejectFutureDuplicate(tx: Db, place: Place, line: LineRow,
 
     const { type, location, startsAt } = duplicate;
     const { date, time } = wallClockIn(place.timezone, startsAt);
-    throw new Refusal(409, 'duplicate_service', `The line duplicates line ${otherLine.id}.`, {
+    throw new RequestError(409, 'duplicate_service', `The line duplicates line ${otherLine.id}.`, {
       duplicate: { type, localDate: date, localTime: time, location },
     });
   }

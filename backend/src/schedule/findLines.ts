@@ -1,9 +1,9 @@
 import type { Ability } from '@asara/contract/rules/roles';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
 import { prepared, type Db } from '../db/database';
-import { notFound } from '../refusal';
+import { notFound } from '../requestError';
 import { scheduleLines, type LineRow } from './tables';
 
 const activeLinesQuery = prepared((db) =>
@@ -33,7 +33,7 @@ export async function getLine(db: Db, id: string): Promise<LineRow> {
 /** Checks `ability`, acquires the community's lock, and returns the line as of that lock. */
 export async function lockLine(tx: Db, caller: Caller, id: string, ability: Ability) {
   const { communityId } = await getLine(tx, id);
-  requireSeat(caller, communityId, ability);
+  requireMembership(caller, communityId, ability);
   await lockCommunity(tx, communityId);
   return getLine(tx, id);
 }

@@ -6,7 +6,7 @@ import { readCommunity } from '../communities/readCommunity';
 import { communities } from '../communities/tables';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
-import { isOutage } from '../faults';
+import { isOutage } from '../internalErrors';
 import type { Job } from '../jobs/job';
 import { queueCallOut } from '../minyan/callOuts';
 import { lockService } from '../minyan/count';

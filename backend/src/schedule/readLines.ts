@@ -2,7 +2,7 @@ import { SERVICE_TYPES } from '@asara/contract/rules/minyan';
 import { shiftDate } from '@asara/contract/rules/time';
 import type { PreviewDate, Recurrence, ScheduleLine } from '@asara/contract/schemas/schedule';
 import { countDistinct, sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { readCommunity } from '../communities/readCommunity';
 import { wallClockIn } from '../communities/zones';
 import type { Store } from '../context';
@@ -61,15 +61,15 @@ async function serializeLines(
 }
 
 export async function serializeLine(store: Store, caller: Caller, line: LineRow) {
-  return onlyRow(await serializeLines(store, requireSeat(caller, line.communityId), [line]));
+  return onlyRow(await serializeLines(store, requireMembership(caller, line.communityId), [line]));
 }
 
 /** Ordered by prayer, then by first weekday. */
 export async function listLines(store: Store, caller: Caller, communityId: string) {
-  const seat = requireSeat(caller, communityId);
+  const membership = requireMembership(caller, communityId);
   const lines = await listActiveLines(store.db, communityId);
   lines.sort((a, b) => SERVICE_TYPES.indexOf(a.type) - SERVICE_TYPES.indexOf(b.type));
-  return serializeLines(store, seat, lines);
+  return serializeLines(store, membership, lines);
 }
 
 export async function previewDates(
@@ -78,7 +78,7 @@ export async function previewDates(
   communityId: string,
   recurrence: Recurrence,
 ): Promise<PreviewDate[]> {
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   const community = await readCommunity(db, communityId);
   requireLocation(recurrence.time, community);
 

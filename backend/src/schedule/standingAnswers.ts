@@ -1,13 +1,13 @@
 import { ALL_WEEKDAYS } from '@asara/contract/rules/schedule';
 import { and, eq, exists, gt, inArray, isNull, sql } from 'drizzle-orm';
-import { requireSeat, seatsOfUser, type Caller } from '../accounts/caller';
+import { requireMembership, listUserMemberships, type Caller } from '../accounts/caller';
 import { lockCommunity } from '../communities/lockCommunity';
 import type { Store } from '../context';
 import type { Db } from '../db/database';
 import { announceServices } from '../live/announce';
 import { recountServices } from '../minyan/count';
 import { attendance, services } from '../minyan/tables';
-import { invalidField } from '../refusal';
+import { invalidField } from '../requestError';
 import { lockLine, requireActiveLine } from './findLines';
 import { insertStandingAttendance, serviceWeekday } from './standingAttendance';
 import { scheduleLines, standingAnswers } from './tables';
@@ -104,8 +104,8 @@ export function setStandingAnswer(
       throw invalidField('weekdays', `Must be a subset of [${line.weekdays}]`, 'day_not_in_line');
 
     // Read under the lock, because a removal may have committed since the request was authenticated.
-    const seats = await seatsOfUser(tx, caller.userId);
-    const { personId } = requireSeat({ ...caller, seats }, line.communityId);
+    const memberships = await listUserMemberships(tx, caller.userId);
+    const { personId } = requireMembership({ ...caller, memberships }, line.communityId);
     // Ending the answer also covers dropped weekdays, whose cancelled services can be restored.
     const affectedWeekdays = weekdays.length === 0 ? ALL_WEEKDAYS : line.weekdays;
     const otherWeekdays = affectedWeekdays.filter((weekday) => !weekdays.includes(weekday));
@@ -151,10 +151,10 @@ export async function deleteStandingAnswers(tx: Db, personIds: string[], now: Da
 
 /** For account deletion: without the app, the person could no longer end a standing answer. */
 export async function deleteUserStandingAnswers(tx: Db, userId: string, now: Date) {
-  const seats = await seatsOfUser(tx, userId);
+  const memberships = await listUserMemberships(tx, userId);
   // A fixed lock order prevents a deadlock between two users who share communities.
-  seats.sort((a, b) => a.communityId.localeCompare(b.communityId));
-  for (const { communityId, personIds } of seats) {
+  memberships.sort((a, b) => a.communityId.localeCompare(b.communityId));
+  for (const { communityId, personIds } of memberships) {
     await lockCommunity(tx, communityId);
     await deleteStandingAnswers(tx, personIds, now);
   }

@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { communities, people } from '../communities/tables';
-import { moment, primaryId } from '../db/columns';
+import { timestampColumn, primaryId } from '../db/columns';
 
 export const scheduleLines = pgTable(
   'schedule_lines',
@@ -32,8 +32,8 @@ export const scheduleLines = pgTable(
     startsOn: date(),
     /** The last local date for which services have been generated. */
     filledThrough: date(),
-    createdAt: moment().notNull(),
-    deletedAt: moment(),
+    createdAt: timestampColumn().notNull(),
+    deletedAt: timestampColumn(),
   },
   (table) => [index('schedule_lines_by_community').on(table.communityId)],
 );

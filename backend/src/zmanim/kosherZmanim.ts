@@ -13,7 +13,7 @@ const inUtc = (instant: number) => DateTime.fromMillis(instant, { zone: 'utc' })
  * The sun's course at sea level around the solar noon nearest to `civilNoon`. Degrees are below the
  * horizon, and 0 is where the sun's upper edge is seen to touch it.
  */
-export function sunCourse(latitude: number, longitude: number, civilNoon: number) {
+export function computeSunPath(latitude: number, longitude: number, civilNoon: number) {
   const noonInUtcDay = (12 - longitude / 15) * HOUR;
   // Where a zone lies across the date line, as in Samoa, this is not the civil date.
   const solarDate = Math.round((civilNoon - noonInUtcDay) / DAY) * DAY;

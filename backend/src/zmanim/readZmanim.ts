@@ -1,11 +1,11 @@
 import type { CalendarDay, DateRange, ZmanimOfDay } from '@asara/contract/schemas/zmanim';
 import { eq, sql } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../accounts/caller';
+import { requireMembership, type Caller } from '../accounts/caller';
 import { communities } from '../communities/tables';
 import { wallClockIn } from '../communities/zones';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
-import { Refusal } from '../refusal';
+import { RequestError } from '../requestError';
 import { calendarDayOf, calendarDaysOf } from './days';
 import type { Place } from './sunTimes';
 
@@ -21,7 +21,7 @@ const placeById = prepared((db) =>
 );
 
 async function readPlace(db: Db, caller: Caller, id: string): Promise<Place> {
-  requireSeat(caller, id);
+  requireMembership(caller, id);
   return onlyRow(await placeById(db).execute({ id }));
 }
 
@@ -36,7 +36,7 @@ export async function readZmanim(
     place,
     date ?? wallClockIn(place.timezone, clock.now()).date,
   );
-  if (!times) throw new Refusal(422, 'location_not_set', 'Location not set.');
+  if (!times) throw new RequestError(422, 'location_not_set', 'Location not set.');
   return { ...day, ...times };
 }
 

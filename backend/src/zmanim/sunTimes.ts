@@ -1,7 +1,7 @@
 import { MINUTE } from '@asara/contract/rules/time';
 import { NIGHTFALL_DEGREES } from '@asara/contract/rules/zmanim';
 import type { CommunityRow } from '../communities/tables';
-import { sunCourse } from './kosherZmanim';
+import { computeSunPath } from './kosherZmanim';
 import { zoneClock } from './zoneClock';
 
 /** All that a community's times depend on. */
@@ -16,7 +16,7 @@ export type Place = Pick<
  */
 export function sunTimesOf(place: Place, date: string, clock = zoneClock(place.timezone)) {
   if (place.latitude === null || place.longitude === null) return null;
-  const sun = sunCourse(place.latitude, place.longitude, clock.aboutNoon(date));
+  const sun = computeSunPath(place.latitude, place.longitude, clock.aboutNoon(date));
   const sunrise = sun.risesThrough(0);
   const sunset = sun.sinksThrough(0);
   const nightfall = sun.sinksThrough(NIGHTFALL_DEGREES);

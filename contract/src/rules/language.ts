@@ -5,7 +5,7 @@ export type Language = (typeof LANGUAGES)[number];
 export const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 
 /** The first of the language tags, in order of preference, that Asara speaks. */
-export function firstSpoken(tags: readonly string[]): Language | undefined {
+export function findSupportedLanguage(tags: readonly string[]): Language | undefined {
   return tags
     .map((tag) => LANGUAGES.find((language) => language === tag.trim().slice(0, 2).toLowerCase()))
     .find(Boolean);

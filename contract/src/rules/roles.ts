@@ -16,6 +16,6 @@ export function can(roles: readonly Role[], ability: Ability): boolean {
 }
 
 /** The one role that a badge shows. */
-export function leadingRole(roles: readonly Role[]): Role {
+export function getHighestRole(roles: readonly Role[]): Role {
   return ROLES.reduce((leading, role) => (roles.includes(role) ? role : leading));
 }

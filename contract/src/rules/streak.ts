@@ -27,7 +27,7 @@ function reaches(coinDate: string, date: string, isRestDay: IsRestDay): boolean 
 }
 
 /** Oldest first. Adding a date to `known` runs does not read their years of coins again. */
-export function runsOf(
+export function getStreakRuns(
   sortedDates: readonly string[],
   isRestDay: IsRestDay,
   known: Run[] = [],
@@ -55,7 +55,7 @@ export function runsOf(
 export function boxDays(
   sortedDates: readonly string[],
   isRestDay: IsRestDay,
-  runs = runsOf(sortedDates, isRestDay),
+  runs = getStreakRuns(sortedDates, isRestDay),
 ) {
   const latestRuns = [...runs].reverse();
   const hasCoin = (date: string) => sortedDates.findLast((other) => other <= date) === date;

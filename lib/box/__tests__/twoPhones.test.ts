@@ -19,7 +19,7 @@ const ZONES = [
 
 const sum = (amounts) => amounts.reduce((total, cents) => total + cents, 0);
 
-/** Outages and refusals are part of the play. A fault of the server or the phone is not. */
+/** Outages and refusals are part of the play. An error of the server or the phone is not. */
 const asUsersWould = (attempt) =>
   attempt.catch((error) => {
     if (!['unreachable', 'coins_unsent', 'box_changed'].includes(error.code)) throw error;

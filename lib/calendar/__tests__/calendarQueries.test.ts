@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { expect } from 'vitest';
 import { test } from '@/test/support/serverTest';
 import { forgetBrowsedMonths, monthDaysQuery, monthServicesQuery } from '../calendarQueries';
-import { datesOf, monthsKept, shiftMonth } from '../months';
+import { datesOf, getCachedMonths, shiftMonth } from '../months';
 import { servicesByDate } from '../servicesByDate';
 
 const apiOf = (user) => ({
@@ -12,7 +12,7 @@ const apiOf = (user) => ({
 
 test('the months kept hold today and the next 60 days', () => {
   for (let today = '2027-01-01'; today < '2029'; today = shiftDate(today, 1)) {
-    const dates = monthsKept(today).flatMap(datesOf);
+    const dates = getCachedMonths(today).flatMap(datesOf);
     expect(dates[dates.indexOf(today) + 60]).toBe(shiftDate(today, 60));
   }
 });
@@ -26,7 +26,7 @@ test('long browsing does not stay on the phone, and the kept months do', async (
   const months = Array.from({ length: 24 }, (_, index) => shiftMonth('2027-01', index));
   for (const month of months) await queries.fetchQuery(monthDaysQuery(api, community, month));
 
-  forgetBrowsedMonths(queries, community, monthsKept('2027-01-12'));
+  forgetBrowsedMonths(queries, community, getCachedMonths('2027-01-12'));
   const left = months.filter((month) =>
     queries.getQueryData(monthDaysQuery(api, community, month).queryKey),
   );

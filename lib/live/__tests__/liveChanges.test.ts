@@ -2,7 +2,7 @@ import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { refetchInBackground } from '../../backgroundRefetch';
 import { detailKey, listKey, servicesQuery } from '../../minyan/serviceQueries';
-import { aboutServices, applyCounts } from '../liveChanges';
+import { createServiceQueryFilter, applyCounts } from '../liveChanges';
 
 const at = (revision) => ({ id: 's', communityId: 'c', revision, confirmedCount: revision });
 
@@ -42,7 +42,7 @@ test('the next count is taken in, an old one is ignored, and a gap is read again
 test('changes during a read bring one more read, however many they are', async () => {
   const { queries, reads, shown } = watchList();
   const changes = Array.from({ length: 10 }, () =>
-    refetchInBackground(queries, aboutServices('c')),
+    refetchInBackground(queries, createServiceQueryFilter('c')),
   );
   reads[0]([at(4)]);
   await expect.poll(() => reads.length).toBe(2);

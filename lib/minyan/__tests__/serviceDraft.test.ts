@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { changesTo, completeDraft, recentPlaces } from '../serviceDraft';
+import { getChangedFields, completeDraft, recentPlaces } from '../serviceDraft';
 
 const TUESDAY = { date: '2027-01-12', time: '16:03' };
 const held = (type, day, localTime, location = 'Main hall') => ({
@@ -59,6 +59,6 @@ test('each recent place is offered once, the latest first', () => {
 
 test('only what differs is a change', () => {
   const saved = completeDraft({}, KNOWN, TUESDAY);
-  expect(changesTo(saved, { ...saved, location: 'Main hall ' })).toBeNull();
-  expect(changesTo(saved, { ...saved, note: 'Side door' })).toEqual({ note: 'Side door' });
+  expect(getChangedFields(saved, { ...saved, location: 'Main hall ' })).toBeNull();
+  expect(getChangedFields(saved, { ...saved, note: 'Side door' })).toEqual({ note: 'Side door' });
 });

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { showService } from '../shownService';
+import { applyLocalState } from '../displayedService';
 
 test('a queued undo clears the Kaddish mark', () => {
   const service = { id: 's', myState: 'confirmed', myKaddish: true, kaddishCount: 1 };
   const queuedAnswers = [null, 'confirmed'].map((state) => ({ serviceId: 's', state }));
-  expect(showService(service, { countsTowardMinyan: true }, queuedAnswers, 0)).toMatchObject({
+  expect(applyLocalState(service, { countsTowardMinyan: true }, queuedAnswers, 0)).toMatchObject({
     myKaddish: false,
     kaddishCount: 0,
   });

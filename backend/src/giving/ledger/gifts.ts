@@ -4,7 +4,7 @@ import { people } from '../../communities/tables';
 import type { Store } from '../../context';
 import type { Db } from '../../db/database';
 import { receiptLines, receipts } from '../../receipts/tables';
-import { notFound } from '../../refusal';
+import { notFound } from '../../requestError';
 import { isInPaymentOf } from '../findGift';
 import { donations, pledges } from '../tables';
 import { matchGiftSearch } from './search';

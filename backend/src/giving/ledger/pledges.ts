@@ -3,7 +3,7 @@ import { authorize, type Actor } from '../../accounts/caller';
 import { people } from '../../communities/tables';
 import type { Store } from '../../context';
 import { onlyRow, type Db } from '../../db/database';
-import { notFound } from '../../refusal';
+import { notFound } from '../../requestError';
 import { pledgeColumns, withBalance } from '../pledgeBalance';
 import { donations, pledges } from '../tables';
 import { matchPledgeSearch } from './search';

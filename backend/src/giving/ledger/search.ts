@@ -1,6 +1,6 @@
 import { and, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { people } from '../../communities/tables';
-import { folded } from '../../db/folded';
+import { foldSqlText } from '../../db/foldSqlText';
 import { donations, pledges } from '../tables';
 
 interface SearchFilter {
@@ -8,7 +8,7 @@ interface SearchFilter {
   search?: string;
 }
 
-const foldWord = (word: string) => folded(sql`${word}::text`);
+const foldWord = (word: string) => foldSqlText(sql`${word}::text`);
 
 /**
  * Every word of `search` is in the person's name or satisfies `matchWord`. The subquery lets
@@ -49,6 +49,6 @@ export const matchPledgeSearch = (filter: SearchFilter) =>
         select distinct pledge.occasion as label from ${pledges} pledge
         where pledge.community_id = ${filter.communityId}
       )
-      select label from occasions where strpos(${folded(sql`label`)}, ${foldWord(word)}) > 0
+      select label from occasions where strpos(${foldSqlText(sql`label`)}, ${foldWord(word)}) > 0
     )`,
   );

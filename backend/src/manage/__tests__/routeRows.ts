@@ -44,7 +44,10 @@ const accessRows = {
   },
   'POST /manage/language': {
     for: SIGNED_IN,
-    request: async (scene) => ({ form: { language: 'fr' }, headers: await browserHeaders(scene) }),
+    request: async (fixture) => ({
+      form: { language: 'fr' },
+      headers: await browserHeaders(fixture),
+    }),
   },
   'POST /manage/sign-out': { for: ANYONE },
 };

@@ -1,10 +1,10 @@
 import type { Community } from '@asara/contract/schemas/communities';
 import type { FormState } from '../frame/form';
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { frameText } from '../frame/text';
 import { AccountLinks } from '../ui/AccountLinks';
 import { Submit } from '../ui/buttons';
-import { Entrance } from '../ui/Entrance';
+import { AccessLayout } from '../ui/AccessLayout';
 import { Field, Hidden } from '../ui/fields';
 import { Form } from '../ui/Form';
 import { accessText } from './text';
@@ -16,20 +16,20 @@ interface StepProps {
 export const EmailPage = ({ form }: StepProps) => {
   const text = useText(accessText);
   return (
-    <Entrance title={useText(frameText).area} lead={text.lead}>
+    <AccessLayout title={useText(frameText).area} lead={text.lead}>
       <Form action="/manage/code" state={form}>
         <Hidden name="next" />
         <Field name="email" type="email" label={text.email} autoComplete="email" autoFocus />
         <Submit label={text.sendCode} />
       </Form>
-    </Entrance>
+    </AccessLayout>
   );
 };
 
 export const CodePage = ({ form }: StepProps) => {
   const text = useText(accessText);
   return (
-    <Entrance title={text.checkMail} lead={text.sentTo(String(form.values.email ?? ''))}>
+    <AccessLayout title={text.checkMail} lead={text.sentTo(String(form.values.email ?? ''))}>
       <Form action="/manage/sign-in" state={form}>
         <Hidden name="next" />
         <Hidden name="email" />
@@ -46,32 +46,32 @@ export const CodePage = ({ form }: StepProps) => {
       <a className="button plain" href="/manage">
         {text.otherAddress}
       </a>
-    </Entrance>
+    </AccessLayout>
   );
 };
 
 /** Mail scanners load links, so the mail's link only leads to a button. */
 export const LinkPage = ({ form }: StepProps) => (
-  <Entrance title={useText(frameText).area} lead={String(form.values.email)}>
+  <AccessLayout title={useText(frameText).area} lead={String(form.values.email)}>
     <Form action="/manage/sign-in" state={form}>
       <Hidden name="email" />
       <Hidden name="code" />
       <Submit label={useText(accessText).signIn} />
     </Form>
-  </Entrance>
+  </AccessLayout>
 );
 
 export const ChoosePage = ({ communities }: { communities: Community[] }) => {
   const text = useText(accessText);
   const lead = communities.length > 0 ? text.choose : text.noCommunity;
   return (
-    <Entrance title={useText(frameText).area} lead={lead}>
+    <AccessLayout title={useText(frameText).area} lead={lead}>
       {communities.map(({ id, name, city }) => (
         <a key={id} className="card door" href={`/manage/${id}`}>
           <strong>{name}</strong> <span className="quiet">{city}</span>
         </a>
       ))}
       <AccountLinks />
-    </Entrance>
+    </AccessLayout>
   );
 };

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
-import { Refusal } from '../../refusal';
+import { RequestError } from '../../requestError';
 
-const fromAnotherSite = () => new Refusal(403, 'other_site', 'This came from another site.');
+const fromAnotherSite = () => new RequestError(403, 'other_site', 'This came from another site.');
 
 /** Browsers say where each form was sent from, and no page can make them lie about it. */
 export function refuseForeignForm({ method, headers }: FastifyRequest, publicUrl: string) {

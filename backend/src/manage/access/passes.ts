@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@asara/contract/rules/time';
 import type { CodeProof } from '@asara/contract/schemas/accounts';
 import type { ManagementEntry, ManagementLook } from '@asara/contract/schemas/communities';
 import { and, eq, gt, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { requireSeat, type Caller } from '../../accounts/caller';
+import { requireMembership, type Caller } from '../../accounts/caller';
 import { authenticate } from '../../accounts/sessions';
 import { signIn } from '../../accounts/signIn';
 import { sessions, users } from '../../accounts/tables';
@@ -11,7 +11,7 @@ import { readCommunity } from '../../communities/readCommunity';
 import type { Context, Store } from '../../context';
 import { prepared, type Db } from '../../db/database';
 import type { Job } from '../../jobs/job';
-import { Refusal } from '../../refusal';
+import { RequestError } from '../../requestError';
 import { plainHash, randomSecret } from '../../secrets';
 import { managementPasses as passes } from '../tables';
 
@@ -32,7 +32,7 @@ export async function issueTicket(
   communityId: string,
   look?: ManagementLook | null,
 ): Promise<ManagementEntry> {
-  requireSeat(caller, communityId, 'runMinyan');
+  requireMembership(caller, communityId, 'runMinyan');
   const { managementUrl } = await readCommunity(context.db, communityId);
   if (managementUrl) return { url: managementUrl, hasTicket: false };
 
@@ -53,7 +53,7 @@ export async function exchangeTicket(store: Store, ticket: string): Promise<stri
     .where(
       and(withSecret(ticket), eq(passes.kind, 'ticket'), gt(passes.expiresAt, store.clock.now())),
     );
-  if (!rowCount) throw new Refusal(403, 'ticket_spent', 'This ticket is used or too old.');
+  if (!rowCount) throw new RequestError(403, 'ticket_spent', 'This ticket is used or too old.');
   return secret;
 }
 

@@ -8,14 +8,20 @@ import { requestCode } from '../../accounts/signIn';
 import { listMemberships } from '../../communities/memberships';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/feature';
-import { languageAskedBy } from '../../http/language';
-import { filledWith, tryForm } from '../frame/form';
+import { getRequestLanguage } from '../../http/language';
+import { createFormState, tryForm } from '../frame/form';
 import { showPage } from '../frame/showPage';
 import { refuseForeignLink } from './otherSites';
 import { endPass, exchangeCode, exchangeTicket, setPassLanguage } from './passes';
 import { ChoosePage, CodePage, EmailPage, LinkPage } from './SignInPages';
 import { accessText } from './text';
-import { givePass, languageOf, passOf, requireVisitor, takePass } from './visitor';
+import {
+  setPassCookie,
+  languageOf,
+  getPassCookie,
+  requireVisitor,
+  clearPassCookie,
+} from './visitor';
 
 /** Where to go afterwards: a page of this area, never another site. */
 const next = z
@@ -38,7 +44,7 @@ const signInForm = z.object({
 
 export function addAccessRoutes(routes: Routes, context: Context) {
   routes.get('/', async ({ visitor }, reply) => {
-    if (!visitor) return showPage(reply, <EmailPage form={filledWith({})} />);
+    if (!visitor) return showPage(reply, <EmailPage form={createFormState({})} />);
     const managed = (await listMemberships(context, visitor.caller))
       .filter(({ roles }) => can(roles, 'runMinyan'))
       .map(({ community }) => community);
@@ -53,9 +59,9 @@ export function addAccessRoutes(routes: Routes, context: Context) {
       problems: accessText[language].problems,
       refusalsAt: 'email',
       async save(typed) {
-        const asked = { language: languageAskedBy(request), linkPath: '/manage/link' };
+        const asked = { language: getRequestLanguage(request), linkPath: '/manage/link' };
         await requestCode(context, { ...asked, email: typed.email, clientIp: request.ip });
-        return showPage(reply, <CodePage form={filledWith(typed)} />);
+        return showPage(reply, <CodePage form={createFormState(typed)} />);
       },
       redraw(form, refusal) {
         const isCodeOut = refusal?.code === 'resend_too_soon';
@@ -70,7 +76,7 @@ export function addAccessRoutes(routes: Routes, context: Context) {
   });
 
   routes.get('/link', { schema: { querystring: codeProof } }, ({ query }, reply) =>
-    showPage(reply, <LinkPage form={filledWith(query)} />),
+    showPage(reply, <LinkPage form={createFormState(query)} />),
   );
 
   routes.post('/sign-in', (request, reply) => {
@@ -81,8 +87,8 @@ export function addAccessRoutes(routes: Routes, context: Context) {
       refusalsAt: 'digits',
       async save(typed) {
         const proof = { email: typed.email, code: typed.digits ?? typed.code ?? '' };
-        const pass = await exchangeCode(context, proof, languageAskedBy(request));
-        return givePass(reply, pass).redirect(typed.next, 303);
+        const pass = await exchangeCode(context, proof, getRequestLanguage(request));
+        return setPassCookie(reply, pass).redirect(typed.next, 303);
       },
       redraw: (form) => showPage(reply, <CodePage form={form} />),
     });
@@ -94,7 +100,7 @@ export function addAccessRoutes(routes: Routes, context: Context) {
     async (request, reply) => {
       refuseForeignLink(request);
       const pass = await exchangeTicket(context, request.query.ticket);
-      return givePass(reply, pass).redirect(request.query.next, 303);
+      return setPassCookie(reply, pass).redirect(request.query.next, 303);
     },
   );
 
@@ -103,13 +109,13 @@ export function addAccessRoutes(routes: Routes, context: Context) {
     { schema: { body: z.object({ language: z.enum(LANGUAGES), next }) } },
     async (request, reply) => {
       requireVisitor(request);
-      await setPassLanguage(context.db, passOf(request), request.body.language);
+      await setPassLanguage(context.db, getPassCookie(request), request.body.language);
       return reply.redirect(request.body.next, 303);
     },
   );
 
   routes.post('/sign-out', async (request, reply) => {
-    await endPass(context.db, passOf(request));
-    return takePass(reply).redirect('/manage', 303);
+    await endPass(context.db, getPassCookie(request));
+    return clearPassCookie(reply).redirect('/manage', 303);
   });
 }

@@ -3,12 +3,12 @@ import type { Language } from '@asara/contract/rules/language';
 import { SECOND } from '@asara/contract/rules/time';
 import type { Theme } from '@asara/contract/schemas/communities';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { seatsOfUser, type Caller } from '../../accounts/caller';
+import { listUserMemberships, type Caller } from '../../accounts/caller';
 import { authenticate } from '../../accounts/sessions';
 import { readUser } from '../../accounts/users';
 import type { Context } from '../../context';
-import { languageAskedBy } from '../../http/language';
-import { Refusal } from '../../refusal';
+import { getRequestLanguage } from '../../http/language';
+import { RequestError } from '../../requestError';
 import { findPass, PASS_LIFETIME } from './passes';
 
 const PASS_COOKIE = 'asara_pass';
@@ -28,15 +28,15 @@ declare module 'fastify' {
   }
 }
 
-export const passOf = (request: FastifyRequest) => request.cookies[PASS_COOKIE] ?? '';
+export const getPassCookie = (request: FastifyRequest) => request.cookies[PASS_COOKIE] ?? '';
 
-export const givePass = (reply: FastifyReply, secret: string) =>
+export const setPassCookie = (reply: FastifyReply, secret: string) =>
   reply.setCookie(PASS_COOKIE, secret, { maxAge: PASS_LIFETIME / SECOND });
 
-export const takePass = (reply: FastifyReply) => reply.clearCookie(PASS_COOKIE);
+export const clearPassCookie = (reply: FastifyReply) => reply.clearCookie(PASS_COOKIE);
 
 export const languageOf = (request: FastifyRequest) =>
-  request.visitor?.language ?? languageAskedBy(request) ?? 'en';
+  request.visitor?.language ?? getRequestLanguage(request) ?? 'en';
 
 export async function identify(
   context: Context,
@@ -49,14 +49,14 @@ export async function identify(
     const { language } = await readUser(context.db, caller.userId);
     return { caller, language, theme: null, isInApp: true };
   }
-  const pass = passOf(request) && (await findPass(context, passOf(request)));
+  const pass = getPassCookie(request) && (await findPass(context, getPassCookie(request)));
   if (!pass) return undefined;
   const { userId, sessionId, language, theme, kind } = pass;
-  const caller = { userId, sessionId, seats: await seatsOfUser(context.db, userId) };
+  const caller = { userId, sessionId, memberships: await listUserMemberships(context.db, userId) };
   return { caller, language, theme, isInApp: kind === 'app' };
 }
 
 export function requireVisitor({ visitor }: FastifyRequest): Visitor {
-  if (!visitor) throw new Refusal(401, 'unauthorized', 'Sign in first.');
+  if (!visitor) throw new RequestError(401, 'unauthorized', 'Sign in first.');
   return visitor;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 
 /** Degrees, optional minutes and seconds, and a hemisphere, after spaces are removed. */
 const ANGLE =
@@ -22,12 +22,12 @@ function toDecimalDegrees(input: string, axis: Axis): string {
 
 /** Accepts a decimal number, or the formats of maps apps: 48,8566° N and 48°51'23.8"N. */
 export const createCoordinateSchema = (axis: Axis, range: z.ZodNumber) =>
-  typed.orBlank(
+  formFields.orBlank(
     z
       .string()
       .max(60)
       .transform((input) => toDecimalDegrees(input, axis))
-      .pipe(typed.number(range)),
+      .pipe(formFields.number(range)),
   );
 
 /** Maps apps copy both coordinates as one string, which this splits between the two fields. */

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { changeSettings } from '../../communities/changeSettings';
 import { settingLabels } from '../../communities/text';
 import { calendarDayOf } from '../../zmanim/days';
-import { filledWith, submit, type FormState } from '../frame/form';
+import { createFormState, submit, type FormState } from '../frame/form';
 import type { Section } from '../frame/section';
 import { frameText, LANGUAGE_NAMES } from '../frame/text';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import { useVisit, type Visit } from '../frame/visit';
 import { Actions, Submit } from '../ui/buttons';
 import { Card, Columns } from '../ui/Card';
@@ -27,9 +27,9 @@ const settingsForm = z
     language: z.enum(LANGUAGES),
     latitude: createCoordinateSchema('latitude', communityFields.latitude.unwrap()),
     longitude: createCoordinateSchema('longitude', communityFields.longitude.unwrap()),
-    inIsrael: typed.checkbox,
+    inIsrael: formFields.checkbox,
     tefillinDegrees: z.enum(TEFILLIN_DEGREES.map(String)).transform(Number),
-    candleLightingMinutes: typed.number(z.number().int().min(10).max(60)),
+    candleLightingMinutes: formFields.number(z.number().int().min(10).max(60)),
   })
   .superRefine(({ latitude, longitude }, check) => {
     if ((latitude === null) === (longitude === null)) return;
@@ -132,7 +132,7 @@ export const communitySection: Section = {
 
   routes(pages) {
     pages.get('/community', 'administer', ({ community }) => (
-      <CommunityPage form={filledWith(community)} />
+      <CommunityPage form={createFormState(community)} />
     ));
     pages.post('/community', 'administer', saveSettings);
   },

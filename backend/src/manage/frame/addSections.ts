@@ -1,5 +1,5 @@
 import { isValidElement } from 'react';
-import { requireSeat } from '../../accounts/caller';
+import { requireMembership } from '../../accounts/caller';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/feature';
 import type { Pages, Section } from './section';
@@ -16,7 +16,7 @@ export function addSections(routes: Routes, context: Context, sections: Section[
         // Before the body is read, so that a stranger's upload costs nothing.
         async onRequest(request, reply) {
           request.visit = await openVisit(context, sections, reply);
-          requireSeat(request.visit.caller, request.visit.community.id, needs);
+          requireMembership(request.visit.caller, request.visit.community.id, needs);
         },
         async handler({ visit }, reply) {
           const outcome = visit && (await handle(visit));

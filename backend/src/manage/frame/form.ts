@@ -2,20 +2,23 @@ import { hash } from 'node:crypto';
 import type { Language } from '@asara/contract/rules/language';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { z } from 'zod';
-import { toRefusal } from '../../http/errors';
-import type { Refusal } from '../../refusal';
+import { toRequestError } from '../../http/errors';
+import type { RequestError } from '../../requestError';
 import type { Outcome } from './section';
 import { frameText } from './text';
 import type { Visit } from './visit';
 
-/** What a form shows: its values, an error for each field at fault, and one for the whole. */
+/** What a form shows: its values, an error for each field at error, and one for the whole. */
 export interface FormState {
   values: Record<string, unknown>;
   errors: Record<string, string>;
   problem?: string;
 }
 
-export const filledWith = (values: object): FormState => ({ values: { ...values }, errors: {} });
+export const createFormState = (values: object): FormState => ({
+  values: { ...values },
+  errors: {},
+});
 
 interface Submission<Schema extends z.ZodType> {
   schema: Schema;
@@ -25,7 +28,7 @@ interface Submission<Schema extends z.ZodType> {
   refusalsAt?: string;
   save(data: z.output<Schema>): Promise<Outcome>;
   /** Draws the form again, with what was typed and what is wrong with it. */
-  redraw(form: FormState, refusal?: Refusal): Outcome | Promise<Outcome>;
+  redraw(form: FormState, refusal?: RequestError): Outcome | Promise<Outcome>;
 }
 
 function wordIssue(issue: z.core.$ZodIssue, typed: unknown, language: Language): string {
@@ -51,7 +54,7 @@ export async function tryForm<Schema extends z.ZodType>(
   if (!parsed.success) {
     const errors: FormState['errors'] = {};
     for (const issue of parsed.error.issues) {
-      // An item of a list is at fault under its own name if it has one, else under the list's.
+      // An item of a list is at error under its own name if it has one, else under the list's.
       const path = issue.path.join('.');
       const field = Array.isArray(values[String(issue.path[0])]) ? String(issue.path[0]) : path;
       errors[field] ??= words[issue.message] ?? wordIssue(issue, values[field], language);
@@ -63,7 +66,7 @@ export async function tryForm<Schema extends z.ZodType>(
   try {
     return await save(parsed.data);
   } catch (error) {
-    const refusal = toRefusal(error as FastifyError, reply.request);
+    const refusal = toRequestError(error as FastifyError, reply.request);
     if (!words[refusal.code] && [401, 403, 404].includes(refusal.status)) throw error;
     const problem =
       words[refusal.code] ?? (refusal.details.field ? common.invalid : common.refused);

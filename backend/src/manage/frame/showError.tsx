@@ -1,27 +1,27 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { toRefusal } from '../../http/errors';
-import type { Refusal } from '../../refusal';
+import { toRequestError } from '../../http/errors';
+import type { RequestError } from '../../requestError';
 import { EmailPage } from '../access/SignInPages';
 import { languageOf } from '../access/visitor';
 import { AccountLinks } from '../ui/AccountLinks';
 import { LinkButton } from '../ui/buttons';
 import { Empty } from '../ui/Empty';
-import { Entrance } from '../ui/Entrance';
+import { AccessLayout } from '../ui/AccessLayout';
 import { Page } from '../ui/Page';
-import { filledWith } from './form';
+import { createFormState } from './form';
 import { showPage } from './showPage';
 import { frameText } from './text';
 
 export function showError(
-  error: FastifyError | Refusal,
+  error: FastifyError | RequestError,
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const { status, code } = toRefusal(error, request);
+  const { status, code } = toRequestError(error, request);
   reply.code(status);
   if (status === 401) {
     const next = request.method === 'GET' ? request.url : '';
-    return showPage(reply, <EmailPage form={filledWith({ next })} />);
+    return showPage(reply, <EmailPage form={createFormState({ next })} />);
   }
 
   const text = frameText[languageOf(request)];
@@ -43,10 +43,10 @@ export function showError(
         <Empty icon="alert" message={message} action={action} />
       </Page>
     ) : (
-      <Entrance title={title} lead={message}>
+      <AccessLayout title={title} lead={message}>
         {action}
         {visitor && <AccountLinks />}
-      </Entrance>
+      </AccessLayout>
     ),
   );
 }

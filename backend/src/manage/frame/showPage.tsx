@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { ReactElement } from 'react';
 import { sendPage } from '../../pages/Document';
 import { languageOf } from '../access/visitor';
-import { LookContext } from './look';
+import { PageSettingsContext } from './pageSettings';
 import { VisitContext } from './visit';
 
 export function showPage(reply: FastifyReply, page: ReactElement) {
@@ -10,8 +10,8 @@ export function showPage(reply: FastifyReply, page: ReactElement) {
   const address = request.method === 'GET' ? request.url : undefined;
   return sendPage(
     reply,
-    <LookContext value={{ ...request.visitor, language: languageOf(request), address }}>
+    <PageSettingsContext value={{ ...request.visitor, language: languageOf(request), address }}>
       <VisitContext value={request.visit}>{page}</VisitContext>
-    </LookContext>,
+    </PageSettingsContext>,
   );
 }

@@ -4,12 +4,12 @@ import { id } from '@asara/contract/schemas/fields';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createContext, use } from 'react';
 import type { z } from 'zod';
-import { requireSeat } from '../../accounts/caller';
+import { requireMembership } from '../../accounts/caller';
 import { readCommunity } from '../../communities/readCommunity';
 import type { CommunityRow } from '../../communities/tables';
 import { wallClockIn } from '../../communities/zones';
 import type { Context } from '../../context';
-import { notFound } from '../../refusal';
+import { notFound } from '../../requestError';
 import { requireVisitor, type Visitor } from '../access/visitor';
 import { formatsFor, type Formats } from './formats';
 import type { Section } from './section';
@@ -48,7 +48,7 @@ declare module 'fastify' {
   }
 }
 
-function readOrMiss<Schema extends z.ZodType>(schema: Schema, value: unknown) {
+function parseOrNotFound<Schema extends z.ZodType>(schema: Schema, value: unknown) {
   const result = schema.safeParse(value);
   if (!result.success) throw notFound('page');
   return result.data;
@@ -60,10 +60,10 @@ export async function openVisit(
   reply: FastifyReply,
 ): Promise<Visit> {
   const { request } = reply;
-  const idParam = (name: string) => readOrMiss(id, (request.params as Query)[name]);
+  const idParam = (name: string) => parseOrNotFound(id, (request.params as Query)[name]);
   const communityId = idParam('communityId');
   const visitor = requireVisitor(request);
-  const { roles } = requireSeat(visitor.caller, communityId, 'runMinyan');
+  const { roles } = requireMembership(visitor.caller, communityId, 'runMinyan');
   const community = await readCommunity(context.db, communityId);
 
   function href(path: string, query: Query = {}) {
@@ -86,7 +86,7 @@ export async function openVisit(
     can: (ability) => can(roles, ability),
     href,
     idParam,
-    query: (schema) => readOrMiss(schema, request.query),
+    query: (schema) => parseOrNotFound(schema, request.query),
     redirect(path, message) {
       if (message) reply.setCookie(FLASH_COOKIE, message, { maxAge: 60 });
       return reply.redirect(href(path), 303);

@@ -1,13 +1,13 @@
 import { COLUMN_KINDS, columnLetter, titlesOf } from '../../roster/import/columns';
 import { TOP_ROWS } from '../../roster/import/sheet';
 import { importText } from '../../roster/import/text';
-import { filledWith } from '../frame/form';
-import { useText } from '../frame/look';
+import { createFormState } from '../frame/form';
+import { useText } from '../frame/pageSettings';
 import { Actions, Submit } from '../ui/buttons';
 import { Card, Columns } from '../ui/Card';
 import { Hidden, Select } from '../ui/fields';
 import { Form } from '../ui/Form';
-import { getFileQuery, widthOf } from './layoutQuery';
+import { getFileQuery, countColumns } from './layoutQuery';
 import { importPagesText } from './text';
 import type { UploadedFile } from './uploads';
 
@@ -25,14 +25,14 @@ export const ColumnsCard = ({ file, address, isOpen }: ColumnsCardProps) => {
   const { kinds } = useText(importText);
   const titles = titlesOf(sheet.rows, layout.titleRow);
   const listed = sheet.rows.filter(({ number }) => number > layout.titleRow);
-  const columns = Array.from({ length: widthOf(sheet) }, (_, index) => ({
+  const columns = Array.from({ length: countColumns(sheet) }, (_, index) => ({
     letter: columnLetter(index),
     title: brief(titles[index] || text.column(columnLetter(index))),
     kind: layout.kinds[index],
     example: brief(String(listed.find(({ cells }) => cells[index])?.cells[index] ?? '')),
   })).filter(({ kind, example }) => kind || example);
   const leftOut = columns.filter(({ kind }) => !kind).map(({ title }) => title);
-  const state = filledWith(getFileQuery(file));
+  const state = createFormState(getFileQuery(file));
   const rowOptions = sheet.rows.slice(0, TOP_ROWS).map(({ number, cells }) => ({
     value: String(number),
     label: `${text.row(number)} · ${brief(cells.filter(Boolean).join(', '))}`,

@@ -2,7 +2,7 @@ import type { PlannedRow } from '../../roster/import/plan';
 import { importText } from '../../roster/import/text';
 import { changedFields, NEW_MEMBER } from '../../roster/person';
 import { changesInWords, fieldInWords, rosterText } from '../../roster/text';
-import { useLook, useText } from '../frame/look';
+import { usePageSettings, useText } from '../frame/pageSettings';
 import { Badge } from '../ui/Badge';
 import { Table } from '../ui/Table';
 import { importPagesText } from './text';
@@ -10,7 +10,7 @@ import { importPagesText } from './text';
 const TONES = { added: 'secured', changed: 'blue', unchanged: 'quiet', skipped: 'danger' } as const;
 
 const Details = ({ row: { before, after, remarks } }: { row: PlannedRow }) => {
-  const { language } = useLook();
+  const { language } = usePageSettings();
   const { change, fields: labels } = rosterText[language];
   const fields = changedFields(before ?? { ...NEW_MEMBER, name: after.name }, after);
   const facts = before

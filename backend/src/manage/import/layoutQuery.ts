@@ -6,7 +6,7 @@ import {
   type Layout,
 } from '../../roster/import/columns';
 import type { Sheet } from '../../roster/import/sheet';
-import { notFound } from '../../refusal';
+import { notFound } from '../../requestError';
 import type { Visit } from '../frame/visit';
 import type { UploadedFile } from './uploads';
 
@@ -16,14 +16,17 @@ const corrections = z
   .object({ titleRow: z.coerce.number().int().min(0).optional() })
   .catchall(z.string());
 
-export const widthOf = ({ rows }: Sheet) =>
+export const countColumns = ({ rows }: Sheet) =>
   rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
 
 /** Corrections travel in the address, as `titleRow=2&A=name&C=email`. */
-export function layoutAskedFor(visit: Visit, sheet: Sheet): Layout {
+export function getRequestedLayout(visit: Visit, sheet: Sheet): Layout {
   const { titleRow, ...asked } = visit.query(corrections);
   const recognised = recogniseLayout(sheet.rows, titleRow);
-  const chosen = Array.from({ length: widthOf(sheet) }, (_, index) => asked[columnLetter(index)]);
+  const chosen = Array.from(
+    { length: countColumns(sheet) },
+    (_, index) => asked[columnLetter(index)],
+  );
   if (chosen.every((kind) => kind === undefined)) return recognised;
   return { ...recognised, kinds: chosen.map((name) => COLUMN_KINDS.find((kind) => kind === name)) };
 }

@@ -4,7 +4,7 @@ import { faultOfLayout } from '../../roster/import/columns';
 import { fingerprintOf, previewImport } from '../../roster/import/importRoster';
 import { countOutcomes, OUTCOMES } from '../../roster/import/plan';
 import { importText } from '../../roster/import/text';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import type { Visit } from '../frame/visit';
 import { Actions, Submit } from '../ui/buttons';
 import { Card } from '../ui/Card';
@@ -23,7 +23,7 @@ import type { UploadedFile } from './uploads';
 const ROWS_PER_PAGE = 100;
 const SHOWS = ['all', 'remarks', ...OUTCOMES] as const;
 
-const previewQuery = z.object({ page: typed.pageNumber, show: z.enum(SHOWS).default('all') });
+const previewQuery = z.object({ page: formFields.pageNumber, show: z.enum(SHOWS).default('all') });
 
 export async function renderPreviewPage(visit: Visit, file: UploadedFile, problem?: string) {
   const text = importPagesText[visit.language];

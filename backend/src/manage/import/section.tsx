@@ -6,11 +6,11 @@ import { importText } from '../../roster/import/text';
 import { submit } from '../frame/form';
 import type { Outcome, Section } from '../frame/section';
 import type { Visit } from '../frame/visit';
-import { getRequestedSheet, layoutAskedFor } from './layoutQuery';
+import { getRequestedSheet, getRequestedLayout } from './layoutQuery';
 import { renderPreviewPage } from './previewPage';
 import { importPagesText } from './text';
 import { UploadPage } from './UploadPage';
-import { dropUpload, findUpload, keepUpload, type UploadedFile } from './uploads';
+import { dropUpload, findUpload, saveUpload, type UploadedFile } from './uploads';
 
 /** One byte past the limit is enough to refuse. An upload that breaks off counts as none. */
 async function sentFile({ request }: Visit) {
@@ -33,7 +33,7 @@ async function receiveFile(visit: Visit) {
   const file = await sentFile(visit);
   if (!file) return refuse(importPagesText[visit.language].noFile);
   try {
-    return visit.redirect(`/people/import/${await keepUpload(visit, file.name, file.bytes)}`);
+    return visit.redirect(`/people/import/${await saveUpload(visit, file.name, file.bytes)}`);
   } catch (error) {
     if (!(error instanceof FileProblem)) throw error;
     return refuse(error.remark(importText[visit.language]));
@@ -50,7 +50,7 @@ async function handleUploadRequest(
     return <UploadPage problem={importPagesText[visit.language].gone} />;
   }
   const sheet = getRequestedSheet(visit, upload.sheets);
-  return handler(visit, { ...upload, sheet, layout: layoutAskedFor(visit, sheet) });
+  return handler(visit, { ...upload, sheet, layout: getRequestedLayout(visit, sheet) });
 }
 
 const confirmImport = (visit: Visit, file: UploadedFile) =>

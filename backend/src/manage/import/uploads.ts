@@ -17,7 +17,7 @@ export interface UploadedFile extends RosterFile {
 const fileName = line(150).catch('…');
 
 /** Gives the upload's id. */
-export async function keepUpload({ context, community }: Visit, name: string, bytes: Buffer) {
+export async function saveUpload({ context, community }: Visit, name: string, bytes: Buffer) {
   const upload = {
     communityId: community.id,
     fileName: fileName.parse(name),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readLog, type LogEntry } from '../../audit/readLog';
 import { AUDIT_TOPICS } from '../../audit/tables';
 import type { Section } from '../frame/section';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import { useVisit, type Visit } from '../frame/visit';
 import { Card } from '../ui/Card';
 import { Empty } from '../ui/Empty';
@@ -14,7 +14,7 @@ import { logText } from './text';
 
 const SHOWN_FOR_A_PERSON = 10;
 
-const logQuery = z.object({ page: typed.pageNumber, topic: z.enum(AUDIT_TOPICS).optional() });
+const logQuery = z.object({ page: formFields.pageNumber, topic: z.enum(AUDIT_TOPICS).optional() });
 
 const Entries = ({ entries }: { entries: LogEntry[] }) => {
   const { language, format, href } = useVisit();

@@ -1,5 +1,5 @@
-import { filledWith } from '../frame/form';
-import { useText } from '../frame/look';
+import { createFormState } from '../frame/form';
+import { useText } from '../frame/pageSettings';
 import { Hidden } from '../ui/fields';
 import { Form } from '../ui/Form';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,7 @@ interface SearchFormProps {
 }
 
 export const SearchForm = ({ action, label, search, preserved }: SearchFormProps) => (
-  <Form method="get" action={action} state={filledWith(preserved)}>
+  <Form method="get" action={action} state={createFormState(preserved)}>
     {Object.keys(preserved).map((name) => (
       <Hidden key={name} name={name} />
     ))}

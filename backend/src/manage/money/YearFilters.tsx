@@ -1,4 +1,4 @@
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { Filters } from '../ui/Filters';
 import { moneyText } from './text';
 

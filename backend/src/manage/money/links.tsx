@@ -1,4 +1,4 @@
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { useVisit } from '../frame/visit';
 import { LinkButton } from '../ui/buttons';
 import { moneyText } from './text';

@@ -1,14 +1,16 @@
 import { line } from '@asara/contract/schemas/fields';
 import { MAX_RECORDED_CENTS } from '@asara/contract/schemas/giving';
 import { z } from 'zod';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 
 export const MAX_SEARCH_LENGTH = 120;
 
 export const listQuery = z.object({
-  page: typed.pageNumber,
+  page: formFields.pageNumber,
   search: line(MAX_SEARCH_LENGTH).optional(),
 });
 
 /** Parses typed euros to cents. */
-export const amountField = typed.euros.pipe(z.int().max(MAX_RECORDED_CENTS, 'amount_too_large'));
+export const amountField = formFields.euros.pipe(
+  z.int().max(MAX_RECORDED_CENTS, 'amount_too_large'),
+);

@@ -1,6 +1,6 @@
 import { can, type Role } from '@asara/contract/rules/roles';
 import { rosterText } from '../../roster/text';
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { Badge } from '../ui/Badge';
 
 /** The commonest first. */

@@ -1,9 +1,9 @@
-import { leadingRole } from '@asara/contract/rules/roles';
+import { getHighestRole } from '@asara/contract/rules/roles';
 import { line } from '@asara/contract/schemas/fields';
 import { z } from 'zod';
 import { listPeople } from '../../roster/readPeople';
 import { rosterText } from '../../roster/text';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import type { Visit } from '../frame/visit';
 import { LinkButton } from '../ui/buttons';
 import { Card } from '../ui/Card';
@@ -20,7 +20,7 @@ const LONGEST_SEARCH = 120;
 const SHOWS = [...ROLES_AS_LISTED, 'removed'] as const;
 
 const peopleQuery = z.object({
-  page: typed.pageNumber,
+  page: formFields.pageNumber,
   search: line(LONGEST_SEARCH).optional(),
   show: z.enum(SHOWS).optional(),
 });
@@ -84,7 +84,7 @@ export async function peoplePage(visit: Visit) {
               {
                 header: fields.roles,
                 place: 'end',
-                cell: ({ roles }) => <RoleBadges roles={[leadingRole(roles)]} />,
+                cell: ({ roles }) => <RoleBadges roles={[getHighestRole(roles)]} />,
               },
             ]}
           />

@@ -1,7 +1,7 @@
 import { can } from '@asara/contract/rules/roles';
 import { email, id } from '@asara/contract/schemas/fields';
 import { z } from 'zod';
-import { seatsOfUser } from '../../accounts/caller';
+import { listUserMemberships } from '../../accounts/caller';
 import {
   addPerson,
   editPerson,
@@ -13,9 +13,9 @@ import { exportRoster } from '../../roster/exportRoster';
 import { NEW_MEMBER, personFields } from '../../roster/person';
 import { readPerson } from '../../roster/readPeople';
 import { openRoster, type RosterChange } from '../../roster/rosterChange';
-import { filledWith, idOfSubmission, submit } from '../frame/form';
+import { createFormState, idOfSubmission, submit } from '../frame/form';
 import type { Section } from '../frame/section';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import type { Visit } from '../frame/visit';
 import { peoplePage } from './peoplePage';
 import { PersonForm } from './PersonForm';
@@ -23,9 +23,9 @@ import { personPage, removalPage } from './personPage';
 import { peopleText } from './text';
 
 const personForm = personFields.extend({
-  email: typed.orBlank(email),
-  roles: typed.list(personFields.shape.roles),
-  countsTowardMinyan: typed.checkbox,
+  email: formFields.orBlank(email),
+  roles: formFields.list(personFields.shape.roles),
+  countsTowardMinyan: formFields.checkbox,
 });
 
 const personOf = (visit: Visit) =>
@@ -41,8 +41,9 @@ const changeRoster = <Result,>(
 
 /** An admin who has just given up that role can no longer see the page. */
 async function afterChange(visit: Visit, path: string, message: string) {
-  const seats = await seatsOfUser(visit.context.db, visit.caller.userId);
-  const roles = seats.find(({ communityId }) => communityId === visit.community.id)?.roles ?? [];
+  const memberships = await listUserMemberships(visit.context.db, visit.caller.userId);
+  const roles =
+    memberships.find(({ communityId }) => communityId === visit.community.id)?.roles ?? [];
   return can(roles, 'administer')
     ? visit.redirect(path, message)
     : visit.reply.redirect('/manage', 303);
@@ -51,7 +52,7 @@ async function afterChange(visit: Visit, path: string, message: string) {
 function saveNewPerson(visit: Visit) {
   const text = peopleText[visit.language];
   return submit(visit, {
-    schema: personForm.extend({ formId: id.optional(), addsAnother: typed.checkbox }),
+    schema: personForm.extend({ formId: id.optional(), addsAnother: formFields.checkbox }),
     problems: text.problems,
     async save({ formId, addsAnother, ...fields }) {
       const person = await changeRoster(visit, (change) =>
@@ -122,14 +123,14 @@ export const peopleSection: Section = {
   routes(pages) {
     pages.get('/people', 'administer', peoplePage);
     pages.get('/people.csv', 'administer', sendExport);
-    pages.get('/people/new', 'administer', () => <PersonForm form={filledWith(NEW_MEMBER)} />);
+    pages.get('/people/new', 'administer', () => <PersonForm form={createFormState(NEW_MEMBER)} />);
     pages.post('/people/new', 'administer', saveNewPerson);
     pages.get('/people/:personId', 'administer', async (visit) =>
       personPage(visit, await personOf(visit)),
     );
     pages.get('/people/:personId/edit', 'administer', async (visit) => {
       const person = await personOf(visit);
-      return <PersonForm form={filledWith(person)} person={person} />;
+      return <PersonForm form={createFormState(person)} person={person} />;
     });
     pages.post('/people/:personId/edit', 'administer', saveEdit);
     pages.get('/people/:personId/remove', 'administer', async (visit) =>

@@ -1,6 +1,6 @@
 import { SIGNATURE_MAX_LENGTH } from '@asara/contract/schemas/receipts';
 import { use } from 'react';
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { Actions, Submit } from '../ui/buttons';
 import { Hidden } from '../ui/fields';
 import { FormContext } from '../ui/Form';

@@ -2,10 +2,10 @@ import { CATEGORIES, issuer, RECEIPT_FORMS } from '@asara/contract/schemas/recei
 import { z } from 'zod';
 import { drawSpecimen, findIssuer, setIssuer } from '../../receipts/issuer';
 import { CATEGORY_NAMES } from '../../receipts/pdf/text';
-import { notFound } from '../../refusal';
-import { filledWith, submit, type FormState } from '../frame/form';
+import { notFound } from '../../requestError';
+import { createFormState, submit, type FormState } from '../frame/form';
 import { frameText } from '../frame/text';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import { useVisit, type Visit } from '../frame/visit';
 import { Actions, LinkButton, Submit } from '../ui/buttons';
 import { Card, Columns } from '../ui/Card';
@@ -19,7 +19,7 @@ import { receiptsText } from './text';
 export const IDENTITY_PATH = '/receipts/identity';
 
 const typedIssuer = z
-  .looseObject({ wealthTax: typed.checkbox })
+  .looseObject({ wealthTax: formFields.checkbox })
   .transform((fields): unknown => fields)
   .pipe(issuer);
 
@@ -92,7 +92,7 @@ export const identityStyles = `form:has([value='statement']:checked) .only-frenc
 export async function identityPage({ context, community: { id, name, city, timezone } }: Visit) {
   const saved = await findIssuer(context.db, id);
   const guessed = { form: timezone === 'Europe/Paris' ? 'french' : 'statement', name, city };
-  return <IdentityPage form={filledWith(saved ?? guessed)} isSaved={Boolean(saved)} />;
+  return <IdentityPage form={createFormState(saved ?? guessed)} isSaved={Boolean(saved)} />;
 }
 
 export const saveIdentity = (visit: Visit) =>

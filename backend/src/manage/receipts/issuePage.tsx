@@ -43,8 +43,10 @@ const Donors = ({ label, donors, remark }: DonorsProps) => {
         columns={[
           {
             header: text.donor,
-            cell: ({ personId, name, lacks }) => (
-              <RowLink href={href(`/people/${personId}${lacks.length > 0 ? '/edit' : ''}`)}>
+            cell: ({ personId, name, missingDetails }) => (
+              <RowLink
+                href={href(`/people/${personId}${missingDetails.length > 0 ? '/edit' : ''}`)}
+              >
                 {name}
               </RowLink>
             ),
@@ -89,7 +91,10 @@ export async function issuePage(visit: Visit) {
             remark={{
               header: text.missing,
               place: 'labelled',
-              cell: ({ lacks }) => lacks.map((lack) => text.lacks[lack]).join(' · '),
+              cell: ({ missingDetails }) =>
+                missingDetails
+                  .map((missingDetail) => text.missingDetails[missingDetail])
+                  .join(' · '),
             }}
           />
         </Card>

@@ -4,7 +4,7 @@ import { findIssuer } from '../../receipts/issuer';
 import { printReceipts } from '../../receipts/printReceipts';
 import { readYear } from '../../receipts/readReceipts';
 import type { Section } from '../frame/section';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import type { Visit } from '../frame/visit';
 import {
   IDENTITY_PATH,
@@ -22,7 +22,7 @@ import { receiptsText } from './text';
 import { yearPage } from './yearPage';
 
 const yearQuery = z.object({ year: receiptYear });
-const printQuery = yearQuery.extend({ part: typed.pageNumber, forPost: typed.checkbox });
+const printQuery = yearQuery.extend({ part: formFields.pageNumber, forPost: formFields.checkbox });
 
 async function sendProgress({ context, caller, community, language, query, reply }: Visit) {
   const figures = await readYear(context, caller, community.id, query(yearQuery).year);

@@ -42,7 +42,7 @@ export const receiptsText = defineText({
       heldBack: (count: number) => `${inEnglish(count)} held back`,
       heldBackLead: 'Choose a name to complete it. The others can be issued without waiting.',
       missing: 'Missing',
-      lacks: {
+      missingDetails: {
         street: 'Street',
         postalCode: 'Postal code',
         city: 'City',
@@ -126,7 +126,7 @@ export const receiptsText = defineText({
       heldBackLead:
         'Choisissez un nom pour compléter sa fiche. Les autres reçus peuvent être émis sans attendre.',
       missing: 'À compléter',
-      lacks: {
+      missingDetails: {
         street: 'Adresse',
         postalCode: 'Code postal',
         city: 'Ville',

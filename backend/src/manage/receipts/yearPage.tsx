@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { owedTotal, previewReceipts, type Preview } from '../../receipts/owedReceipts';
 import { RECEIPTS_PER_PRINT } from '../../receipts/printReceipts';
 import { listReceipts, listYears, readYear, type YearFigures } from '../../receipts/readReceipts';
-import { typed } from '../frame/typed';
+import { formFields } from '../frame/formFields';
 import { useVisit, type Visit } from '../frame/visit';
 import { Actions, LinkButton } from '../ui/buttons';
 import { Card } from '../ui/Card';
@@ -17,7 +17,7 @@ import { Progress } from './Progress';
 import { ReceiptTable } from './ReceiptTable';
 import { receiptsText } from './text';
 
-const yearQuery = z.object({ year: receiptYear.optional(), page: typed.pageNumber });
+const yearQuery = z.object({ year: receiptYear.optional(), page: formFields.pageNumber });
 
 const NextStep = ({
   year,

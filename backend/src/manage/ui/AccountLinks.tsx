@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@asara/contract/rules/language';
-import { useLook, useText } from '../frame/look';
+import { usePageSettings, useText } from '../frame/pageSettings';
 import { frameText, LANGUAGE_NAMES } from '../frame/text';
 
 /** In the app, the language and the sign-in are the app's own. */
 export const AccountLinks = () => {
-  const { language, isInApp, address = '' } = useLook();
+  const { language, isInApp, address = '' } = usePageSettings();
   const text = useText(frameText);
   if (isInApp) return null;
   return (

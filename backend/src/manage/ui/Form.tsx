@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createContext, type ReactNode } from 'react';
-import { filledWith, type FormState } from '../frame/form';
-import { useText } from '../frame/look';
+import { createFormState, type FormState } from '../frame/form';
+import { useText } from '../frame/pageSettings';
 import { frameText } from '../frame/text';
 import { Note } from './Note';
 
-const BLANK = filledWith({});
+const BLANK = createFormState({});
 export const FormContext = createContext(BLANK);
 
 interface FormProps {

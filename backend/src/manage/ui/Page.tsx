@@ -1,7 +1,7 @@
 import { can } from '@asara/contract/rules/roles';
 import type { ReactNode } from 'react';
 import { Mark } from '../../pages/Mark';
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { frameText } from '../frame/text';
 import { useVisit } from '../frame/visit';
 import { AccountLinks } from './AccountLinks';
@@ -49,7 +49,8 @@ export const Page = ({ title, lead, back, actions, children }: PageProps) => {
   const { community, caller, isInApp, href, takeMessage } = useVisit();
   const text = useText(frameText);
   const message = takeMessage();
-  const managesOthers = caller.seats.filter(({ roles }) => can(roles, 'runMinyan')).length > 1;
+  const managesOthers =
+    caller.memberships.filter(({ roles }) => can(roles, 'runMinyan')).length > 1;
   return (
     <Shell title={`${title} · ${community.name}`}>
       <div className="frame">

@@ -1,4 +1,4 @@
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { frameText } from '../frame/text';
 import { LinkButton } from './buttons';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Document } from '../../pages/Document';
-import { useLook } from '../frame/look';
+import { usePageSettings } from '../frame/pageSettings';
 
 export const STYLESHEET_PATH = '/assets/manage.css';
 export const SCRIPT_PATH = '/assets/manage.js';
@@ -13,7 +13,7 @@ const head = (
 );
 
 export const Shell = ({ title, children }: { title: string; children: ReactNode }) => {
-  const { language, theme } = useLook();
+  const { language, theme } = usePageSettings();
   return (
     <Document language={language} theme={theme} title={title} head={head}>
       {children}

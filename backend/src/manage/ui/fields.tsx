@@ -1,5 +1,5 @@
 import { use, useId, type ComponentProps, type ReactNode } from 'react';
-import { useText } from '../frame/look';
+import { useText } from '../frame/pageSettings';
 import { frameText } from '../frame/text';
 import { FormContext } from './Form';
 

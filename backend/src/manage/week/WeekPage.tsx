@@ -2,7 +2,7 @@ import { MINYAN } from '@asara/contract/rules/minyan';
 import { serviceName } from '@asara/contract/rules/serviceText';
 import { shiftDate } from '@asara/contract/rules/time';
 import type { Service } from '@asara/contract/schemas/minyan';
-import { useLook } from '../frame/look';
+import { usePageSettings } from '../frame/pageSettings';
 import { useVisit } from '../frame/visit';
 import { Badge } from '../ui/Badge';
 import { LinkButton } from '../ui/buttons';
@@ -15,16 +15,21 @@ import { weekText } from './text';
 
 const Count = ({ service: { confirmedCount, onTheWayCount } }: { service: Service }) => (
   <span className={confirmedCount >= MINYAN ? 'seats secured' : 'seats'}>
-    {Array.from({ length: MINYAN }, (_, seat) => {
-      const taken = seat < confirmedCount ? 'taken' : 'coming';
-      return <i key={seat} className={seat < confirmedCount + onTheWayCount ? taken : undefined} />;
+    {Array.from({ length: MINYAN }, (_, membership) => {
+      const taken = membership < confirmedCount ? 'taken' : 'coming';
+      return (
+        <i
+          key={membership}
+          className={membership < confirmedCount + onTheWayCount ? taken : undefined}
+        />
+      );
     })}
     <b>{`${confirmedCount}/${MINYAN}`}</b>
   </span>
 );
 
 const ServiceLine = ({ service }: { service: Service }) => {
-  const { language } = useLook();
+  const { language } = usePageSettings();
   const text = weekText[language];
   const { localTime, location, onTheWayCount, status } = service;
   const coming = onTheWayCount > 0 && status !== 'cancelled' && text.onTheWay(onTheWayCount);

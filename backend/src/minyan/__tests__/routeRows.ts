@@ -42,9 +42,9 @@ export const routeRows = {
   'PUT /services/:id/guests': { for: OFFICIALS, request: onService('/guests', { count: 2 }) },
   'PUT /services/:id/attendance/:personId': {
     for: OFFICIALS,
-    async request(scene) {
-      const { id } = await scene.server.addPerson(scene.community);
-      return onService(`/attendance/${id}`, { state: 'confirmed' })(scene);
+    async request(fixture) {
+      const { id } = await fixture.server.addPerson(fixture.community);
+      return onService(`/attendance/${id}`, { state: 'confirmed' })(fixture);
     },
   },
   'PUT /services/:id/attendance': {

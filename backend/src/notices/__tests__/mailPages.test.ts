@@ -5,9 +5,9 @@ import { test } from '@/test/support/serverTest';
 
 async function mailedCallOut(server, community, fields = {}, words = '') {
   const person = await server.addPerson(community, { name: 'Noam Arbel', ...fields });
-  const scene = await callOut(server, community, {}, words);
+  const fixture = await callOut(server, community, {}, words);
   const mail = await server.mail.take(person.email);
-  return { ...scene, person, mail, answerLink: mail.links[0], switchLink: mail.links.at(-1) };
+  return { ...fixture, person, mail, answerLink: mail.links[0], switchLink: mail.links.at(-1) };
 }
 
 const submit = (url, form = {}) => fetch(url, { method: 'POST', body: new URLSearchParams(form) });

@@ -6,8 +6,8 @@ import type { Routes } from '../../http/feature';
 import { answerAsPerson } from '../../minyan/answers';
 import { readServiceAsPerson } from '../../minyan/readServices';
 import { sendPage } from '../../pages/Document';
-import { Refusal } from '../../refusal';
-import { answerPath, holderOfLink } from '../mailLinks';
+import { RequestError } from '../../requestError';
+import { answerPath, getLinkRecipient } from '../mailLinks';
 import { AnswerForm } from './AnswerForm';
 
 const PATH = '/answer/:serviceId/:personId/:key';
@@ -18,7 +18,7 @@ const body = z.object({ state: z.enum([...ANSWER_STATES, 'undo']) });
 /** Answers for one person and one service. Mail scanners load links, so only its form records. */
 export function addAnswerPage(routes: Routes, context: Context) {
   routes.get(PATH, { schema: { hide: true, params, querystring } }, async (request, reply) => {
-    const holder = await holderOfLink(context, request.params);
+    const holder = await getLinkRecipient(context, request.params);
     const service = await readServiceAsPerson(context, request.params.serviceId, holder.personId);
     return sendPage(
       reply,
@@ -27,12 +27,12 @@ export function addAnswerPage(routes: Routes, context: Context) {
   });
 
   routes.post(PATH, { schema: { hide: true, params, body } }, async (request, reply) => {
-    const holder = await holderOfLink(context, request.params);
+    const holder = await getLinkRecipient(context, request.params);
     const { serviceId } = request.params;
     const state = request.body.state === 'undo' ? null : request.body.state;
     await answerAsPerson(context, serviceId, holder.personId, { state }).catch((error: unknown) => {
       // The page itself says that the service is cancelled or closed.
-      if (!(error instanceof Refusal && error.status === 409)) throw error;
+      if (!(error instanceof RequestError && error.status === 409)) throw error;
     });
     return reply.redirect(answerPath(context.secret, holder, serviceId), 303);
   });

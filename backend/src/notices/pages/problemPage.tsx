@@ -1,13 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { toRefusal } from '../../http/errors';
-import { languageAskedBy } from '../../http/language';
+import { toRequestError } from '../../http/errors';
+import { getRequestLanguage } from '../../http/language';
 import { sendPage } from '../../pages/Document';
 import { SmallPage } from '../../pages/SmallPage';
 import { noticeText } from '../text';
 
 export function sendProblemPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status } = toRefusal(error, request);
-  const language = languageAskedBy(request) ?? 'en';
+  const { status } = toRequestError(error, request);
+  const language = getRequestLanguage(request) ?? 'en';
   const text = noticeText[language];
   return sendPage(
     reply.code(status),

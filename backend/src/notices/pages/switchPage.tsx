@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Routes } from '../../http/feature';
 import { sendPage } from '../../pages/Document';
 import { SmallPage } from '../../pages/SmallPage';
-import { holderOfLink, switchPath } from '../mailLinks';
+import { getLinkRecipient, switchPath } from '../mailLinks';
 import { setNotify } from '../notifySwitch';
 import { noticeText } from '../text';
 import type { Addressee } from '../addressees';
@@ -41,7 +41,7 @@ export function addSwitchPage(routes: Routes, context: Context) {
     url: PATH,
     schema,
     async handler({ method, params, query }, reply) {
-      const holder = await holderOfLink(context, params);
+      const holder = await getLinkRecipient(context, params);
       if (method === 'POST') {
         holder.notify = query.turn === 'on';
         await setNotify(context, [holder.personId], holder.notify);

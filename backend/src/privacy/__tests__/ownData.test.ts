@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { callOut, deliveryStates } from '@/test/support/notices';
-import { ADDRESS, openBooks } from '@/test/support/receipts';
+import { ADDRESS, setUpReceipts } from '@/test/support/receipts';
 import { test } from '@/test/support/serverTest';
 
 async function addActiveUser(server, community, name) {
@@ -37,7 +37,7 @@ test("the download holds the user's data, with no token and nobody else's", asyn
 });
 
 test("the download lists only the user's receipts", async ({ server, community }) => {
-  const books = await openBooks(server, community);
+  const books = await setUpReceipts(server, community);
   const user = await server.addUser(community, ADDRESS);
   await books.addGift(user.person, 3600);
   await books.addDonors(1);

@@ -7,7 +7,7 @@ import { readYear } from '@asara/backend/receipts/readReceipts';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { addPledge } from '@/test/support/giving';
-import { ADDRESS, openBooks } from '@/test/support/receipts';
+import { ADDRESS, setUpReceipts } from '@/test/support/receipts';
 import { test as base } from '@/test/support/serverTest';
 
 const test = base.extend({ serverOptions: { jobs: false } });
@@ -40,7 +40,7 @@ async function createState(server) {
     const pledges = [await addPledge(server, person), await addPledge(server, person)];
     people.push({ ...person, pledgeIds: pledges.map(({ id }) => id) });
   }
-  const books = await openBooks(server, community);
+  const books = await setUpReceipts(server, community);
   // `centsByPayment` is the model: the payments that were recorded and not reversed.
   return { server, community, books, people, gifts: [], centsByPayment: new Map() };
 }

@@ -1,7 +1,7 @@
 import { loadPdfLibrary } from '@asara/backend/pages/pdf';
 import { eurosInFrenchWords } from '@asara/backend/receipts/pdf/amountInWords';
-import { sharedPress } from '@asara/backend/receipts/pdf/press';
-import { canPrint, printable } from '@asara/backend/receipts/pdf/printable';
+import { sharedPdfWorker } from '@asara/backend/receipts/pdf/pdfWorker';
+import { canPrint, replaceUnsupportedGlyphs } from '@asara/backend/receipts/pdf/printable';
 import { writeSheet } from '@asara/backend/receipts/pdf/sheet';
 import { expect, test } from 'vitest';
 import { PARIS_ISSUER } from '@/dev/server/demo/receipts';
@@ -25,7 +25,7 @@ async function draw({ issuer = {}, receipt = {}, lines = [GIFT] } = {}) {
     },
     lines,
   });
-  return pagesOf((await sharedPress.run('draw', [sheet]))[0]);
+  return pagesOf((await sharedPdfWorker.run('draw', [sheet]))[0]);
 }
 
 test.for([
@@ -85,7 +85,7 @@ test('an accented letter on one receipt does not cost a later one its plain lett
 });
 
 test('the press starts again after its process has died', async () => {
-  await expect(sharedPress.run('draw', [{}])).rejects.toThrow('The PDF process ended');
+  await expect(sharedPdfWorker.run('draw', [{}])).rejects.toThrow('The PDF process ended');
   expect(await draw()).toHaveLength(1);
 });
 
@@ -93,11 +93,11 @@ test('whatever is called printable is in the typeface', async () => {
   const font = (await loadPdfLibrary()).Font.getFont({ fontFamily: 'Heebo', fontWeight: 400 });
   await font.load();
   const signs = Array.from({ length: 0xffff }, (_, code) => String.fromCharCode(code));
-  const printed = [...signs.filter(canPrint).map(printable).join('')];
+  const printed = [...signs.filter(canPrint).map(replaceUnsupportedGlyphs).join('')];
 
   expect(printed.filter((sign) => !font.data.hasGlyphForCodePoint(sign.codePointAt(0)))).toEqual(
     [],
   );
-  expect(printable('Ḥai\u0308m Ben\u2011Ami\u200f')).toBe('Haïm Ben-Ami');
+  expect(replaceUnsupportedGlyphs('Ḥai\u0308m Ben\u2011Ami\u200f')).toBe('Haïm Ben-Ami');
   expect(canPrint('Хаим')).toBe(false);
 });

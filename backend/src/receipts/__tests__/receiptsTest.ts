@@ -1,8 +1,8 @@
-import { ADDRESS, openBooks } from '@/test/support/receipts';
+import { ADDRESS, setUpReceipts } from '@/test/support/receipts';
 import { test as base } from '@/test/support/serverTest';
 
 export const test = base.extend({
-  books: async ({ server, community }, provide) => provide(await openBooks(server, community)),
+  books: async ({ server, community }, provide) => provide(await setUpReceipts(server, community)),
   donor: async ({ server, community }, provide) =>
     provide(await server.addUser(community, { name: 'Léa Bénard', ...ADDRESS })),
   admin: async ({ server, community }, provide) =>

@@ -1,10 +1,10 @@
 import { PARIS_ISSUER } from '@/dev/server/demo/receipts';
 import { pageRow } from '@/test/support/management';
-import { ADDRESS, openBooks } from '@/test/support/receipts';
+import { ADDRESS, setUpReceipts } from '@/test/support/receipts';
 import { ADMINS, SIGNED_IN } from '@/test/support/routeTable';
 
 async function addReceipt({ server, community }) {
-  const books = await openBooks(server, community);
+  const books = await setUpReceipts(server, community);
   const person = await server.addPerson(community, ADDRESS);
   await books.addGift(person, 18_00);
   await books.issue({ personId: person.id });
@@ -13,13 +13,13 @@ async function addReceipt({ server, community }) {
   return id;
 }
 
-const onReceipt = (suffix, form?) => async (scene) => ({
-  path: `/receipts/${await addReceipt(scene)}${suffix}`,
+const onReceipt = (suffix, form?) => async (fixture) => ({
+  path: `/receipts/${await addReceipt(fixture)}${suffix}`,
   form,
 });
 
-const withReceipts = (path) => async (scene) => {
-  await addReceipt(scene);
+const withReceipts = (path) => async (fixture) => {
+  await addReceipt(fixture);
   return { path: `${path}?year=2026` };
 };
 

@@ -1,5 +1,5 @@
 import { Document, Image, Page, Text, View } from '@react-pdf/renderer';
-import { printable } from './printable';
+import { replaceUnsupportedGlyphs } from './printable';
 import type { Sheet } from './sheet';
 import { styles } from './styles';
 
@@ -18,7 +18,7 @@ const Words = ({ as, children }: { as?: keyof typeof styles; children: string })
       fixed={as === 'footer'}
       style={{ ...(as && styles[as]), ...(STARTS_IN_HEBREW.test(children) && RIGHT_TO_LEFT) }}
     >
-      {printable(children)}
+      {replaceUnsupportedGlyphs(children)}
     </Text>
   ) : null;
 

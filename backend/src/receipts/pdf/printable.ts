@@ -11,7 +11,8 @@ const plainer = (sign: string) =>
     .replace(/\s/g, '\u00a0');
 
 /** Swaps what the typeface lacks for its nearest sign: Ḥ for H, a thin space for a space. */
-export const printable = (text: string) => text.normalize('NFC').replace(NOT_IN_FONT, plainer);
+export const replaceUnsupportedGlyphs = (text: string) =>
+  text.normalize('NFC').replace(NOT_IN_FONT, plainer);
 
 /** False for other alphabets, such as Cyrillic, which would come out as noise. */
-export const canPrint = (text: string) => printable(text).search(NOT_IN_FONT) < 0;
+export const canPrint = (text: string) => replaceUnsupportedGlyphs(text).search(NOT_IN_FONT) < 0;

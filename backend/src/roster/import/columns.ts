@@ -1,6 +1,6 @@
 import { vocabulary } from './fold';
 import { TOP_ROWS, type Cell, type SheetRow } from './sheet';
-import type { Remark } from './text';
+import type { ImportMessage } from './text';
 
 const TITLES = {
   name: `name, full name, member name, contact name, display name, first and last name, nom, noms,
@@ -62,18 +62,21 @@ const kindOf = (title: Cell) =>
 const countKinds = (cells: Cell[]) => new Set(cells.map(kindOf).filter(Boolean)).size;
 
 /** The first of the best. */
-export const bestOf = <Option>(options: Option[], score: (option: Option) => number) =>
+export const findHighestScore = <Option>(options: Option[], score: (option: Option) => number) =>
   options.map((option) => ({ option, score: score(option) })).sort((a, b) => b.score - a.score)[0];
 
 /** How much some rows look like the top of a list of people. */
 export const titleScore = (rows: Cell[][]) =>
-  bestOf(rows.slice(0, TOP_ROWS), countKinds)?.score ?? 0;
+  findHighestScore(rows.slice(0, TOP_ROWS), countKinds)?.score ?? 0;
 
 function findTitleRow(rows: SheetRow[]): number {
   const top = rows.slice(0, TOP_ROWS);
-  const known = bestOf(top, ({ cells }) => countKinds(cells));
+  const known = findHighestScore(top, ({ cells }) => countKinds(cells));
   if (known?.score) return known.option.number;
-  const widest = bestOf(top, ({ cells }) => cells.filter((cell) => cell !== '').length)?.option;
+  const widest = findHighestScore(
+    top,
+    ({ cells }) => cells.filter((cell) => cell !== '').length,
+  )?.option;
   return !widest || widest.cells.join().includes('@') ? 0 : widest.number;
 }
 
@@ -92,7 +95,7 @@ export const columnLetter = (index: number): string =>
 export const columnsOf = ({ kinds }: Layout, kind: ColumnKind) =>
   [...kinds.keys()].filter((index) => kinds[index] === kind);
 
-export function faultOfLayout(layout: Layout): Remark | undefined {
+export function faultOfLayout(layout: Layout): ImportMessage | undefined {
   if (!NAMING.some((kind) => layout.kinds.includes(kind))) return (text) => text.noNameColumn;
   const twice = COLUMN_KINDS.find(
     (kind) => !REPEATABLE.includes(kind) && columnsOf(layout, kind).length > 1,

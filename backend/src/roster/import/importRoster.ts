@@ -7,13 +7,13 @@ import { people } from '../../communities/tables';
 import type { Store } from '../../context';
 import type { Db } from '../../db/database';
 import { announceRefetch } from '../../live/announce';
-import { Refusal } from '../../refusal';
+import { RequestError } from '../../requestError';
 import {
-  arrivalEntry,
+  createPersonAddedEntry,
   openRoster,
   ownersOf,
   record,
-  settleEdits,
+  applyEditSideEffects,
   type RosterChange,
 } from '../rosterChange';
 import { faultOfLayout, type Layout } from './columns';
@@ -76,7 +76,7 @@ export function importRoster(store: Store, actor: Actor, file: RosterFile, finge
     const writes = writesOf(planned);
     if (writes.length === 0) return planned;
     if (fingerprint !== undefined && fingerprint !== fingerprintOf(planned)) {
-      throw new Refusal(409, 'roster_changed', 'The roster has changed since the preview.');
+      throw new RequestError(409, 'roster_changed', 'The roster has changed since the preview.');
     }
 
     const edits = writes.flatMap(({ before, after }) => (before ? [{ before, after }] : []));
@@ -94,14 +94,14 @@ export function importRoster(store: Store, actor: Actor, file: RosterFile, finge
       id: before?.id ?? randomUUID(),
     }));
     await writePeople(change, written);
-    await settleEdits(change, edits);
+    await applyEditSideEffects(change, edits);
 
     const newOfficials = written.filter(
       ({ roles }, index) => !writes[index]?.before && can(roles, 'runMinyan'),
     );
     const counts = countOutcomes(planned);
     await record(change, [
-      ...newOfficials.map(arrivalEntry),
+      ...newOfficials.map(createPersonAddedEntry),
       {
         topic: 'people',
         describe: (language) => importText[language].imported(file.fileName, counts),

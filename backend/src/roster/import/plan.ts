@@ -1,8 +1,8 @@
 import type { PersonRow } from '../../communities/tables';
 import { changedFields, inRoleOrder, NEW_MEMBER, type PersonFields } from '../person';
 import { fold } from './fold';
-import type { Listed, ReadRow } from './readRows';
-import type { Remark } from './text';
+import type { ImportedPerson, ReadRow } from './readRows';
+import type { ImportMessage } from './text';
 import { wordsOfName } from './values';
 
 export const OUTCOMES = ['added', 'changed', 'unchanged', 'skipped'] as const;
@@ -14,14 +14,14 @@ export interface PlannedRow {
   before?: PersonRow;
   after: PersonFields;
   signsIn: boolean;
-  remarks: Remark[];
+  remarks: ImportMessage[];
 }
 
 const asWords = (text: string) => text.normalize().toLowerCase().replace(/\s+/g, ' ');
 const asDigits = (text: string) => fold(text).replace(/^[0 ]+| /g, '');
 
 /** Takes what the row adds or corrects. It never blanks a field or lowers a role. */
-function merge(known: PersonFields, listed: Listed): PersonFields {
+function merge(known: PersonFields, listed: ImportedPerson): PersonFields {
   const newer = (
     field: 'name' | 'phone' | 'street' | 'postalCode' | 'city' | 'country',
     essence = asWords,
@@ -73,7 +73,7 @@ function matchRows(rows: ReadRow[], roster: PersonRow[]): PlannedRow[] {
       { ...NEW_MEMBER, roles: listed.roles.length > 0 ? [] : NEW_MEMBER.roles },
       listed,
     );
-    const skip = (why: Remark): PlannedRow => ({
+    const skip = (why: ImportMessage): PlannedRow => ({
       number,
       outcome: 'skipped',
       after: stranger,
@@ -111,7 +111,7 @@ function settleSignIns(planned: PlannedRow[], roster: PersonRow[]) {
       outcome !== 'skipped' && after.email && after.email !== before?.email,
   );
   const leaving = new Set(readdressed.map(({ before }) => before));
-  const holders = new Map<string | null, Remark>();
+  const holders = new Map<string | null, ImportMessage>();
   for (const person of roster) {
     const { email, name, signsIn, removedAt } = person;
     if (leaving.has(person)) continue;

@@ -3,7 +3,7 @@ import { text as readText } from 'node:stream/consumers';
 import Decoder from 'autodetect-decoder-stream';
 import Papa from 'papaparse';
 import { unguardCell } from '../../pages/csv';
-import { bestOf, titleScore } from './columns';
+import { findHighestScore, titleScore } from './columns';
 import { collectRow, FileProblem, TOP_ROWS, type Sheet, type SheetRow } from './sheet';
 
 const SEPARATORS = [';', '\t', ','];
@@ -23,7 +23,7 @@ function decode(bytes: Buffer) {
 /** The one that reveals column titles. A title above them would mislead the parser's own guess. */
 function separatorOf(csv: string) {
   const sample = csv.slice(0, SAMPLE_BYTES);
-  const best = bestOf(SEPARATORS, (delimiter) =>
+  const best = findHighestScore(SEPARATORS, (delimiter) =>
     titleScore(
       Papa.parse<string[]>(sample, { delimiter, skipEmptyLines: 'greedy', preview: 4 * TOP_ROWS })
         .data,

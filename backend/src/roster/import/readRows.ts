@@ -3,7 +3,7 @@ import { TEXT_LIMITS, type PersonFields } from '../person';
 import { COLUMN_KINDS, columnsOf, titlesOf, type ColumnKind, type Layout } from './columns';
 import { fold } from './fold';
 import type { Cell, SheetRow } from './sheet';
-import type { Remark } from './text';
+import type { ImportMessage } from './text';
 import {
   hasDeceasedMarker,
   isDeceasedStatus,
@@ -22,24 +22,24 @@ const quote = (cell: string) =>
   [...cell.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
 
 /** What one row says of a person. Whatever it leaves unsaid is blank. */
-export interface Listed extends Omit<PersonFields, 'countsTowardMinyan'> {
+export interface ImportedPerson extends Omit<PersonFields, 'countsTowardMinyan'> {
   id: string;
   countsTowardMinyan?: boolean;
 }
 
 export interface ReadRow {
   number: number;
-  listed: Listed;
-  remarks: Remark[];
+  listed: ImportedPerson;
+  remarks: ImportMessage[];
   /** Why the row cannot be used. */
-  fault?: Remark;
+  fault?: ImportMessage;
 }
 
 /** A row's filled cells by kind, and what there is to say about them. */
 interface Reading {
   cells(kind: ColumnKind): Cell[];
   text(kind: ColumnKind): string;
-  remarks: Remark[];
+  remarks: ImportMessage[];
 }
 
 const splitNameWords = (name: string) => name.split(/[ ,]+/).map(fold);
@@ -146,7 +146,7 @@ function readPerson(
   const overlong = (Object.keys(TEXT_LIMITS) as (keyof typeof TEXT_LIMITS)[]).find(
     (field) => listed[field].length > TEXT_LIMITS[field],
   );
-  const errors: (Remark | false | undefined)[] = [
+  const errors: (ImportMessage | false | undefined)[] = [
     (!/\p{L}/u.test(name) || (!email && /^(sous.)?tota(l|ux)\b/i.test(name))) &&
       ((words) => words.noName),
     isDeceased(reading, name) && ((words) => words.deceased),
@@ -174,7 +174,7 @@ export function readRows(rows: SheetRow[], layout: Layout, community: CommunityR
           .filter((cell) => cell !== '' && !isPlaceholder(String(cell)));
       // Google Contacts puts several values in one cell, with " ::: " between them.
       const text = (kind: ColumnKind) => String(cells(kind)[0] ?? '').replace(/ ::: .*/, '');
-      const remarks: Remark[] = [];
+      const remarks: ImportMessage[] = [];
       return { row, cells, text, remarks };
     });
   const isFullNameColumn = hasFullNameColumn(readings);

@@ -1,5 +1,5 @@
-import { Refusal } from '../../refusal';
-import { importText, type Remark } from './text';
+import { RequestError } from '../../requestError';
+import { importText, type ImportMessage } from './text';
 
 export const MAX_MEGABYTES = 10;
 export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
@@ -25,8 +25,8 @@ export interface Sheet {
 }
 
 /** Why a whole file cannot be imported. */
-export class FileProblem extends Refusal {
-  constructor(readonly remark: Remark) {
+export class FileProblem extends RequestError {
+  constructor(readonly remark: ImportMessage) {
     super(400, 'unusable_file', remark(importText.en));
   }
 }

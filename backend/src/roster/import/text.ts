@@ -128,4 +128,4 @@ export const importText = defineText({
 });
 
 /** Something to tell the user, in whichever language is theirs. */
-export type Remark = (text: (typeof importText)['en']) => string;
+export type ImportMessage = (text: (typeof importText)['en']) => string;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isRestDay } from '../festivals';
-import { boxDays, runsOf } from '../streak';
+import { boxDays, getStreakRuns } from '../streak';
 import { shiftDate } from '../time';
 
 const never = () => false;
@@ -59,9 +59,9 @@ test('adding dates to known runs gives the runs of all the dates', () => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.nat(30), { size: 'medium' }), fc.nat(30), (days, split) => {
       const dates = days.map((day) => shiftDate('2027-09-25', day));
-      const known = runsOf(dates.slice(0, split).sort(), outsideIsrael);
-      expect(runsOf(dates.slice(split).sort(), outsideIsrael, known)).toEqual(
-        runsOf(dates.sort(), outsideIsrael),
+      const known = getStreakRuns(dates.slice(0, split).sort(), outsideIsrael);
+      expect(getStreakRuns(dates.slice(split).sort(), outsideIsrael, known)).toEqual(
+        getStreakRuns(dates.sort(), outsideIsrael),
       );
     }),
     { seed: 5787, numRuns: 300 },

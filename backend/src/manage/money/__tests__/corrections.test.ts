@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { addBankAccount, addPledge } from '@/test/support/giving';
-import { openBooks } from '@/test/support/receipts';
+import { setUpReceipts } from '@/test/support/receipts';
 import { test as base } from './moneyTest';
 
 const REVERSAL = { reason: 'Cheque bounced' };
@@ -126,7 +126,7 @@ test('logs each changed field', async ({ gift, postToGift, readMoneyLog }) => {
 
 test("returns 404 for another community's gift", async ({ server, postToGift }) => {
   const otherCommunity = await server.addCommunity();
-  const books = await openBooks(server, otherCommunity);
+  const books = await setUpReceipts(server, otherCommunity);
   const gift = await books.addGift(await server.addPerson(otherCommunity), 18_00);
   expect((await postToGift(gift, 'reverse', REVERSAL)).status).toBe(404);
 });

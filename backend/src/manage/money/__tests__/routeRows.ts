@@ -7,7 +7,7 @@ import {
   createPledgeForm,
 } from '@/test/support/giving';
 import { pageRow } from '@/test/support/management';
-import { openBooks } from '@/test/support/receipts';
+import { setUpReceipts } from '@/test/support/receipts';
 import { ADMINS } from '@/test/support/routeTable';
 
 async function createPledgePath({ server, community }) {
@@ -16,7 +16,7 @@ async function createPledgePath({ server, community }) {
 }
 
 async function createGiftPath({ server, community }) {
-  const books = await openBooks(server, community);
+  const books = await setUpReceipts(server, community);
   const { id } = await books.addGift(await server.addPerson(community), 18_00);
   return `/money/gifts/${id}`;
 }
@@ -35,7 +35,7 @@ async function createStatementPath({ server, community }) {
 
 const createRequest =
   (createPath, suffix = '', form = undefined) =>
-  async (scene) => ({ path: `${await createPath(scene)}${suffix}`, form });
+  async (fixture) => ({ path: `${await createPath(fixture)}${suffix}`, form });
 
 async function createPaymentRequest({ server, community }) {
   const { id, personId } = await addPledge(server, await server.addPerson(community));

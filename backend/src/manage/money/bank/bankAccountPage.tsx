@@ -1,7 +1,7 @@
 import { inGroupsOfFour } from '@asara/contract/rules/giving';
 import { bankAccount, type BankAccount } from '@asara/contract/schemas/giving';
 import { findBankAccount, setBankAccount } from '../../../giving/bankAccounts';
-import { filledWith, submit, type FormState } from '../../frame/form';
+import { createFormState, submit, type FormState } from '../../frame/form';
 import type { SetupStep } from '../../frame/section';
 import { frameText } from '../../frame/text';
 import { useVisit, type Visit } from '../../frame/visit';
@@ -67,7 +67,7 @@ const BankAccountPage = ({ form, canRemove }: { form: FormState; canRemove?: boo
 export async function showBankAccount({ context, community }: Visit) {
   const account = await findBankAccount(context.db, community.id);
   const values = account ? { ...account, iban: inGroupsOfFour(account.iban) } : {};
-  return <BankAccountPage form={filledWith(values)} canRemove={Boolean(account)} />;
+  return <BankAccountPage form={createFormState(values)} canRemove={Boolean(account)} />;
 }
 
 export function saveBankAccount(visit: Visit) {

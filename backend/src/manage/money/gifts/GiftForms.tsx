@@ -1,6 +1,6 @@
 import type { LedgerGift } from '../../../giving/ledger/gifts';
 import { sumCents } from '../../../giving/sumCents';
-import { filledWith, type FormState } from '../../frame/form';
+import { createFormState, type FormState } from '../../frame/form';
 import { frameText } from '../../frame/text';
 import { useVisit } from '../../frame/visit';
 import { Actions, Submit } from '../../ui/buttons';
@@ -15,7 +15,7 @@ interface GiftFormProps {
   form?: FormState;
 }
 
-export const EditForm = ({ gift, form = filledWith(gift) }: GiftFormProps) => {
+export const EditForm = ({ gift, form = createFormState(gift) }: GiftFormProps) => {
   const { language, today, href } = useVisit();
   const text = giftText[language];
   if (gift.receipt) return <Card title={text.detail.edit} lead={text.detail.onReceipt} />;
@@ -61,7 +61,7 @@ export const TransferForm = ({ gift, form }: GiftFormProps) => {
   const isPending = gift.status === 'pending';
   return (
     <Card title={text.question} lead={isPending ? text.questionLead : undefined}>
-      <Form action={`${giftHref}/receive`} state={form ?? filledWith({ receivedOn: today })}>
+      <Form action={`${giftHref}/receive`} state={form ?? createFormState({ receivedOn: today })}>
         <Field name="receivedOn" type="date" label={receivedOn} max={today} />
         <Actions>
           <Submit icon="check" label={text.receive} />

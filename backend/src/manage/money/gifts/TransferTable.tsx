@@ -1,6 +1,6 @@
 import { inGroupsOfFour } from '@asara/contract/rules/giving';
 import type { LedgerGift } from '../../../giving/ledger/gifts';
-import { useText } from '../../frame/look';
+import { useText } from '../../frame/pageSettings';
 import { useVisit } from '../../frame/visit';
 import { Card } from '../../ui/Card';
 import { RowLink, Table } from '../../ui/Table';

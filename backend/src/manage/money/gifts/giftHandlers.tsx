@@ -6,13 +6,13 @@ import { readLedgerGift, type LedgerGift } from '../../../giving/ledger/gifts';
 import { dropTransfer, receiveTransfer } from '../../../giving/transfers';
 import { submit } from '../../frame/form';
 import type { Outcome } from '../../frame/section';
-import { typed } from '../../frame/typed';
+import { formFields } from '../../frame/formFields';
 import type { Visit } from '../../frame/visit';
 import { moneyText } from '../text';
 import { GiftPage, type GiftFormName } from './GiftPage';
 import { giftText } from './text';
 
-const editForm = giftEdit.extend({ eligible: typed.checkbox });
+const editForm = giftEdit.extend({ eligible: formFields.checkbox });
 const transferForm = z.object({ receivedOn: calendarDate });
 
 const readRequestedGift = ({ context, caller, community, idParam }: Visit) =>

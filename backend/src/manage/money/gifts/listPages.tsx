@@ -1,6 +1,6 @@
 import { receiptYear } from '@asara/contract/schemas/receipts';
 import { z } from 'zod';
-import { pageOf } from '../../../db/paging';
+import { fetchPage } from '../../../db/paging';
 import { queryGifts, queryTransfers, TRANSFER_VIEWS } from '../../../giving/ledger/gifts';
 import { listYears } from '../../../receipts/readReceipts';
 import type { Visit } from '../../frame/visit';
@@ -29,7 +29,7 @@ export async function showGifts(visit: Visit) {
   const currentYear = parseInt(visit.today);
   const { page, search, year = currentYear } = visit.query(giftsQuery);
   const [{ rows, ...paging }, years] = await Promise.all([
-    pageOf(queryGifts(context, caller, { communityId: community.id, year, search }), page),
+    fetchPage(queryGifts(context, caller, { communityId: community.id, year, search }), page),
     listYears(context, community.id, currentYear),
   ]);
   return (
@@ -68,7 +68,7 @@ export async function showTransfers(visit: Visit) {
   const { searchLabel, transfers: text } = giftText[language];
   const common = moneyText[language];
   const { page, search, view } = visit.query(transfersQuery);
-  const { rows, ...paging } = await pageOf(
+  const { rows, ...paging } = await fetchPage(
     queryTransfers(context, caller, { communityId: community.id, view, search }),
     page,
   );

@@ -8,8 +8,8 @@ import { recordPayment } from '../../../giving/recordPayment';
 import { sumCents } from '../../../giving/sumCents';
 import type { DonationRow } from '../../../giving/tables';
 import { readPerson } from '../../../roster/readPeople';
-import { filledWith, idOfSubmission, submit } from '../../frame/form';
-import { typed } from '../../frame/typed';
+import { createFormState, idOfSubmission, submit } from '../../frame/form';
+import { formFields } from '../../frame/formFields';
 import type { Visit } from '../../frame/visit';
 import { renewFormId } from '../renewFormId';
 import { amountField } from '../schemas';
@@ -22,9 +22,9 @@ const paymentQuery = z.object({ pledgeId: id.optional() });
 const paymentForm = newPayment.omit({ id: true, personId: true, amountCents: true }).extend({
   formId: id,
   amount: amountField,
-  pledgeIds: typed.list(newPayment.shape.pledgeIds),
-  eligible: typed.checkbox,
-  recordsAnother: typed.checkbox,
+  pledgeIds: formFields.list(newPayment.shape.pledgeIds),
+  eligible: formFields.checkbox,
+  recordsAnother: formFields.checkbox,
 });
 
 async function readPayer({ context, caller, community, today, idParam }: Visit) {
@@ -41,7 +41,7 @@ export async function showPaymentForm(visit: Visit) {
   const { pledgeId } = visit.query(paymentQuery);
   const payer = await readPayer(visit);
   const pledge = payer.openPledges.find((candidate) => candidate.id === pledgeId);
-  const form = filledWith({
+  const form = createFormState({
     receivedOn: visit.today,
     eligible: true,
     means: 'cheque',

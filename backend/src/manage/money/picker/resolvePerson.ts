@@ -3,14 +3,14 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { people } from '../../../communities/tables';
 import type { Db } from '../../../db/database';
-import { folded } from '../../../db/folded';
-import { invalidField } from '../../../refusal';
+import { foldSqlText } from '../../../db/foldSqlText';
+import { invalidField } from '../../../requestError';
 import { addPerson } from '../../../roster/changePeople';
 import { personFields } from '../../../roster/person';
 import { listPeople } from '../../../roster/readPeople';
 import { openRoster } from '../../../roster/rosterChange';
 import { idOfSubmission, type FormState } from '../../frame/form';
-import { typed } from '../../frame/typed';
+import { formFields } from '../../frame/formFields';
 import type { Visit } from '../../frame/visit';
 import { moneyText } from '../text';
 
@@ -22,7 +22,7 @@ const MAX_CANDIDATES = 8;
 export const pickerFields = z.object({
   name: personFields.shape.name,
   selection: z.string().default(''),
-  email: typed.orBlank(email),
+  email: formFields.orBlank(email),
 });
 type PickerFields = z.infer<typeof pickerFields>;
 const lookupFields = pickerFields.omit({ email: true });
@@ -48,7 +48,7 @@ async function findExactMatches({ context, community }: Visit, name: string) {
     .where(
       and(
         eq(people.communityId, community.id),
-        eq(people.foldedName, folded(sql`${name}::text`)),
+        eq(people.foldedName, foldSqlText(sql`${name}::text`)),
         isNull(people.removedAt),
       ),
     )

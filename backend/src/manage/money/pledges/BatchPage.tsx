@@ -1,4 +1,4 @@
-import { useText } from '../../frame/look';
+import { useText } from '../../frame/pageSettings';
 import { useVisit } from '../../frame/visit';
 import { Actions, Submit } from '../../ui/buttons';
 import { Card, Columns } from '../../ui/Card';

@@ -2,7 +2,7 @@ import { shiftDate, weekdayOf } from '@asara/contract/rules/time';
 import type { NewPledge } from '@asara/contract/schemas/giving';
 import { recordPledges } from '../../../giving/recordPledges';
 import { sumCents } from '../../../giving/sumCents';
-import { filledWith, idOfSubmission, submit, type FormState } from '../../frame/form';
+import { createFormState, idOfSubmission, submit, type FormState } from '../../frame/form';
 import type { Visit } from '../../frame/visit';
 import { addCandidates, getOrAddPersonId, requireSelection } from '../picker/resolvePerson';
 import { renewFormId } from '../renewFormId';
@@ -21,7 +21,7 @@ import { pledgeText } from './text';
 const getLatestShabbat = (today: string) => shiftDate(today, -((weekdayOf(today) + 1) % 7));
 
 export const showBatchForm = ({ today }: Visit) => (
-  <BatchPage form={filledWith(appendBlankRows({ pledgedOn: getLatestShabbat(today) }))} />
+  <BatchPage form={createFormState(appendBlankRows({ pledgedOn: getLatestShabbat(today) }))} />
 );
 
 /** Adds the visitors and records the pledges in one transaction. Returns the batch. */
@@ -58,7 +58,7 @@ const removeBatchIndexes = (errors: FormState['errors']) =>
 export function saveBatch(visit: Visit) {
   const text = pledgeText[visit.language];
   const values: FormState['values'] = { ...(visit.request.body as object) };
-  if (values.addsRows) return <BatchPage form={filledWith(appendBlankRows(values))} />;
+  if (values.addsRows) return <BatchPage form={createFormState(appendBlankRows(values))} />;
 
   return submit(visit, {
     schema: batchForm,

@@ -2,7 +2,7 @@ import { calendarDate, id } from '@asara/contract/schemas/fields';
 import { newPledge } from '@asara/contract/schemas/giving';
 import { z } from 'zod';
 import type { FormState } from '../../frame/form';
-import { typed } from '../../frame/typed';
+import { formFields } from '../../frame/formFields';
 import { pickerFields } from '../picker/resolvePerson';
 import { amountField } from '../schemas';
 
@@ -14,7 +14,7 @@ type FormValues = FormState['values'];
 const pledgeRow = pickerFields.extend({
   amount: amountField,
   occasion: newPledge.shape.occasion,
-  eligible: typed.checkbox,
+  eligible: formFields.checkbox,
 });
 
 /** A row's inputs are named by their path in `batchForm`, which is how errors find them. */
@@ -54,7 +54,7 @@ export const batchForm = z.preprocess(
     .object({
       formId: id,
       pledgedOn: calendarDate,
-      dueDate: typed.orBlank(calendarDate),
+      dueDate: formFields.orBlank(calendarDate),
       rows: pledgeRow.nullable().array(),
     })
     .refine(({ rows }) => rows.some(Boolean), 'no_rows'),

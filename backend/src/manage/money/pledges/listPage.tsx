@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageOf } from '../../../db/paging';
+import { fetchPage } from '../../../db/paging';
 import { getOpenPledgeTotals, PLEDGE_VIEWS, queryPledges } from '../../../giving/ledger/pledges';
 import { withBalance } from '../../../giving/pledgeBalance';
 import { csvEuros, writeCsv } from '../../../pages/csv';
@@ -29,7 +29,7 @@ export async function showPledges(visit: Visit) {
   const { page, search, view } = visit.query(pledgesQuery);
   const filter = { communityId: community.id, today, search, view };
   const [{ rows, ...paging }, totals] = await Promise.all([
-    pageOf(queryPledges(context, caller, filter), page),
+    fetchPage(queryPledges(context, caller, filter), page),
     getOpenPledgeTotals(context, caller, filter),
   ]);
   return (

@@ -4,7 +4,7 @@ import { brief, test as base } from '../../../receipts/__tests__/receiptsTest';
 import { PARIS_ISSUER } from '@/dev/server/demo/receipts';
 import { manageAs } from '@/test/support/management';
 import { runJob } from '@/test/support/notices';
-import { ADDRESS, openBooks, pagesOf } from '@/test/support/receipts';
+import { ADDRESS, setUpReceipts, pagesOf } from '@/test/support/receipts';
 
 const test = base.extend({
   pages: async ({ server, community, admin }, provide) =>
@@ -105,7 +105,7 @@ test('a receipt is sent again to a corrected email, once', async ({
 
 withoutJobs("another community's receipt has no page here", async ({ server, pages }) => {
   const elsewhere = await server.addCommunity();
-  const books = await openBooks(server, elsewhere);
+  const books = await setUpReceipts(server, elsewhere);
   await books.addDonors(1);
   await books.issue();
   const [{ id }] = await books.receipts();

@@ -1,7 +1,0 @@
-import { useQuery } from '@tanstack/react-query';
-import { useRuntime } from '@/contexts/RuntimeContext';
-import { boxSyncQuery } from '@/lib/box/box';
-
-export function useBoxUpkeep() {
-  useQuery(boxSyncQuery(useRuntime().box));
-}
