@@ -31,10 +31,10 @@ export const TodaysCoin = ({ ledger, today, day }: TodaysCoinProps) => {
   const [tappedAgainOn, setTappedAgainOn] = useState<string>();
 
   const hint = hintFor(day, tappedAgainOn === today);
-  const isPermanentError = hint === 'already';
+  const isRepeatTap = hint === 'already';
   const total = euros(ledger.totalCents);
   const spokenTotal = t('box.total', { amount: total });
-  useAnnouncement(isPermanentError ? t('box.already') : spokenTotal, useIsFocused());
+  useAnnouncement(isRepeatTap ? t('box.already') : spokenTotal, useIsFocused());
 
   const sayAlreadyIn = () => {
     haptics.choose();
@@ -52,8 +52,8 @@ export const TodaysCoin = ({ ledger, today, day }: TodaysCoinProps) => {
         <RollingFigure figure={total} />
       </View>
       <Text
-        variant={isPermanentError ? 'label' : 'small'}
-        colour={isPermanentError ? 'brassText' : 'quiet'}
+        variant={isRepeatTap ? 'label' : 'small'}
+        colour={isRepeatTap ? 'brassText' : 'quiet'}
         aria-live="polite"
         centred
       >

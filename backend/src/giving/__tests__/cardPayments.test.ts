@@ -26,8 +26,8 @@ test('a gift is pending until the provider confirms it', async ({ donor, pay }) 
 
 test('an unsigned confirmation changes nothing', async ({ server, donor }) => {
   const { id } = await donor.begin();
-  const tryAdvisoryLock = { donationId: id, status: 'paid', paidAt: server.clock.now() };
-  expect((await donor.post('/payments/confirmations', tryAdvisoryLock)).status).toBe(403);
+  const confirmation = { donationId: id, status: 'paid', paidAt: server.clock.now() };
+  expect((await donor.post('/payments/confirmations', confirmation)).status).toBe(403);
   expect((await donor.get(`/donations/${id}`)).body.status).toBe('pending');
 });
 
