@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type PropsWithChildren } from 'react';
@@ -10,10 +9,6 @@ import { useSetting } from './RuntimeContext';
 const ThemeContext = createContext(themes.light);
 
 export const useTheme = () => use(ThemeContext);
-
-const paperIcon = ({ name, size, color }: { name: string; size: number; color?: string }) => (
-  <Ionicons name={name as keyof typeof Ionicons.glyphMap} size={size} color={color} aria-hidden />
-);
 
 export const ThemeProvider = ({ children }: PropsWithChildren) => {
   const choice = useSetting('theme');
