@@ -1,8 +1,8 @@
-import type { Language } from '@asara/contract/rules/language';
 import { formatEuros } from '@asara/contract/rules/money';
 import { DAY, daysBetween, HOUR, MINUTE } from '@asara/contract/rules/time';
-import { useTranslation } from 'react-i18next';
 import { capitalize, formatDate, type DateStyle } from '@/lib/dates';
+import { i18n } from '@/lib/i18n';
+import { useLanguage } from './useLanguage';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -10,8 +10,8 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 const line = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 export function useFormat() {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language as Language;
+  const language = useLanguage();
+  const t = i18n.getFixedT(language);
   const date = (day: string, style: DateStyle) => formatDate(day, style, language);
 
   return {

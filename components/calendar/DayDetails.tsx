@@ -35,7 +35,7 @@ export const DayDetails = ({ membership, date, services }: DayDetailsProps) => {
   const { now, zoneNote } = useCommunityTime(community);
   const { day, isCached, error, refetch } = useCalendarDay(community, date);
   // The list of times is below the fold, so it renders at a lower priority.
-  const deferredDay = useDeferredValue(day);
+  const deferredDay = useDeferredValue(day, null);
 
   const names = format.line(...namesOf(date));
   const portion = day?.portions

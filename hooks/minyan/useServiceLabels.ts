@@ -1,12 +1,12 @@
-import type { Language } from '@asara/contract/rules/language';
 import { stillNeeded } from '@asara/contract/rules/minyan';
 import { serviceInWords, serviceName, type NamedStart } from '@asara/contract/rules/serviceText';
 import type { Service } from '@asara/contract/schemas/minyan';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/lib/i18n';
+import { useLanguage } from '../useLanguage';
 
 export function useServiceLabels() {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language as Language;
+  const language = useLanguage();
+  const t = i18n.getFixedT(language);
   return {
     name: (service: Parameters<typeof serviceName>[0]) => serviceName(service, language),
     /** "Shacharit tomorrow at 07:45" */
