@@ -9,11 +9,13 @@ import type { Context, ServerParts } from './context';
 import { sanitizeError } from './internalErrors';
 import { features } from './features';
 import { addApi } from './http/api';
+import { closeGracefully } from './http/closeGracefully';
 import { replyWithError } from './http/errors';
 import type { Routes } from './http/feature';
 import { addPages } from './http/pages';
 import { startWorker } from './jobs/worker';
 import { notFound } from './requestError';
+import { OperatorError } from './settings';
 
 const BODY_LIMIT = 100 * 1024;
 
@@ -64,11 +66,14 @@ export function createServer(parts: ServerParts, options: ServerOptions = {}) {
   return {
     http,
     context,
-    /** Serves requests and runs jobs. Gives the function that stops both. */
+    /** Serves requests and runs jobs. Returns the function that stops both. */
     async start(address: { host: string; port: number }) {
-      await http.listen(address);
+      await http.ready();
+      await http.listen(address).catch((error: Error) => {
+        throw new OperatorError(`HOST and PORT cannot be used: ${error.message}`);
+      });
       const worker = await startWorker(context);
-      return async () => void (await Promise.all([http.close(), worker.stop()]));
+      return async () => void (await Promise.all([closeGracefully(http), worker.stop()]));
     },
   };
 }

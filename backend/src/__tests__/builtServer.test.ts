@@ -72,3 +72,10 @@ test('a faulty flag or setting is named', async () => {
     'SMTP_URL must be',
   );
 });
+
+test('a PORT that is in use is named', async () => {
+  const { mail, settings } = await createEmptyInstallation();
+  await expect(startServerProcess({ ...settings, PORT: new URL(mail.url).port })).rejects.toThrow(
+    'HOST and PORT cannot be used: listen EADDRINUSE',
+  );
+});
