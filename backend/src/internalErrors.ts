@@ -12,7 +12,8 @@ export function sanitizeError(error: unknown) {
 }
 
 // SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown errors.
-const OUTAGE_CODE = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+const OUTAGE_CODE =
+  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // pg gives its own connection errors no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
