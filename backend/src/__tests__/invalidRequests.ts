@@ -18,8 +18,22 @@ const BAD_TEXT = [
   '00000000-0000-4000-8000-000000000000',
 ];
 const BAD_VALUES = [...BAD_TEXT, null, true, 1e308, 2 ** 31, -1, 0.5, [], [[]], {}];
-/** Pages declare no schema for their queries. */
-const PAGE_QUERY_NAMES = ['q', 'page', 'before', 'week', 'year', 'person', 'topic', 'role'];
+/** The parameters that management pages parse with `visit.query`, outside their route schema. */
+const PAGE_QUERY_NAMES = [
+  'date',
+  'forPost',
+  'page',
+  'part',
+  'personId',
+  'pledgeId',
+  'search',
+  'sheet',
+  'show',
+  'titleRow',
+  'topic',
+  'view',
+  'year',
+];
 
 const BROKEN_BODIES = {
   'cut JSON': '{"a":',
@@ -78,6 +92,10 @@ export function* generateInvalidRequests(pattern, { path, body, form }, schema) 
   for (const [how, query] of mutateFields(URLSearchParams, [...searchParams], queryNames))
     yield { ...validRequest, how: `?${how}`, path: `${pathname}?${query}` };
 
+  if (validRequest.body instanceof URLSearchParams) {
+    const oversizedForm = new URLSearchParams([...validRequest.body, ['a', 'x'.repeat(120_000)]]);
+    yield { how: 'an oversized form', path, body: oversizedForm, mustBeRefused: true };
+  }
   if (form) {
     for (const [how, fields] of mutateFields(validRequest.body.constructor, [...validRequest.body]))
       yield { how, path, body: fields };
