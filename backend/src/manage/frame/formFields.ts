@@ -1,5 +1,8 @@
 import { parseEuros } from '@asara/contract/rules/money';
+import { line } from '@asara/contract/schemas/fields';
 import { z } from 'zod';
+
+export const MAX_SEARCH_LENGTH = 120;
 
 /** Schemas for what browsers send, which is always text. A message is a key of `problems`. */
 export const formFields = {
@@ -26,4 +29,6 @@ export const formFields = {
     z.preprocess((value) => [value ?? []].flat(), schema),
 
   pageNumber: z.coerce.number().int().min(1).max(100_000).catch(1),
+
+  search: line(MAX_SEARCH_LENGTH).optional(),
 };

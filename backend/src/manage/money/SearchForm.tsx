@@ -1,9 +1,9 @@
 import { createFormState } from '../frame/form';
+import { MAX_SEARCH_LENGTH } from '../frame/formFields';
 import { useText } from '../frame/pageSettings';
 import { Hidden } from '../ui/fields';
 import { Form } from '../ui/Form';
 import { Icon } from '../ui/Icon';
-import { MAX_SEARCH_LENGTH } from './schemas';
 import { moneyText } from './text';
 
 interface SearchFormProps {

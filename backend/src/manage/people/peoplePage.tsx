@@ -1,9 +1,8 @@
 import { getHighestRole } from '@asara/contract/rules/roles';
-import { line } from '@asara/contract/schemas/fields';
 import { z } from 'zod';
 import { listPeople } from '../../roster/readPeople';
 import { rosterText } from '../../roster/text';
-import { formFields } from '../frame/formFields';
+import { formFields, MAX_SEARCH_LENGTH } from '../frame/formFields';
 import type { Visit } from '../frame/visit';
 import { LinkButton } from '../ui/buttons';
 import { Card } from '../ui/Card';
@@ -16,12 +15,11 @@ import { RowLink, Table } from '../ui/Table';
 import { RoleBadges, ROLES_AS_LISTED } from './RoleBadges';
 import { peopleText } from './text';
 
-const LONGEST_SEARCH = 120;
 const SHOWS = [...ROLES_AS_LISTED, 'removed'] as const;
 
 const peopleQuery = z.object({
   page: formFields.pageNumber,
-  search: line(LONGEST_SEARCH).optional(),
+  search: formFields.search,
   show: z.enum(SHOWS).optional(),
 });
 
@@ -47,7 +45,7 @@ export async function peoplePage(visit: Visit) {
         <input
           type="search"
           name="search"
-          maxLength={LONGEST_SEARCH}
+          maxLength={MAX_SEARCH_LENGTH}
           defaultValue={query.search}
           aria-label={text.searchLabel}
           placeholder={text.searchLabel}

@@ -1,7 +1,7 @@
 import { useId } from 'react';
+import { MAX_SEARCH_LENGTH } from '../../frame/formFields';
 import { useVisit } from '../../frame/visit';
 import { Choices, Field, Hidden } from '../../ui/fields';
-import { MAX_SEARCH_LENGTH } from '../schemas';
 import { moneyText } from '../text';
 import { NEW_VISITOR, type Candidate } from './resolvePerson';
 
