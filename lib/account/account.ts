@@ -64,9 +64,9 @@ export function createAccount({
     },
 
     async deleteLocalData() {
-      await signOut();
+      // Settings are reset first: a later reset would discard a sign-in that has since begun.
+      await Promise.all([settings.forgetAll(), clearLeftovers()]);
       await outbox.eraseAll();
-      await settings.forgetAll();
     },
   };
 }
