@@ -23,6 +23,9 @@ export interface Caller {
   memberships: CallerMembership[];
 }
 
+export const getPersonIds = (caller: Caller) =>
+  caller.memberships.flatMap((membership) => membership.personIds);
+
 /** Whoever runs a command on the server itself, and the server's own jobs. */
 export const OPERATOR = 'operator';
 export type Actor = Caller | typeof OPERATOR;

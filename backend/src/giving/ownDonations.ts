@@ -1,13 +1,13 @@
 import type { Donation, DonationDetail, GivingPage } from '@asara/contract/schemas/giving';
 import { and, or, sql } from 'drizzle-orm';
-import type { Caller } from '../accounts/caller';
+import { getPersonIds, type Caller } from '../accounts/caller';
 import { wallClockIn } from '../communities/zones';
 import type { Context, Store } from '../context';
 import { prepared, type Db } from '../db/database';
 import { notFound } from '../requestError';
 import { cancelPayment, checkPayment, createProviderTimeoutError } from './cardPayments';
 import { requireGift, selectGifts, type Gift } from './findGift';
-import { belongsToCaller, isOnPage, newestFirst, pageValues, personIdsOf } from './paging';
+import { belongsToCaller, isOnPage, newestFirst, pageValues } from './paging';
 import { markFailed } from './settle';
 import { donations } from './tables';
 import { getTransferDetails } from './transferDetails';
@@ -53,7 +53,7 @@ export async function listDonations(store: Store, caller: Caller, page: GivingPa
 
 async function requireOwnGift(db: Db, caller: Caller, id: string) {
   const gift = await requireGift(db, id);
-  if (gift.userId !== caller.userId && !personIdsOf(caller).includes(gift.personId))
+  if (gift.userId !== caller.userId && !getPersonIds(caller).includes(gift.personId))
     throw notFound('gift');
   return gift;
 }

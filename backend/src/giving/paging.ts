@@ -1,12 +1,9 @@
 import type { GivingPage } from '@asara/contract/schemas/giving';
 import { desc, sql } from 'drizzle-orm';
-import type { Caller } from '../accounts/caller';
+import { getPersonIds, type Caller } from '../accounts/caller';
 import type { donations, pledges } from './tables';
 
 type MoneyTable = typeof donations | typeof pledges;
-
-export const personIdsOf = (caller: Caller) =>
-  caller.memberships.flatMap((membership) => membership.personIds);
 
 export const belongsToCaller = (table: MoneyTable) =>
   sql`${table.personId} = any(${sql.placeholder('personIds')})`;
@@ -24,7 +21,7 @@ export function pageValues(caller: Caller, { before, limit }: GivingPage) {
   const isTime = before?.includes(':');
   return {
     userId: caller.userId,
-    personIds: personIdsOf(caller),
+    personIds: getPersonIds(caller),
     beforeId: isTime ? null : (before ?? null),
     beforeTime: isTime ? before : 'infinity',
     limit,

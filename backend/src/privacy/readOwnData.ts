@@ -1,6 +1,6 @@
 import type { OwnData } from '@asara/contract/schemas/privacy';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import type { Caller } from '../accounts/caller';
+import { getPersonIds, type Caller } from '../accounts/caller';
 import { sessions } from '../accounts/tables';
 import { readUser } from '../accounts/users';
 import { readBox } from '../box/readBox';
@@ -9,7 +9,6 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { listDonations } from '../giving/ownDonations';
 import { listPledges } from '../giving/ownPledges';
-import { personIdsOf } from '../giving/paging';
 import { attendance, services } from '../minyan/tables';
 import { deliveries, devices, notices } from '../notices/tables';
 import { listOwnReceipts } from '../receipts/ownReceipts';
@@ -81,13 +80,13 @@ export async function readOwnData(context: Context, caller: Caller): Promise<Own
   return {
     account: await readUser(db, caller.userId),
     signIns: await readSignIns(db, caller.userId),
-    rosterEntries: await readRosterEntries(db, personIdsOf(caller)),
-    answers: await readAnswers(db, personIdsOf(caller)),
-    standingAnswers: await listStandingAnswers(db, personIdsOf(caller)),
+    rosterEntries: await readRosterEntries(db, getPersonIds(caller)),
+    answers: await readAnswers(db, getPersonIds(caller)),
+    standingAnswers: await listStandingAnswers(db, getPersonIds(caller)),
     box: await readBox(db, caller.userId),
     donations: await listDonations(context, caller, EVERYTHING),
     pledges: await listPledges(context, caller, EVERYTHING),
     receipts: await listOwnReceipts(context, caller, EVERYTHING),
-    notices: await readNotices(db, personIdsOf(caller)),
+    notices: await readNotices(db, getPersonIds(caller)),
   };
 }

@@ -1,9 +1,8 @@
 import { defineText } from '@asara/contract/rules/language';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { requireMembership, type Caller } from '../accounts/caller';
+import { getPersonIds, requireMembership, type Caller } from '../accounts/caller';
 import type { Store } from '../context';
 import { onlyRow, prepared, type Db } from '../db/database';
-import { personIdsOf } from '../giving/paging';
 import { RequestError } from '../requestError';
 import { listReceiptPayments, requireReceipt } from './findReceipt';
 import { receiptNumber } from './numbering';
@@ -76,7 +75,7 @@ export async function getReceiptFile(db: Db, receipt: ReceiptRow) {
 /** For its donor while it stands, and for the community's admins. */
 export async function openReceipt({ db }: Store, caller: Caller, id: string) {
   const receipt = await requireReceipt(db, id);
-  if (!personIdsOf(caller).includes(receipt.personId))
+  if (!getPersonIds(caller).includes(receipt.personId))
     requireMembership(caller, receipt.communityId, 'administer');
   else if (receipt.cancelledAt)
     throw new RequestError(404, 'not_found', 'This receipt was cancelled.');
