@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SHARED_SERVICE_PATH } from '@asara/contract/rules/callOuts';
 import { button, chip, openTab, sheet, text } from '../support/gestures';
 
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const page = await phone();
   const requestCode = async (email) => {
     await page.getByRole('textbox').fill(email);
@@ -37,7 +37,7 @@ export async function tour({ server, phone, see, t }) {
   await codeField.fill(code);
   await chip(page, 'Beth Shalom').waitFor();
   await openTab(page, t('common.tabs.settings'));
-  await button(page, t('account.add.title')).waitFor();
+  await button(page, t('settings.theme')).waitFor();
   await see(page, 'settings');
 
   await button(page, t('settings.theme')).click();

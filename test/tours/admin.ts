@@ -1,6 +1,6 @@
 import { button, openTab, sheet, text } from '../support/gestures';
 
-export async function tour({ phone, see, t }) {
+export async function runTour({ phone, see, t }) {
   const admin = await phone({ as: 'admin@example.org' });
   const closeSheet = async (label) => {
     await button(sheet(admin), label).click();

@@ -4,7 +4,7 @@ import { button, goOffline, openTab, sheet, text } from '../support/gestures';
 
 const ADMIN = 'admin@example.org';
 
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const member = await phone({ as: 'member@example.org' });
   await text(member, t('box.streak', { count: 12 })).scrollIntoViewIfNeeded();
   await see(member, 'home');

@@ -8,7 +8,7 @@ const HELSINKI = {
   longitude: 24.9384,
 };
 
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const email = 'member@example.org';
   await server.addPerson(await server.addCommunity(HELSINKI), {
     email,

@@ -2,7 +2,7 @@ import { button, goOffline, openTab, sheet, text } from '../support/gestures';
 
 const toCentre = (element) => element.scrollIntoView({ block: 'center' });
 
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const page = await phone({ as: 'member@example.org' });
   const captureWhenVisible = async (expectedText, screen) => {
     await text(page, expectedText).first().waitFor();

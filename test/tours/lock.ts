@@ -1,7 +1,7 @@
 import { button, openTab, text } from '../support/gestures';
 import { leaveApp, ownerPrompt, passPrompt, returnToApp } from '../support/lockGestures';
 
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const page = await phone({ as: 'member@example.org' });
   const lockSwitch = page.getByRole('switch', { name: t('lock.settings.switch') });
   const seeSetting = async (about, name) => {

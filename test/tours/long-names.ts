@@ -8,7 +8,7 @@ const SERVICE_NAME = 'Selihot de la veille de Kippour';
 const LOCATION = 'Oratoire du premier étage, entrée par la rue des Abondances';
 
 /** The seven tabs of an admin, with names that do not fit on one line. */
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const community = await server.addCommunity({ name: COMMUNITY_NAME });
   const person = { name: PERSON_NAME, email: EMAIL };
   await server.addPerson(community, { ...person, roles: ['member', 'admin'] });

@@ -88,7 +88,7 @@ async function inABrowser({ server, phone, see }) {
   await server.rows('alter table renamed_log rename to audit_log');
 }
 
-export async function tour(guide) {
+export async function runTour(guide) {
   await inABrowser(guide);
   await inTheApp(guide);
 }

@@ -1,6 +1,6 @@
 import { button, goOffline, openTab, text } from '../support/gestures';
 
-export async function tour({ phone, see, t }) {
+export async function runTour({ phone, see, t }) {
   const member = await phone({ as: 'member@example.org' });
   await text(member, t('minyan.beTheTenth')).waitFor();
   await see(member, 'home');

@@ -1,7 +1,7 @@
 import { button, openTab, text } from '../support/gestures';
 import { callOut, denyNotifications, notification, reachablePhone } from '../support/notices';
 
-export async function tour({ server, phone, see, t, language }) {
+export async function runTour({ server, phone, see, t, language }) {
   const member = await reachablePhone(phone, { as: 'member@example.org' });
   for (const script of ['callOut', 'pledge']) {
     await server.stranger.post(`${server.panelUrl}/push/${script}`);

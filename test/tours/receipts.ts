@@ -4,7 +4,7 @@ import { receiptsText } from '@asara/backend/manage/receipts/text';
 import { COMMUNITIES } from '../../dev/server/demo/cast';
 import { browseAs } from '../support/management';
 
-export async function tour({ server, phone, language, see }) {
+export async function runTour({ server, phone, language, see }) {
   const text = receiptsText[language];
   const thisYear = server.clock.now().getUTCFullYear();
   const home = `/manage/${COMMUNITIES.paris.id}/receipts`;

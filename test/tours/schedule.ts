@@ -70,7 +70,7 @@ async function visitEmptySchedule({ server, phone, see, t }) {
   await see(page, 'no-location');
 }
 
-export async function tour(context) {
+export async function runTour(context) {
   await visitOfficialScreens(context);
   await visitRepeatForm(context);
   await visitMemberScreens(context);

@@ -3,7 +3,7 @@ import { openTab, text } from '../support/gestures';
 const SERVICES_URL = /\/communities\/[^/]+\/services/;
 
 /** The loading, error and empty states of a community that has no data yet. */
-export async function tour({ server, phone, see, t }) {
+export async function runTour({ server, phone, see, t }) {
   const community = await server.addCommunity({ name: 'Beth Yaacov' });
   const admin = await server.addPerson(community, { roles: ['member', 'admin'] });
   let failRequests;

@@ -6,7 +6,7 @@ import { moneyText } from '@asara/backend/manage/money/text';
 import { COMMUNITIES } from '../../dev/server/demo/cast';
 import { browseAs } from '../support/management';
 
-export async function tour({ server, phone, language, see }) {
+export async function runTour({ server, phone, language, see }) {
   const [text, pledges, gifts] = [moneyText, pledgeText, giftText].map((all) => all[language]);
   const basePath = `/manage/${COMMUNITIES.paris.id}/money`;
   const page = await browseAs(await phone(), server, 'admin@example.org', basePath, language);
