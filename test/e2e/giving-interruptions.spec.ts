@@ -1,6 +1,6 @@
 import { boxHolds } from '../support/boxScreen';
 import { expect } from '../support/browserTest';
-import { button, goOffline, holdReplies, sheet, text } from '../support/gestures';
+import { button, goOffline, holdReplies, openTab, sheet, text } from '../support/gestures';
 import { openGive, payInSheet, submit, test, typeAmount } from '../support/giveScreen';
 import { addBankAccount } from '../support/giving';
 
@@ -99,11 +99,19 @@ test('bank details can be read after an offline restart', async ({ donor, phone 
   await submit(page).click();
   await button(page, 'Done').click();
   await boxHolds(page, '€5.40', 9);
-  await page.getByRole('tab', { name: 'Giving' }).click();
+  await openTab(page, 'Giving');
   await button(page, 'Pending').waitFor();
-
   await goOffline(page);
+  // SQLite writes run in order, so a stored setting proves that the earlier cache writes are done.
+  await openTab(page, 'Box');
+  await button(page, 'Daily coin').click();
+  await sheet(page).getByRole('radio', { name: 'Other' }).click();
+  await sheet(page).getByRole('textbox').fill('0.26');
+  await button(page, 'Save').click();
+  await button(page, 'Set aside €0.26').waitFor();
+
   await page.reload();
+  await openTab(page, 'Giving');
   await button(page, 'Pending').click();
 
   await expect(button(page, 'IBAN')).toContainText('FR76 3000 6000');
